@@ -1,0 +1,1 @@
+"""The advisor: parse a message, apply the guardrails, retrieve facts and compose a reply."""
