@@ -1,5 +1,6 @@
 """The schema of a monograph file. `docs/catalog.md` explains each field to its authors."""
 
+from collections.abc import Sequence
 from datetime import date
 from typing import Annotated, Literal
 
@@ -122,3 +123,24 @@ class Monograph(StrictModel):
     def plant_id(self) -> str:
         """The file name without its extension, such as `azadirachta-indica`."""
         return self.scientific_name.lower().replace(" ", "-")
+
+    def get_common_name(self, language: Language) -> str:
+        """Return the first local name in `language`, or the scientific name when it has none."""
+        return next(iter(self.local_names.get(language, {})), self.scientific_name)
+
+    def list_citations(self) -> list[tuple[str, dict[str, str]]]:
+        """Return the field path and the citations of every health statement, safety data first."""
+        statements_by_field: dict[str, Sequence[Statement | Contraindication]] = {
+            "safety_assessment": [self.safety_assessment] if self.safety_assessment else [],
+            "hazards": self.hazards,
+            "contraindications": self.contraindications,
+            "interactions": self.interactions,
+            "uses": self.uses,
+            "preparations": self.preparations,
+            "doses": self.doses,
+        }
+        return [
+            (f"{field}.{index}", statement.sources)
+            for field, statements in statements_by_field.items()
+            for index, statement in enumerate(statements)
+        ]
