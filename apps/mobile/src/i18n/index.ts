@@ -1,0 +1,4 @@
+export * from './formatters';
+export * from './instance';
+export * from './languages';
+export * from './useErrorMessages';
