@@ -8,6 +8,7 @@ from pathlib import Path
 from typing import Any
 
 from catalog.data_files import CatalogError, Violation, read_data_file
+from catalog.phrases import Phrases
 from catalog.rules import find_violations
 from catalog.schema import Monograph, Source
 from catalog.vocabulary import Vocabulary
@@ -24,6 +25,7 @@ class Catalog:
     # Keyed by plant identifier, in alphabetical order.
     monographs: dict[str, Monograph]
     vocabulary: Vocabulary
+    phrases: Phrases
     # The shared sources. `get_source` also finds a monograph's own literature.
     sources: dict[str, Source]
     # Keyed by normalized accepted name and synonym.
@@ -61,6 +63,7 @@ def load_catalog(data_directory: Path = DEFAULT_DATA_DIRECTORY) -> Catalog:
         version=_hash_data_files(data_directory),
         monographs={monograph.plant_id: monograph for monograph in monographs_by_path.values()},
         vocabulary=vocabulary,
+        phrases=read_data_file(data_directory / "phrases.yaml", Phrases),
         sources=sources,
         name_index=_build_name_index(monographs_by_path),
     )

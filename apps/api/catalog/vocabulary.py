@@ -38,6 +38,8 @@ class SearchableTerm(Term):
 class Condition(SearchableTerm):
     # True for a condition whose uses are recorded but for which no plant is ever offered.
     needs_treatment: bool = False
+    # Shown with every use for this condition.
+    notice: Text | None = None
 
 
 class DrugClass(SearchableTerm):

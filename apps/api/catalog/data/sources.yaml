@@ -66,3 +66,15 @@ freedict_swh:
 moreau_fr:
   short_name: Moreau
   citation: Moreau N. French names for the plants of Plants For A Future.
+nz_poisons:
+  short_name: New Zealand Poisons Centre
+  citation: General First Aid Advice for Poisonings; General Advice for Plants Exposures. National Poisons Centre, New Zealand.
+  url: http://www.poisons.co.nz/firstaidp.php?s=swallowed
+nsw_poisons:
+  short_name: NSW Poisons Centre
+  citation: "First Aid: If the poison enters the eye. NSW Poisons Information Centre."
+  url: https://www.poisonsinfo.nsw.gov.au/First-Aid/If-the-poison-enters-the-EYE.aspx
+oklahoma_poison:
+  short_name: Oklahoma Poison Center
+  citation: First Aid. Oklahoma Poison Center.
+  url: https://www.oklahomapoison.org/prevention/first-aid

@@ -36,6 +36,11 @@ sore_throat:
     sw: [koo, koo linauma, koo inauma, kuwashwa koo, vidonda vya koo, mafindofindo]
     pt: [garganta, garganta inflamada, dores de garganta, amigdalite, rouquidão]
 fever:
+  notice:
+    en: A fever can be malaria. Get tested the same day.
+    fr: Une fièvre peut être le paludisme. Faites un test le jour même.
+    sw: Homa inaweza kuwa malaria. Pima siku hiyo hiyo.
+    pt: A febre pode ser malária. Faça o teste no mesmo dia.
   label:
     en: fever
     fr: fièvre
