@@ -1,0 +1,21 @@
+"""Accounts for trying each plan and role. They sign in by e-mail code, like any other."""
+
+from users.models import Plan, Profile, Role
+from users.profiles import get_or_create_profile
+
+TEST_LOGINS = {
+    "trial@mizizi.test": ("Test trial", Plan.TRIAL, Role.USER),
+    "practitioner@mizizi.test": ("Test practitioner", Plan.PRACTITIONER, Role.USER),
+    "institution@mizizi.test": ("Test institution", Plan.INSTITUTION, Role.USER),
+    "moderator@mizizi.test": ("Test moderator", Plan.PRACTITIONER, Role.MODERATOR),
+}
+
+
+def create_test_logins() -> None:
+    for email, (display_name, plan, role) in TEST_LOGINS.items():
+        if not Profile.objects.filter(user__email=email).exists():
+            profile, _ = get_or_create_profile(email=email, language="en")
+            profile.display_name = display_name
+            profile.plan = plan
+            profile.role = role
+            profile.save()

@@ -1,0 +1,27 @@
+"""Tells connected apps what to fetch again. An event carries its type and no data."""
+
+from typing import Literal
+from uuid import UUID
+
+from asgiref.sync import async_to_sync
+from channels.layers import get_channel_layer
+from django.db import transaction
+
+EventType = Literal["scanFinished", "planChanged", "entryModerated", "queueChanged"]
+
+MODERATOR_GROUP = "moderators"
+
+
+def get_profile_group(profile_id: UUID) -> str:
+    return f"profile.{profile_id}"
+
+
+def publish_event(group: str, event_type: EventType) -> None:
+    """Send `event_type` to `group` once the current transaction commits."""
+
+    def send_event() -> None:
+        message = {"type": "forward.event", "event_type": event_type}
+        async_to_sync(get_channel_layer().group_send)(group, message)
+
+    # The app works without events, so `robust` logs a failure instead of failing the request.
+    transaction.on_commit(send_event, robust=True)

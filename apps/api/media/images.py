@@ -1,0 +1,84 @@
+"""Decodes untrusted photos and encodes the copies that the media store keeps."""
+
+import struct
+from io import BytesIO
+from typing import IO
+
+from PIL import ExifTags, Image
+
+from core.errors import ApiError, ErrorCode
+
+MAX_UPLOAD_BYTES = 1536 * 1024
+MAX_UPLOAD_PIXEL_COUNT = 25_000_000
+MAX_EDGE_PIXELS = 1280
+THUMBNAIL_EDGE_PIXELS = 256
+
+# Pillow's JPEG reader also opens MPO, which many phone cameras write.
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+
+def decode_upload(content: bytes) -> Image.Image:
+    """Decode a photo from the app, after checking the upload limits."""
+    if len(content) > MAX_UPLOAD_BYTES:
+        detail = f"The image has {len(content)} bytes; the limit is {MAX_UPLOAD_BYTES}."
+        raise ApiError(ErrorCode.IMAGE_TOO_LARGE, detail)
+    return decode_image(BytesIO(content), max_pixel_count=MAX_UPLOAD_PIXEL_COUNT)
+
+
+def decode_image(file: IO[bytes], *, max_pixel_count: int | None = None) -> Image.Image:
+    """Return the photo in `file` upright, in RGB, within `MAX_EDGE_PIXELS` and without metadata."""
+    try:
+        image = Image.open(file, formats=ACCEPTED_FORMATS)
+        if max_pixel_count is not None and image.width * image.height > max_pixel_count:
+            detail = f"The image is {image.width} x {image.height}; the limit is {max_pixel_count}."
+            raise ApiError(ErrorCode.IMAGE_TOO_LARGE, detail)
+        image.draft(None, (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+        pixels = convert_to_rgb(image)
+    except Image.DecompressionBombError as error:
+        raise ApiError(ErrorCode.IMAGE_TOO_LARGE, str(error)) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        detail = "The file is not a complete JPEG, PNG or WebP image."
+        raise ApiError(ErrorCode.INVALID_IMAGE, detail) from error
+
+    pixels.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
+    # Pillow writes `info` back on save; it holds the JPEG comment among other metadata.
+    pixels.info.clear()
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(read_orientation(image))
+    return pixels if transposition is None else pixels.transpose(transposition)
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    if not image.has_transparency_data:
+        return image.convert("RGB")
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+
+
+def read_orientation(image: Image.Image) -> int:
+    # `ImageOps.exif_transpose` also rewrites the EXIF block, which fails on some phones' tags.
+    try:
+        return int(image.getexif().get(ExifTags.Base.Orientation, 1))
+    except (SyntaxError, TypeError, ValueError, struct.error):
+        return 1
+
+
+def encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=80)
+    return output.getvalue()
+
+
+def create_thumbnail(image: Image.Image) -> Image.Image:
+    thumbnail = image.copy()
+    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS), reducing_gap=1.0)
+    return thumbnail

@@ -1,0 +1,43 @@
+"""Writes, reads and deletes the images of the media store."""
+
+from collections.abc import Iterable
+from typing import get_args
+
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
+from django.db.models import QuerySet
+from PIL import Image
+
+from media.images import create_thumbnail, encode_jpeg
+from media.models import Audience, ImageSize, StoredImage
+from users.models import Profile
+
+
+def store_image(
+    image: Image.Image, *, owner: Profile | None, audience: Audience = Audience.OWNER
+) -> StoredImage:
+    """Store a decoded `image` and its thumbnail. It is purged unless `attach_images` follows."""
+    # The row comes first, so the purge also finds the files of an interrupted write.
+    stored_image = StoredImage.objects.create(owner=owner, audience=audience)
+    copies: dict[ImageSize, Image.Image] = {"full": image, "thumbnail": create_thumbnail(image)}
+    for size, copy in copies.items():
+        default_storage.save(stored_image.get_file_name(size), ContentFile(encode_jpeg(copy)))
+    return stored_image
+
+
+def attach_images(images: QuerySet[StoredImage], audience: Audience) -> None:
+    images.update(is_attached=True, audience=audience)
+
+
+def read_image_file(stored_image: StoredImage, size: ImageSize) -> bytes:
+    with default_storage.open(stored_image.get_file_name(size)) as file:
+        content: bytes = file.read()
+    return content
+
+
+def delete_images(stored_images: Iterable[StoredImage]) -> None:
+    for stored_image in stored_images:
+        # The files go first, so a failure leaves a row from which the deletion can be repeated.
+        for size in get_args(ImageSize):
+            default_storage.delete(stored_image.get_file_name(size))
+        stored_image.delete()

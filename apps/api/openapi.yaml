@@ -1,0 +1,1276 @@
+openapi: 3.0.3
+info:
+  title: Mizizi API
+  version: 1.0.0
+paths:
+  /auth/code/request:
+    post:
+      operationId: requestCode
+      description: E-mails a sign-in code. The response is the same for known and
+        unknown addresses.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+  /auth/code/verify:
+    post:
+      operationId: verifyCode
+      description: Exchanges a code for a session token, and creates a Trial profile
+        if none exists.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: Revokes the request's token.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+  /catalog:
+    get:
+      operationId: getCatalog
+      description: Returns every plant in one language, for use offline.
+      parameters:
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+          default: en
+          minLength: 1
+      tags:
+      - catalog
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Catalog'
+          description: ''
+        '304':
+          description: '`If-None-Match` holds the current ETag.'
+  /health/live:
+    get:
+      operationId: checkLiveness
+      description: Succeeds while the process serves requests. The app uses it to
+        detect a connection.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+  /health/ready:
+    get:
+      operationId: checkReadiness
+      description: Succeeds when PostgreSQL and Redis answer.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+  /me:
+    get:
+      operationId: getProfile
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+    patch:
+      operationId: updateProfile
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+  /media:
+    post:
+      operationId: uploadImage
+      description: Stores a photo. It is deleted after a day unless an entry uses
+        its key.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadedImage'
+          description: ''
+  /media/{key}:
+    get:
+      operationId: getImage
+      description: Returns 404 for an image that the caller may not read, as for a
+        missing one.
+      parameters:
+      - in: path
+        name: key
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          enum:
+          - full
+          - thumbnail
+          type: string
+          x-spec-enum-id: 1934a75761ee1e9f
+          default: full
+          minLength: 1
+      tags:
+      - media
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+  /plans:
+    get:
+      operationId: listPlans
+      tags:
+      - plans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/PlanOffer'
+          description: ''
+  /scans:
+    get:
+      operationId: listScans
+      description: Lists identified and uncertain scans, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - scans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScanList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
+    post:
+      operationId: createScan
+      description: Identifies a photo. Only an identified or uncertain scan uses quota.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A UUID that the client repeats in every retry of this request.
+        required: true
+      tags:
+      - scans
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImageUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ScanResponse'
+          description: ''
+  /scans/{id}:
+    get:
+      operationId: getScan
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Scan'
+          description: ''
+    delete:
+      operationId: deleteScan
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - scans
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+components:
+  schemas:
+    Candidate:
+      type: object
+      description: Describes the output of `scans.rendering.render_candidate`.
+      properties:
+        name:
+          type: string
+          description: The scientific name.
+        confidence:
+          type: number
+          format: double
+        plantId:
+          type: string
+          nullable: true
+          description: Null for a poisonous species outside the catalog.
+        commonName:
+          type: string
+        toxicity:
+          enum:
+          - poisonous
+          - caution
+          - low_risk
+          - not_documented
+          type: string
+          x-spec-enum-id: 70325d3535c535ee
+        features:
+          type: string
+        referencePhotos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferencePhoto'
+      required:
+      - commonName
+      - confidence
+      - features
+      - name
+      - plantId
+      - referencePhotos
+      - toxicity
+    Catalog:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        version:
+          type: string
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        plants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plant'
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Term'
+        drugClasses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Term'
+      required:
+      - conditions
+      - drugClasses
+      - language
+      - plants
+      - version
+    CodeRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+          default: en
+      required:
+      - email
+    CodeVerificationRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+          default: en
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
+    Error:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        code:
+          enum:
+          - validation_failed
+          - invalid_code
+          - invalid_image
+          - invalid_passkey
+          - invalid_receipt
+          - not_authenticated
+          - quota_exceeded
+          - paid_plan_required
+          - forbidden
+          - not_found
+          - method_not_allowed
+          - conflict
+          - receipt_in_use
+          - payload_too_large
+          - image_too_large
+          - unsupported_media_type
+          - rate_limited
+          - server_error
+          - service_unavailable
+          - store_not_configured
+          type: string
+          x-spec-enum-id: 527ea4a7f6c0ccf9
+        detail:
+          type: string
+          description: English text for developers.
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        planState:
+          $ref: '#/components/schemas/PlanState'
+        retryAfterSeconds:
+          type: integer
+      required:
+      - code
+      - detail
+    ImageUploadRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        image:
+          type: string
+          format: binary
+          description: A JPEG, PNG or WebP file of at most 1.5 MiB and 25 megapixels.
+      required:
+      - image
+    Interaction:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        drugClass:
+          type: string
+        drugClassLabel:
+          type: string
+        effect:
+          enum:
+          - interaction
+          - possible_interaction
+          - no_effect_found
+          type: string
+          x-spec-enum-id: 7d3bb5fc6c79a29d
+        text:
+          type: string
+        sourceNumbers:
+          type: array
+          items:
+            type: integer
+      required:
+      - drugClass
+      - drugClassLabel
+      - effect
+      - sourceNumbers
+      - text
+    PaginatedScanList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Scan'
+        nextCursor:
+          type: string
+          nullable: true
+    PatchedProfileUpdateRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 40
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+    PlanOffer:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        plan:
+          enum:
+          - trial
+          - practitioner
+          - institution
+          type: string
+          x-spec-enum-id: ef24d2864f0bc24c
+        scanLimit:
+          type: integer
+        queryLimit:
+          type: integer
+        isFairUse:
+          type: boolean
+        periodDays:
+          type: integer
+          nullable: true
+        productId:
+          type: string
+          nullable: true
+      required:
+      - isFairUse
+      - periodDays
+      - plan
+      - productId
+      - queryLimit
+      - scanLimit
+    PlanState:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        plan:
+          enum:
+          - trial
+          - practitioner
+          - institution
+          type: string
+          x-spec-enum-id: ef24d2864f0bc24c
+        planExpiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        periodResetsAt:
+          type: string
+          format: date-time
+          nullable: true
+        scans:
+          $ref: '#/components/schemas/Quota'
+        queries:
+          $ref: '#/components/schemas/Quota'
+      required:
+      - periodResetsAt
+      - plan
+      - planExpiresAt
+      - queries
+      - scans
+    Plant:
+      type: object
+      description: A monograph in one language. A number in square brackets refers
+        to `sources`.
+      properties:
+        plantId:
+          type: string
+        scientificName:
+          type: string
+        commonName:
+          type: string
+        toxicity:
+          enum:
+          - poisonous
+          - caution
+          - low_risk
+          - not_documented
+          type: string
+          x-spec-enum-id: 70325d3535c535ee
+        rank:
+          enum:
+          - species
+          - genus
+          type: string
+          x-spec-enum-id: 144abd10b7320ae3
+        family:
+          type: string
+        synonyms:
+          type: array
+          items:
+            type: string
+        localNames:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+          description: By language tag.
+        unverifiedNames:
+          type: array
+          items:
+            type: string
+        summary:
+          type: string
+        features:
+          type: string
+        similarSpecies:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarSpecies'
+        species:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlantLink'
+          description: Empty unless `rank` is genus.
+        safety:
+          type: string
+          description: Markdown. Show it with `contraindications`.
+        contraindications:
+          type: array
+          items:
+            type: string
+        interactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interaction'
+        exposureAdvice:
+          type: string
+          description: Markdown. Empty unless the plant is poisonous.
+        uses:
+          type: string
+          description: Markdown, with the same content as `useDetails`.
+        useDetails:
+          type: array
+          items:
+            $ref: '#/components/schemas/UseDetail'
+        preparation:
+          type: string
+          description: Markdown. Empty for a poisonous plant.
+        dosage:
+          type: string
+          description: Markdown. Empty for a poisonous plant.
+        conditionIds:
+          type: array
+          items:
+            type: string
+          description: The complaints for which it may be offered.
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Source'
+        sectionSourceNumbers:
+          $ref: '#/components/schemas/SectionSourceNumbers'
+        referencePhotos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferencePhoto'
+        isIdentifiable:
+          type: boolean
+        safetyVersion:
+          type: string
+          description: The same in every language.
+        reviewStatus:
+          enum:
+          - model_written
+          - clinically_reviewed
+          type: string
+          x-spec-enum-id: f71a45ab81eae49b
+      required:
+      - commonName
+      - conditionIds
+      - contraindications
+      - dosage
+      - exposureAdvice
+      - family
+      - features
+      - interactions
+      - isIdentifiable
+      - localNames
+      - plantId
+      - preparation
+      - rank
+      - referencePhotos
+      - reviewStatus
+      - safety
+      - safetyVersion
+      - scientificName
+      - sectionSourceNumbers
+      - similarSpecies
+      - sources
+      - species
+      - summary
+      - synonyms
+      - toxicity
+      - unverifiedNames
+      - useDetails
+      - uses
+    PlantLink:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        plantId:
+          type: string
+        scientificName:
+          type: string
+        commonName:
+          type: string
+        toxicity:
+          enum:
+          - poisonous
+          - caution
+          - low_risk
+          - not_documented
+          type: string
+          x-spec-enum-id: 70325d3535c535ee
+      required:
+      - commonName
+      - plantId
+      - scientificName
+      - toxicity
+    PlantResult:
+      type: object
+      description: A catalog page as an identified scan showed it.
+      properties:
+        plantId:
+          type: string
+        scientificName:
+          type: string
+        commonName:
+          type: string
+        toxicity:
+          enum:
+          - poisonous
+          - caution
+          - low_risk
+          - not_documented
+          type: string
+          x-spec-enum-id: 70325d3535c535ee
+        rank:
+          enum:
+          - species
+          - genus
+          type: string
+          x-spec-enum-id: 144abd10b7320ae3
+        family:
+          type: string
+        synonyms:
+          type: array
+          items:
+            type: string
+        localNames:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+          description: By language tag.
+        unverifiedNames:
+          type: array
+          items:
+            type: string
+        summary:
+          type: string
+        features:
+          type: string
+        similarSpecies:
+          type: array
+          items:
+            $ref: '#/components/schemas/SimilarSpecies'
+        species:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlantLink'
+          description: Empty unless `rank` is genus.
+        safety:
+          type: string
+          description: Markdown. Show it with `contraindications`.
+        contraindications:
+          type: array
+          items:
+            type: string
+        interactions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Interaction'
+        exposureAdvice:
+          type: string
+          description: Markdown. Empty unless the plant is poisonous.
+        uses:
+          type: string
+          description: Markdown, with the same content as `useDetails`.
+        useDetails:
+          type: array
+          items:
+            $ref: '#/components/schemas/UseDetail'
+        preparation:
+          type: string
+          description: Markdown. Empty for a poisonous plant.
+        dosage:
+          type: string
+          description: Markdown. Empty for a poisonous plant.
+        conditionIds:
+          type: array
+          items:
+            type: string
+          description: The complaints for which it may be offered.
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Source'
+        sectionSourceNumbers:
+          $ref: '#/components/schemas/SectionSourceNumbers'
+        referencePhotos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReferencePhoto'
+        isIdentifiable:
+          type: boolean
+        safetyVersion:
+          type: string
+          description: The same in every language.
+        reviewStatus:
+          enum:
+          - model_written
+          - clinically_reviewed
+          type: string
+          x-spec-enum-id: f71a45ab81eae49b
+        id:
+          type: string
+          format: uuid
+        scanId:
+          type: string
+          format: uuid
+        confidence:
+          type: number
+          format: double
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        imageUrls:
+          type: array
+          items:
+            type: string
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        cachedAt:
+          type: string
+          format: date-time
+      required:
+      - cachedAt
+      - candidates
+      - commonName
+      - conditionIds
+      - confidence
+      - contraindications
+      - dosage
+      - exposureAdvice
+      - family
+      - features
+      - id
+      - imageUrls
+      - interactions
+      - isIdentifiable
+      - language
+      - localNames
+      - plantId
+      - preparation
+      - rank
+      - referencePhotos
+      - reviewStatus
+      - safety
+      - safetyVersion
+      - scanId
+      - scientificName
+      - sectionSourceNumbers
+      - similarSpecies
+      - sources
+      - species
+      - summary
+      - synonyms
+      - toxicity
+      - unverifiedNames
+      - useDetails
+      - uses
+    Profile:
+      type: object
+      description: Serializes an `AccountState`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        displayName:
+          type: string
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        role:
+          enum:
+          - user
+          - moderator
+          type: string
+          x-spec-enum-id: 9fe77243b302b1cf
+        createdAt:
+          type: string
+          format: date-time
+        planState:
+          $ref: '#/components/schemas/PlanState'
+      required:
+      - createdAt
+      - displayName
+      - email
+      - id
+      - language
+      - planState
+      - role
+    Quota:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        used:
+          type: integer
+        limit:
+          type: integer
+        remaining:
+          type: integer
+      required:
+      - limit
+      - remaining
+      - used
+    ReferencePhoto:
+      type: object
+      description: Describes `ReferencePhotoData`.
+      properties:
+        imageKey:
+          type: string
+          format: uuid
+        url:
+          type: string
+        author:
+          type: string
+        licence:
+          type: string
+        sourcePage:
+          type: string
+      required:
+      - author
+      - imageKey
+      - licence
+      - sourcePage
+      - url
+    Scan:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - identified
+          - uncertain
+          - no_plant
+          type: string
+          x-spec-enum-id: 756d03ad8e864fa5
+        imageKey:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        confidence:
+          type: number
+          format: double
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        poisonWarnings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Candidate'
+        photoTip:
+          enum:
+          - blank
+          - dark
+          - blurred
+          - not_plant
+          - unknown_plant
+          - null
+          type: string
+          x-spec-enum-id: d0da3a7e600f4fd6
+          nullable: true
+        isDemo:
+          type: boolean
+        result:
+          allOf:
+          - $ref: '#/components/schemas/PlantResult'
+          nullable: true
+      required:
+      - candidates
+      - confidence
+      - createdAt
+      - id
+      - imageKey
+      - isDemo
+      - language
+      - photoTip
+      - poisonWarnings
+      - result
+      - status
+    ScanResponse:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        scan:
+          $ref: '#/components/schemas/Scan'
+        planState:
+          $ref: '#/components/schemas/PlanState'
+      required:
+      - planState
+      - scan
+    SectionSourceNumbers:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        uses:
+          type: array
+          items:
+            type: integer
+        preparation:
+          type: array
+          items:
+            type: integer
+        dosage:
+          type: array
+          items:
+            type: integer
+        safety:
+          type: array
+          items:
+            type: integer
+      required:
+      - dosage
+      - preparation
+      - safety
+      - uses
+    Session:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        token:
+          type: string
+        isNewProfile:
+          type: boolean
+        profile:
+          $ref: '#/components/schemas/Profile'
+      required:
+      - isNewProfile
+      - profile
+      - token
+    SimilarSpecies:
+      type: object
+      description: '`plantId`, `commonName` and `toxicity` are null for a species
+        outside the catalog.'
+      properties:
+        plantId:
+          type: string
+          nullable: true
+        scientificName:
+          type: string
+        commonName:
+          type: string
+          nullable: true
+        toxicity:
+          enum:
+          - poisonous
+          - caution
+          - low_risk
+          - not_documented
+          - null
+          type: string
+          x-spec-enum-id: 70325d3535c535ee
+          nullable: true
+        difference:
+          type: string
+      required:
+      - commonName
+      - difference
+      - plantId
+      - scientificName
+      - toxicity
+    Source:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        number:
+          type: integer
+        shortName:
+          type: string
+        citation:
+          type: string
+        url:
+          type: string
+          nullable: true
+      required:
+      - citation
+      - number
+      - shortName
+      - url
+    Term:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+        label:
+          type: string
+        synonyms:
+          type: array
+          items:
+            type: string
+          description: For a drug class, the names of example medicines.
+      required:
+      - id
+      - label
+      - synonyms
+    UploadedImage:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        imageKey:
+          type: string
+          format: uuid
+      required:
+      - imageKey
+    UseDetail:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        title:
+          type: string
+        text:
+          type: string
+        evidence:
+          enum:
+          - clinical_data
+          - small_studies
+          - official_monograph
+          - traditional
+          type: string
+          x-spec-enum-id: 6e648426d0795d5a
+        evidenceLabel:
+          type: string
+        treatmentNotice:
+          type: string
+          nullable: true
+        sourceNumbers:
+          type: array
+          items:
+            type: integer
+      required:
+      - evidence
+      - evidenceLabel
+      - sourceNumbers
+      - text
+      - title
+      - treatmentNotice
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,8 @@
+from django.urls import path
+
+from scans.views import ScanListView, ScanView
+
+urlpatterns = [
+    path("scans", ScanListView.as_view()),
+    path("scans/<uuid:id>", ScanView.as_view()),
+]

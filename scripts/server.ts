@@ -1,0 +1,72 @@
+// Runs the Python server's commands and processes with the development settings.
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+export const API_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/api');
+
+// npm runs a script in the package's directory and reports the caller's in INIT_CWD.
+const CALLER_DIRECTORY = process.env.INIT_CWD ?? process.cwd();
+
+export type Variables = Record<string, string>;
+
+export interface ServerProcess {
+  name: string;
+  command: string;
+  cwd: string;
+  env: NodeJS.ProcessEnv;
+}
+
+export function getPythonPath(): string {
+  const pythonPath = path.join(API_DIRECTORY, '.venv/bin/python');
+  if (!existsSync(pythonPath)) {
+    console.error("The server's packages are missing. Run: poetry --directory apps/api install");
+    process.exit(1);
+  }
+  return pythonPath;
+}
+
+export function buildServerEnvironment(variables: Variables = {}): NodeJS.ProcessEnv {
+  const { ASSET_DIRECTORY } = process.env;
+  return {
+    ...process.env,
+    ...(ASSET_DIRECTORY && { ASSET_DIRECTORY: path.resolve(CALLER_DIRECTORY, ASSET_DIRECTORY) }),
+    DJANGO_SETTINGS_MODULE: 'dev.settings',
+    ...variables,
+  };
+}
+
+/** Runs a Django command in the caller's directory and returns its exit code. */
+export function runManageCommand(commandArguments: string[], variables: Variables = {}): number {
+  const { status } = spawnSync(
+    getPythonPath(),
+    [path.join(API_DIRECTORY, 'manage.py'), ...commandArguments],
+    { cwd: CALLER_DIRECTORY, env: buildServerEnvironment(variables), stdio: 'inherit' },
+  );
+  return status ?? 1;
+}
+
+/** Lists the API process and the Celery workers, for `concurrently`. */
+export function listServerProcesses(
+  host: string,
+  port: number,
+  variables: Variables = {},
+): ServerProcess[] {
+  const worker = 'celery --app config --quiet worker --without-gossip --without-mingle';
+  const modules = {
+    api: `uvicorn config.asgi:application --host ${host} --port ${port} --lifespan off --no-access-log`,
+    models: `${worker} --hostname models --queues scans,advisor --pool solo`,
+    background: `${worker} --hostname background --queues email,maintenance --pool threads`,
+  };
+  return Object.entries(modules).map(([name, module]) => buildProcess(name, module, variables));
+}
+
+export function buildProcess(name: string, module: string, variables: Variables): ServerProcess {
+  return {
+    name,
+    command: `"${getPythonPath()}" -m ${module}`,
+    cwd: API_DIRECTORY,
+    env: buildServerEnvironment(variables),
+  };
+}
