@@ -127,6 +127,11 @@ contraindications:
     under_age_years: 18
     sources:
       anvisa: Persea americana Mill., p. 150
+    note:
+      en: This concerns the leaf taken as a medicine.
+      fr: Cela concerne la feuille prise comme remède.
+      sw: Hili linahusu majani yanayotumiwa kama dawa.
+      pt: Refere-se à folha tomada como remédio.
   - topic: allergy
     level: contraindicated
     sources:

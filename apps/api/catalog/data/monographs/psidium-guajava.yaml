@@ -172,11 +172,21 @@ contraindications:
     level: contraindicated
     sources:
       anvisa: Psidium guajava L., p. 167
+    note:
+      en: This concerns the leaf taken as a medicine.
+      fr: Cela concerne la feuille prise comme remède.
+      sw: Hili linahusu majani yanayotumiwa kama dawa.
+      pt: Refere-se à folha tomada como remédio.
   - topic: children
     level: contraindicated
     under_age_years: 12
     sources:
       anvisa: Psidium guajava L., p. 167
+    note:
+      en: This concerns the leaf taken as a medicine.
+      fr: Cela concerne la feuille prise comme remède.
+      sw: Hili linahusu majani yanayotumiwa kama dawa.
+      pt: Refere-se à folha tomada como remédio.
   - topic: allergy
     level: contraindicated
     sources:
@@ -185,9 +195,19 @@ contraindications:
     level: contraindicated
     sources:
       anvisa: Psidium guajava L., p. 167
+    note:
+      en: This concerns the leaf taken as a medicine.
+      fr: Cela concerne la feuille prise comme remède.
+      sw: Hili linahusu majani yanayotumiwa kama dawa.
+      pt: Refere-se à folha tomada como remédio.
   - topic: heart_disease
     level: contraindicated
     sources:
       anvisa: Psidium guajava L., p. 167
+    note:
+      en: This concerns the leaf taken as a medicine.
+      fr: Cela concerne la feuille prise comme remède.
+      sw: Hili linahusu majani yanayotumiwa kama dawa.
+      pt: Refere-se à folha tomada como remédio.
 review:
   status: model_written

@@ -105,11 +105,21 @@ contraindications:
     level: contraindicated
     sources:
       anvisa: Punica granatum L., p. 168
+    note:
+      en: This concerns the peel and the bark.
+      fr: Cela concerne la peau du fruit et l’écorce.
+      sw: Hili linahusu ganda na gome.
+      pt: Refere-se à casca do fruto e à do tronco.
   - topic: children
     level: contraindicated
     under_age_years: 18
     sources:
       anvisa: Punica granatum L., p. 168
+    note:
+      en: This concerns the peel and the bark.
+      fr: Cela concerne la peau du fruit et l’écorce.
+      sw: Hili linahusu ganda na gome.
+      pt: Refere-se à casca do fruto e à do tronco.
   - topic: allergy
     level: contraindicated
     sources:

@@ -120,11 +120,21 @@ contraindications:
     level: contraindicated
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: children
     level: contraindicated
     under_age_years: 12
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: allergy
     level: contraindicated
     sources:
@@ -143,22 +153,47 @@ contraindications:
     level: caution
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: liver_disease
     level: caution
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: diabetes
     level: caution
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: hypertension
     level: caution
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: seizure_history
     level: caution
     sources:
       anvisa: Rosmarinus officinalis L., p. 170
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
 interactions:
   - drug_class: liver_metabolised_medicines
     effect: possible_interaction

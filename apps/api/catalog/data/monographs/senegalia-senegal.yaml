@@ -42,7 +42,7 @@ similar_species:
     difference:
       en: Egyptian thorn has long straight thorns in pairs and round yellow flower heads.
       fr: Le gommier rouge a de longues épines droites par paires et des fleurs en boules jaunes.
-      sw: Mti huu una miiba mirefu iliyonyooka miwili miwili na maua ya njano ya mviringo.
+      sw: Vachellia nilotica una miiba mirefu iliyonyooka miwili miwili na maua ya njano ya mviringo.
       pt: A acácia-do-nilo tem espinhos compridos e direitos aos pares e flores em bolas amarelas.
 toxicity: caution
 hazards:

@@ -42,15 +42,15 @@ similar_species:
     difference:
       en: Popcorn senna has dark brown buds at the tip of its spikes, pods without wings and leaves that smell of burnt popcorn.
       fr: Ce séné a des boutons brun foncé au sommet des épis, des gousses sans ailes et des feuilles qui sentent le maïs grillé.
-      sw: Mmea huu una vichipukizi vya kahawia iliyokolea kwenye ncha ya maua, maganda yasiyo na mabawa na majani yanayonuka kama bisi zilizoungua.
+      sw: Senna didymobotrya una vichipukizi vya kahawia iliyokolea kwenye ncha ya maua, maganda yasiyo na mabawa na majani yanayonuka kama bisi zilizoungua.
       pt: Esta sena tem botões castanho-escuros na ponta das espigas, vagens sem asas e folhas com cheiro a pipoca queimada.
 toxicity: caution
 hazards:
   - text:
-      en: All parts are reported to be poisonous if swallowed, and the plant is a strong purge. It is poisonous to goats, and the bark is used to kill fish.
-      fr: Toutes les parties sont signalées comme toxiques si on les avale, et la plante purge fortement. Elle est toxique pour les chèvres, et l’écorce sert à tuer les poissons.
-      sw: Sehemu zote zinaripotiwa kuwa na sumu zikimezwa, na mmea huendesha tumbo sana. Ni sumu kwa mbuzi, na gome hutumiwa kuua samaki.
-      pt: Todas as partes são dadas como tóxicas se engolidas, e a planta é um purgante forte. É tóxica para as cabras, e a casca serve para matar peixes.
+      en: All parts are reported to be poisonous if swallowed, and the plant acts as a purge. It is poisonous to goats, and the bark is used to kill fish.
+      fr: Toutes les parties sont signalées comme toxiques si on les avale, et la plante purge. Elle est toxique pour les chèvres, et l’écorce sert à tuer les poissons.
+      sw: Sehemu zote zinaripotiwa kuwa na sumu zikimezwa, na mmea huendesha tumbo. Ni sumu kwa mbuzi, na gome hutumiwa kuua samaki.
+      pt: Todas as partes são dadas como tóxicas se engolidas, e a planta é purgante. É tóxica para as cabras, e a casca serve para matar peixes.
     sources:
       pfaf: LatinName=Senna+alata; Known hazards
       duke: ETHNO=75535, 74759

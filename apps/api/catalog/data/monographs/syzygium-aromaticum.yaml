@@ -144,11 +144,21 @@ contraindications:
     level: caution
     sources:
       who_v2: 'Flos Caryophylli: Other precautions'
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: children
     level: contraindicated
     sources:
       who_v2: 'Flos Caryophylli: Other precautions'
       clove_oil_smpc: Overdose
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: allergy
     level: contraindicated
     note:

@@ -34,9 +34,9 @@ similar_species:
   - scientific_name: Acokanthera oppositifolia
     difference:
       en: The deadly bushman's poison has similar purple fruits and paired leaves, but it has milky sap and each leaf ends in a sharp point.
-      fr: Cet arbuste mortel a des fruits violets et des feuilles par paires semblables, mais sa sève est laiteuse et chaque feuille finit en pointe piquante.
+      fr: Acokanthera oppositifolia, un arbuste mortel, a des fruits violets et des feuilles par paires semblables, mais sa sève est laiteuse et chaque feuille finit en pointe piquante.
       sw: Msunguti, wenye sumu ya kuua, una matunda ya zambarau na majani yanayofanana, lakini una utomvu mweupe na kila jani huishia kwa ncha inayochoma.
-      pt: Este arbusto mortal tem frutos roxos e folhas aos pares parecidos, mas a seiva é leitosa e cada folha acaba num bico que pica.
+      pt: Acokanthera oppositifolia, um arbusto mortal, tem frutos roxos e folhas aos pares parecidos, mas a seiva é leitosa e cada folha acaba num bico que pica.
 toxicity: not_documented
 uses:
   - conditions: [diarrhoea, stomach_pain]

@@ -55,7 +55,7 @@ similar_species:
     difference:
       en: The deadly rosary pea has similar leaves, but it is a thin climber, and its short pods hold bright red seeds with a black spot.
       fr: Le pois rouge, mortel, a des feuilles semblables, mais c’est une liane fine dont les gousses courtes portent des graines rouge vif à tache noire.
-      sw: Mmea huu wenye sumu ya kuua una majani yanayofanana, lakini ni mtambaa mwembamba, na maganda yake mafupi yana mbegu nyekundu zenye doa jeusi.
+      sw: Abrus precatorius wenye sumu ya kuua una majani yanayofanana, lakini ni mtambaa mwembamba, na maganda yake mafupi yana mbegu nyekundu zenye doa jeusi.
       pt: O jequiriti, que é mortal, tem folhas parecidas, mas é uma trepadeira fina, com vagens curtas e sementes vermelhas com uma pinta preta.
 toxicity: caution
 hazards:

@@ -38,7 +38,7 @@ similar_species:
     difference:
       en: This wound herb is lower, with rough, unlobed leaves and much smaller yellow flowers.
       fr: Cette herbe à plaies est plus basse, avec des feuilles rêches non lobées et des fleurs jaunes bien plus petites.
-      sw: Mmea huu wa vidonda ni mfupi zaidi, wenye majani yanayokwaruza yasiyo na ndewe na maua madogo zaidi ya njano.
+      sw: Aspilia africana ni mfupi zaidi, wenye majani yanayokwaruza yasiyo na ndewe na maua madogo zaidi ya njano.
       pt: Esta erva das feridas é mais baixa, com folhas ásperas sem lobos e flores amarelas muito mais pequenas.
 toxicity: caution
 hazards:

@@ -152,14 +152,29 @@ contraindications:
     level: contraindicated
     sources:
       medicinenet_fenugreek: Special precautions
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: children
     level: contraindicated
     sources:
       medicinenet_fenugreek: Special precautions
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: diabetes
     level: caution
     sources:
       medicinenet_fenugreek: Special precautions
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: allergy
     level: contraindicated
     note:

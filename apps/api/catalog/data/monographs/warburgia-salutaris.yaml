@@ -46,9 +46,9 @@ similar_species:
   - scientific_name: Acokanthera oppositifolia
     difference:
       en: The deadly bushman's poison also has glossy leaves and purple fruit. Its leaves grow in opposite pairs and it has milky sap; pepper-bark has neither.
-      fr: Cet arbuste mortel a lui aussi des feuilles luisantes et des fruits violets. Mais ses feuilles sont opposées par paires et sa sève est laiteuse, contrairement au warburgia.
+      fr: Acokanthera oppositifolia, un arbuste mortel, a lui aussi des feuilles luisantes et des fruits violets. Mais ses feuilles sont opposées par paires et sa sève est laiteuse, contrairement au warburgia.
       sw: Msunguti, wenye sumu ya kuua, pia una majani yanayong'aa na matunda ya zambarau. Majani yake huota mawili mawili na una utomvu mweupe; msokonoi hauna sifa hizo.
-      pt: Este arbusto mortal também tem folhas brilhantes e frutos roxos. Mas as folhas nascem aos pares e a seiva é leitosa, ao contrário da chibaha.
+      pt: Acokanthera oppositifolia, um arbusto mortal, também tem folhas brilhantes e frutos roxos. Mas as folhas nascem aos pares e a seiva é leitosa, ao contrário da chibaha.
 toxicity: caution
 hazards:
   - text:

@@ -40,7 +40,7 @@ similar_species:
     difference:
       en: The edible Cape gooseberry has single yellow flowers with dark spots and a much larger yellow fruit. Do not eat the small red berries of ashwagandha.
       fr: Le coqueret du Pérou, comestible, a des fleurs jaunes isolées à taches sombres et un fruit jaune bien plus gros. Ne mangez pas les petites baies rouges de l’ashwagandha.
-      sw: Mmea huu unaoliwa una maua ya njano moja moja yenye madoa meusi na tunda kubwa zaidi la njano. Usile vitunda vyekundu vya ashwagandha.
+      sw: Physalis peruviana, ambao huliwa, una maua ya njano moja moja yenye madoa meusi na tunda kubwa zaidi la njano. Usile vitunda vyekundu vya ashwagandha.
       pt: A fisális comestível tem flores amarelas isoladas, com manchas escuras, e um fruto amarelo muito maior. Não coma as pequenas bagas vermelhas da ashwagandha.
 toxicity: caution
 hazards:

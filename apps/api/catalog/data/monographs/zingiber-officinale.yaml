@@ -61,7 +61,7 @@ similar_species:
     difference:
       en: The deadly flame lily has smooth, V-shaped tubers with no ginger smell. It climbs by curled leaf tips and has red and yellow flowers.
       fr: Le lis glorieux, mortel, a des tubercules lisses en V, sans odeur de gingembre. Il grimpe par le bout enroulé de ses feuilles et a des fleurs rouge et jaune.
-      sw: Mmea huu wenye sumu ya kuua una viazi laini vya umbo la V visivyonukia tangawizi. Hupanda kwa ncha za majani zilizojikunja na una maua mekundu na ya njano.
+      sw: Gloriosa superba wenye sumu ya kuua una viazi laini vya umbo la V visivyonukia tangawizi. Hupanda kwa ncha za majani zilizojikunja na una maua mekundu na ya njano.
       pt: A gloriosa, que é mortal, tem tubérculos lisos em V, sem cheiro a gengibre. Trepa pelas pontas enroladas das folhas e tem flores vermelhas e amarelas.
 toxicity: caution
 hazards:
@@ -167,11 +167,21 @@ contraindications:
     level: contraindicated
     sources:
       anvisa: Zingiber officinale Roscoe, p. 214
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: children
     level: contraindicated
     under_age_years: 18
     sources:
       anvisa: Zingiber officinale Roscoe, p. 214
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: allergy
     level: contraindicated
     sources:
@@ -180,10 +190,20 @@ contraindications:
     level: contraindicated
     sources:
       anvisa: Zingiber officinale Roscoe, p. 214
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: hypertension
     level: contraindicated
     sources:
       anvisa: Zingiber officinale Roscoe, p. 214
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: peptic_ulcer
     level: contraindicated
     note:
@@ -197,6 +217,11 @@ contraindications:
     level: caution
     sources:
       who_v1: 'Rhizoma Zingiberis: General'
+    note:
+      en: This concerns its use as a medicine.
+      fr: Cela concerne son usage comme remède.
+      sw: Hili linahusu matumizi yake kama dawa.
+      pt: Refere-se ao seu uso como remédio.
   - topic: surgery
     level: caution
     note:

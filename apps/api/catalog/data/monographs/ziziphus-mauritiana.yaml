@@ -46,7 +46,7 @@ similar_species:
     difference:
       en: Christ's thorn has whitish twigs and leaves that are green and nearly hairless underneath.
       fr: L’épine du Christ a des rameaux blanchâtres et des feuilles vertes et presque sans poils dessous.
-      sw: Mti huu una vitawi vyeupe na majani ya kijani yasiyo na manyoya upande wa chini.
+      sw: Ziziphus spina-christi una vitawi vyeupe na majani ya kijani yasiyo na manyoya upande wa chini.
       pt: O espinho-de-cristo tem ramos esbranquiçados e folhas verdes e quase sem pelos por baixo.
 toxicity: not_documented
 uses:
