@@ -1,0 +1,158 @@
+scientific_name: Citrus aurantiifolia
+family: Rutaceae
+synonyms: [Citrus aurantifolia]
+regions: [north, west, central, east, southern]
+local_names:
+  en:
+    lime: pfaf
+    key lime: pfaf
+  fr:
+    citron vert: unverified
+    limettier: unverified
+    lime: pfaf
+  sw:
+    mdimu: pfaf
+    ndimu: unverified
+  pt:
+    limeira: unverified
+    lima: unverified
+    limão-galego: unverified
+  yo:
+    osan wewe: unverified
+  ha:
+    lemun tsami: unverified
+  ig:
+    oroma nkirisi: unverified
+  ak:
+    ankaatwadee: unverified
+  ki:
+    ndimũ: wiktionary2023
+summary:
+  en: The small sour lime goes into countless West African remedies. Its juice can burn skin in the
+    sun and may strengthen some medicines.
+  fr: Le petit citron vert entre dans d'innombrables remèdes d'Afrique de l'Ouest. Son jus peut brûler
+    la peau au soleil et renforcer certains médicaments.
+  sw: Ndimu hutumiwa katika dawa nyingi sana za Afrika Magharibi. Maji yake yanaweza kuunguza ngozi
+    juani na kuongeza nguvu ya baadhi ya dawa.
+  pt: A pequena lima azeda entra em inúmeros remédios da África Ocidental. O sumo pode queimar a pele
+    ao sol e reforçar alguns medicamentos.
+features:
+  en: A small, twiggy tree with short sharp thorns. The small, fragrant leaves have narrowly winged
+    stalks, and the flowers are white. The round, thin-skinned fruit is 3 to 5 cm across and green,
+    turning yellow.
+  fr: Petit arbre touffu aux épines courtes et acérées. Les petites feuilles parfumées ont un pétiole
+    étroitement ailé, et les fleurs sont blanches. Le fruit rond, à peau fine, mesure 3 à 5 cm ; il
+    est vert, puis jaunit.
+  sw: Mti mdogo wenye vitawi vingi na miiba mifupi mikali. Majani madogo yenye harufu yana vikonyo
+    vyenye mabawa membamba, na maua ni meupe. Tunda la mviringo lenye ganda jembamba lina sentimita
+    3 hadi 5, ni la kijani kisha njano.
+  pt: Pequena árvore de muitos ramos, com espinhos curtos e afiados. As pequenas folhas perfumadas
+    têm o pé com asas estreitas, e as flores são brancas. O fruto redondo, de casca fina, mede 3 a
+    5 cm; é verde e depois amarela.
+similar_species:
+  - scientific_name: Citrus limon
+    difference:
+      en: The lemon is larger and oval, with a thick peel and a nipple at the end.
+      fr: Le citron est plus gros et ovale, à peau épaisse, avec un mamelon au bout.
+      sw: Limau ni kubwa zaidi, la umbo la yai, lenye ganda nene na chuchu nchani.
+      pt: O limão é maior e oval, de casca grossa, com um bico na ponta.
+toxicity: caution
+hazards:
+  - text:
+      en: Juice or peel on the skin can cause a rash, and in sunlight painful burns and blisters.
+        Wash it off before going into the sun.
+      fr: Le jus ou le zeste sur la peau peut donner une éruption et, au soleil, des brûlures et des
+        cloques douloureuses. Rincez-le avant d'aller au soleil.
+      sw: Maji au ganda kwenye ngozi vinaweza kuleta upele, na kwenye jua kuunguza na kuleta malengelenge.
+        Osha ngozi kabla ya kwenda juani.
+      pt: O sumo ou a casca na pele podem causar erupção e, ao sol, queimaduras e bolhas dolorosas.
+        Lave a pele antes de ir para o sol.
+    sources:
+      startribune: Whole article
+      cpcs: toxic plant table
+uses:
+  - conditions: [common_cold, headache]
+    parts: [leaf, fruit]
+    evidence: traditional
+    text:
+      en: The leaves are used for colds and headache, and the juice is added to cold remedies.
+      fr: Les feuilles servent contre le rhume et le mal de tête, et le jus s'ajoute aux remèdes du
+        rhume.
+      sw: Majani hutumiwa kwa mafua na maumivu ya kichwa, na maji yake huongezwa katika dawa za mafua.
+      pt: As folhas usam-se na constipação e na dor de cabeça, e o sumo junta-se a remédios para a
+        constipação.
+    sources:
+      pfaf: LatinName=Citrus+aurantiifolia
+      duke: ETHNO=751
+  - conditions: [sore_throat, mouth_care, nausea]
+    evidence: traditional
+    text:
+      en: In West Africa lime is recorded for sore throat, mouth thrush and nausea.
+      fr: En Afrique de l'Ouest, il est cité contre le mal de gorge, le muguet et les nausées.
+      sw: Afrika Magharibi ndimu imerekodiwa kwa maumivu ya koo, utando wa kinywa na kichefuchefu.
+      pt: Na África Ocidental a lima está registada para a dor de garganta, os sapinhos e as náuseas.
+    sources:
+      duke: ETHNO=77324, 49922, 57406
+  - conditions: [jaundice, sexually_transmitted_infection]
+    evidence: traditional
+    text:
+      en: Records from Ghana also name jaundice and gonorrhoea.
+      fr: Des relevés du Ghana citent aussi la jaunisse et la gonorrhée.
+      sw: Kumbukumbu za Ghana zinataja pia manjano na kisonono.
+      pt: Registos do Gana referem também a icterícia e a gonorreia.
+    sources:
+      duke: ETHNO=57402, 26820
+preparations:
+  - conditions: [common_cold, headache]
+    part: leaf
+    method: infusion
+    route: internal
+    text:
+      en: The leaves are steeped in hot water and drunk as a tea.
+      fr: Les feuilles sont infusées dans l'eau chaude et bues en tisane.
+      sw: Majani hulowekwa katika maji ya moto na kunywewa kama chai.
+      pt: As folhas ficam em infusão em água quente e bebem-se como chá.
+    sources:
+      pfaf: LatinName=Citrus+aurantiifolia
+contraindications:
+  - topic: pregnancy
+    level: contraindicated
+    note:
+      en: This applies to the leaves, which are part of a mixture reported to cause miscarriage.
+      fr: Cela concerne les feuilles, qui entrent dans un mélange signalé comme abortif.
+      sw: Hii inahusu majani, ambayo yamo katika mchanganyiko ulioripotiwa kuharibu mimba.
+      pt: Aplica-se às folhas, que entram numa mistura referida como abortiva.
+    sources:
+      pfaf: LatinName=Citrus+aurantiifolia
+interactions:
+  - drug_class: liver_metabolised_medicines
+    effect: possible_interaction
+    text:
+      en: Like grapefruit, lime may raise the blood level of some heart, cancer and pain medicines.
+      fr: Comme le pamplemousse, le citron vert peut élever le taux sanguin de certains médicaments
+        du cœur, du cancer et de la douleur.
+      sw: Kama balungi, ndimu inaweza kuongeza kiwango cha baadhi ya dawa za moyo, saratani na maumivu
+        kwenye damu.
+      pt: Como a toranja, a lima pode aumentar o nível no sangue de alguns medicamentos do coração,
+        do cancro e da dor.
+    sources:
+      cmha: Whole page
+      bailey: Introduction
+literature:
+  startribune:
+    short_name: Star Tribune
+    citation: 'Star Tribune. Margarita dermatitis: limes plus sunshine can lead to painful burn (interviews
+      with dermatologists)'
+    url: https://www.startribune.com/margarita-dermatitis-limes-plus-sunshine-can-lead-to-painful-burn/315390381/
+  cmha:
+    short_name: CMHA Ontario
+    citation: Canadian Mental Health Association, Ontario. Grapefruit associated with serious drug
+      reactions
+    url: https://ontario.cmha.ca/news/grapefruit-associated-with-serious-drug-reactions/
+  bailey:
+    short_name: Bailey, CMAJ
+    citation: 'Bailey D et al. Grapefruit-medication interactions: forbidden fruit or avoidable consequences?
+      Canadian Medical Association Journal'
+    url: https://pmc.ncbi.nlm.nih.gov/articles/PMC3589309
+review:
+  status: model_written

@@ -1,0 +1,110 @@
+scientific_name: Citrus
+rank: genus
+family: Rutaceae
+regions: [north, west, central, east, southern]
+local_names:
+  en:
+    citrus: unverified
+    citrus tree: unverified
+  fr:
+    agrume: unverified
+    agrumes: unverified
+  sw:
+    jamii ya michungwa: unverified
+  pt:
+    citrino: unverified
+    citrinos: unverified
+summary:
+  en: Lemon, lime, orange and grapefruit trees look much alike without their fruit. Check which one
+    you have, because some change the strength of medicines.
+  fr: Sans leurs fruits, citronniers, limettiers, orangers et pamplemoussiers se ressemblent beaucoup.
+    Vérifiez lequel vous avez, car certains modifient la force des médicaments.
+  sw: Mlimau, mdimu, mchungwa na mbalungi hufanana sana bila matunda. Hakikisha ni upi ulio nao, kwa
+    sababu baadhi hubadilisha nguvu ya dawa.
+  pt: Sem fruto, limoeiros, limeiras, laranjeiras e toranjeiras são muito parecidos. Confirme qual
+    tem, porque alguns alteram a força dos medicamentos.
+features:
+  en: Small evergreen trees, often thorny. The glossy leaves show tiny oil dots against the light
+    and smell of citrus when crushed; the leaf stalk often has wings. Scented white flowers give fruits
+    with juicy segments.
+  fr: Petits arbres toujours verts, souvent épineux. Les feuilles luisantes montrent de minuscules
+    points d'huile à contre-jour et sentent l'agrume une fois froissées ; le pétiole est souvent ailé.
+    Les fleurs blanches parfumées donnent des fruits à quartiers juteux.
+  sw: Miti midogo yenye majani mwaka mzima, mara nyingi yenye miiba. Majani yanayong'aa huonyesha
+    vitone vya mafuta kwenye mwanga na hunukia yakifikichwa; kikonyo mara nyingi kina mabawa. Maua
+    meupe yenye harufu hutoa matunda yenye vipande vya maji.
+  pt: Pequenas árvores sempre verdes, muitas vezes espinhosas. As folhas brilhantes mostram pontinhos
+    de óleo contra a luz e cheiram a citrino quando esmagadas; o pé da folha costuma ter asas. As
+    flores brancas perfumadas dão frutos de gomos sumarentos.
+toxicity: caution
+hazards:
+  - text:
+      en: Juice or peel on the skin can cause a rash, and in sunlight painful burns and blisters.
+        Wash it off before going into the sun.
+      fr: Le jus ou le zeste sur la peau peut donner une éruption et, au soleil, des brûlures et des
+        cloques douloureuses. Rincez-le avant d'aller au soleil.
+      sw: Maji au ganda kwenye ngozi vinaweza kuleta upele, na kwenye jua kuunguza na kuleta malengelenge.
+        Osha ngozi kabla ya kwenda juani.
+      pt: O sumo ou a casca na pele podem causar erupção e, ao sol, queimaduras e bolhas dolorosas.
+        Lave a pele antes de ir para o sol.
+    sources:
+      startribune: Whole article
+      cpcs: toxic plant table
+uses:
+  - conditions: [common_cold, sore_throat]
+    parts: [fruit, leaf]
+    evidence: traditional
+    text:
+      en: Lime and lemon are home remedies for colds, and lime for a sore throat.
+      fr: Le citron vert et le citron sont des remèdes familiaux contre le rhume, et le citron vert
+        contre le mal de gorge.
+      sw: Ndimu na limau ni dawa za nyumbani za mafua, na ndimu pia kwa maumivu ya koo.
+      pt: A lima e o limão são remédios caseiros para a constipação, e a lima para a dor de garganta.
+    sources:
+      pfaf: LatinName=Citrus+aurantiifolia
+      duke: ETHNO=45376, 12498
+contraindications:
+  - topic: pregnancy
+    level: contraindicated
+    note:
+      en: 'This applies to leaf remedies: lime leaves are part of a mixture reported to cause miscarriage.'
+      fr: 'Cela concerne les remèdes de feuilles : celles du limettier entrent dans un mélange signalé
+        comme abortif.'
+      sw: 'Hii inahusu dawa za majani: majani ya mdimu yamo katika mchanganyiko ulioripotiwa kuharibu
+        mimba.'
+      pt: 'Aplica-se aos remédios de folhas: as da limeira entram numa mistura referida como abortiva.'
+    sources:
+      pfaf: LatinName=Citrus+aurantiifolia
+interactions:
+  - drug_class: liver_metabolised_medicines
+    effect: interaction
+    text:
+      en: Grapefruit can raise the blood level of more than 85 medicines, sometimes dangerously. Bitter
+        orange, pomelo and lime can do the same. Ask a pharmacist.
+      fr: Le pamplemousse peut élever le taux sanguin de plus de 85 médicaments, parfois dangereusement.
+        L'orange amère, le pomélo et le citron vert peuvent faire de même. Demandez à un pharmacien.
+      sw: Balungi linaweza kuongeza kiwango cha zaidi ya dawa 85 kwenye damu, wakati mwingine kwa
+        hatari. Danzi, pomelo na ndimu vinaweza kufanya hivyo pia. Muulize mfamasia.
+      pt: A toranja pode aumentar o nível no sangue de mais de 85 medicamentos, por vezes de forma
+        perigosa. A laranja-azeda, o pomelo e a lima podem fazer o mesmo. Pergunte a um farmacêutico.
+    sources:
+      bailey: Introduction
+      cmha: Whole page
+literature:
+  startribune:
+    short_name: Star Tribune
+    citation: 'Star Tribune. Margarita dermatitis: limes plus sunshine can lead to painful burn (interviews
+      with dermatologists)'
+    url: https://www.startribune.com/margarita-dermatitis-limes-plus-sunshine-can-lead-to-painful-burn/315390381/
+  bailey:
+    short_name: Bailey, CMAJ
+    citation: 'Bailey D et al. Grapefruit-medication interactions: forbidden fruit or avoidable consequences?
+      Canadian Medical Association Journal'
+    url: https://pmc.ncbi.nlm.nih.gov/articles/PMC3589309
+  cmha:
+    short_name: CMHA Ontario
+    citation: Canadian Mental Health Association, Ontario. Grapefruit associated with serious drug
+      reactions
+    url: https://ontario.cmha.ca/news/grapefruit-associated-with-serious-drug-reactions/
+review:
+  status: model_written
