@@ -104,10 +104,10 @@ children_under_age:
   sw: watoto chini ya miaka {age}
   pt: crianças com menos de {age} anos
 topics_not_documented:
-  en: not documented. Do not use without a health worker's advice.
-  fr: non documenté. Ne pas utiliser sans l'avis d'un soignant.
-  sw: hakuna taarifa. Usitumie bila ushauri wa mhudumu wa afya.
-  pt: não documentado. Não use sem o conselho de um profissional de saúde.
+  en: not documented. Do not use it as a remedy.
+  fr: non documenté. Ne l'utilisez pas comme remède.
+  sw: hakuna taarifa. Usiutumie kama dawa.
+  pt: não documentado. Não a use como remédio.
 interactions_documented:
   en: "**Medicines:** this plant may interact with {drug_classes}. Other medicines are not documented. Ask a pharmacist before you combine them."
   fr: "**Médicaments\u00a0:** interaction possible avec {drug_classes}. Le reste n'est pas documenté. Demandez à un pharmacien avant de les associer."

@@ -27,13 +27,13 @@ SAFETY_FIELDS = {
 
 def render_safety(context: RenderContext) -> str:
     """Return the verdict, the hazards and the gaps. Contraindications are a separate list."""
-    verdict = render_toxicity(context)
-    hazards = format_bullets(render_hazards(context))
-    # "Ask before use" would contradict the verdict on a poisonous plant.
-    if context.monograph.toxicity == "poisonous":
-        return join_paragraphs(verdict, hazards)
+    is_poisonous = context.monograph.toxicity == "poisonous"
     return join_paragraphs(
-        verdict, hazards, render_missing_topics(context), render_interaction_summary(context)
+        render_toxicity(context),
+        format_bullets(render_hazards(context)),
+        render_missing_topics(context),
+        # The summary's advice on combining would contradict the verdict on a poisonous plant.
+        "" if is_poisonous else render_interaction_summary(context),
     )
 
 
