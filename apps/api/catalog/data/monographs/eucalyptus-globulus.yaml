@@ -8,8 +8,6 @@ local_names:
   fr:
     gommier bleu: moreau_fr
     eucalyptus globuleux: unverified
-  sw:
-    mkaratusi wa buluu: unverified
   pt:
     eucalipto-comum: unverified
   am:

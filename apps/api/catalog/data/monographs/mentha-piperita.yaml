@@ -7,7 +7,6 @@ local_names:
   fr:
     menthe poivrée: wikidata2016
   sw:
-    mnanaa mkali: unverified
     pepamenti: unverified
   pt:
     hortelã-pimenta: wikidata2016
@@ -21,8 +20,8 @@ summary:
   fr: La tisane de menthe poivrée est un remède courant contre l'indigestion et les gaz. Elle peut
     aggraver les brûlures d'estomac, et son huile essentielle ne doit jamais toucher le visage d'un
     jeune enfant.
-  sw: Chai ya mnanaa mkali ni dawa maarufu ya tumbo kujaa na gesi. Inaweza kuzidisha kiungulia, na
-    mafuta yake makali yasipakwe kamwe usoni mwa mtoto mdogo.
+  sw: Chai ya pepamenti ni dawa maarufu ya tumbo kujaa na gesi. Inaweza kuzidisha kiungulia, na mafuta
+    yake makali yasipakwe kamwe usoni mwa mtoto mdogo.
   pt: O chá de hortelã-pimenta é um remédio comum para a má digestão e os gases. Pode piorar a azia,
     e o seu óleo nunca deve tocar na cara de uma criança pequena.
 features:
@@ -53,7 +52,7 @@ hazards:
         Too much oil can cause a slow heartbeat, shaking and unsteady walking.
       fr: Gardez l'huile de menthe poivrée hors de portée des enfants et n'en mettez jamais sur le
         visage ou le nez d'un petit. Un excès peut ralentir le cœur, faire trembler et tituber.
-      sw: Weka mafuta ya mnanaa mkali mbali na watoto, wala usiyapake usoni au puani mwa mtoto mdogo.
+      sw: Weka mafuta ya pepamenti mbali na watoto, wala usiyapake usoni au puani mwa mtoto mdogo.
         Mafuta mengi yanaweza kupunguza mapigo ya moyo na kuleta kutetemeka na kuyumba.
       pt: Guarde o óleo de hortelã-pimenta longe das crianças e nunca o ponha na cara ou no nariz
         de uma criança pequena. Em excesso, pode abrandar o coração e causar tremores e falta de equilíbrio.
@@ -64,8 +63,8 @@ hazards:
         liver and kidney damage.
       fr: La menthe poivrée peut aggraver les brûlures d'estomac et l'irriter. De fortes doses ont
         été associées à des atteintes du foie et des reins.
-      sw: Mnanaa mkali unaweza kuzidisha kiungulia na kuchubua tumbo. Vipimo vikubwa vimehusishwa
-        na madhara ya ini na figo.
+      sw: Pepamenti inaweza kuzidisha kiungulia na kuchubua tumbo. Vipimo vikubwa vimehusishwa na
+        madhara ya ini na figo.
       pt: A hortelã-pimenta pode piorar a azia e irritar o estômago. Doses altas foram associadas
         a danos no fígado e nos rins.
     sources:
@@ -151,7 +150,7 @@ contraindications:
     note:
       en: It may reduce breast milk.
       fr: Elle peut diminuer le lait maternel.
-      sw: Unaweza kupunguza maziwa ya mama.
+      sw: Inaweza kupunguza maziwa ya mama.
       pt: Pode diminuir o leite materno.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
@@ -231,7 +230,7 @@ interactions:
         and felodipine.
       fr: La menthe poivrée peut augmenter le taux ou l'effet de médicaments de la tension comme la
         nifédipine et la félodipine.
-      sw: Mnanaa mkali unaweza kuongeza kiwango au nguvu ya dawa za presha kama nifedipine na felodipine.
+      sw: Pepamenti inaweza kuongeza kiwango au nguvu ya dawa za presha kama nifedipine na felodipine.
       pt: A hortelã-pimenta pode aumentar o nível ou o efeito de medicamentos da tensão como a nifedipina
         e a felodipina.
     sources:
@@ -241,7 +240,7 @@ interactions:
     text:
       en: Peppermint may slow the body's breakdown of ciclosporin.
       fr: La menthe poivrée peut ralentir l'élimination de la ciclosporine.
-      sw: Mnanaa mkali unaweza kuchelewesha mwili kuvunja ciclosporin.
+      sw: Pepamenti inaweza kuchelewesha mwili kuvunja ciclosporin.
       pt: A hortelã-pimenta pode atrasar a eliminação da ciclosporina.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
@@ -250,7 +249,7 @@ interactions:
     text:
       en: Peppermint may reduce the iron that the body takes in.
       fr: La menthe poivrée peut réduire l'absorption du fer.
-      sw: Mnanaa mkali unaweza kupunguza madini ya chuma yanayoingia mwilini.
+      sw: Pepamenti inaweza kupunguza madini ya chuma yanayoingia mwilini.
       pt: A hortelã-pimenta pode reduzir a absorção do ferro.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131

@@ -10,8 +10,6 @@ local_names:
     menthe verte: unverified
     menthe en épi: moreau_fr
     menthe douce: unverified
-  sw:
-    mnanaa wa kijani: unverified
   pt:
     hortelã-verde: wikidata2016
     hortelã-comum: unverified
@@ -45,7 +43,7 @@ similar_species:
         smell.
       fr: La menthe poivrée a des feuilles plus foncées à pétiole net, des tiges souvent violacées
         et une odeur de menthol plus forte.
-      sw: Mnanaa mkali una majani ya rangi nzito yenye vikonyo, mashina ambayo mara nyingi ni ya zambarau,
+      sw: Pepamenti ina majani ya rangi nzito yenye vikonyo, mashina ambayo mara nyingi ni ya zambarau,
         na harufu kali ya mentholi.
       pt: A hortelã-pimenta tem folhas mais escuras com pé visível, caules muitas vezes arroxeados
         e cheiro mais forte a mentol.

@@ -30,7 +30,7 @@ summary:
     facilement et se ressemblent : les mises en garde de la menthe poivrée sont donc données ici pour
     toutes.'
   sw: Minanaa ni mimea yenye harufu nzuri inayonywewa kama chai kwa ajili ya tumbo. Huchanganyika
-    kwa urahisi na hufanana, kwa hiyo maonyo ya mnanaa mkali yametolewa hapa kwa yote.
+    kwa urahisi na hufanana, kwa hiyo maonyo ya pepamenti yametolewa hapa kwa yote.
   pt: As hortelãs são ervas aromáticas que se bebem em chá para o estômago. Cruzam-se facilmente e
     são parecidas, por isso os avisos da hortelã-pimenta valem aqui para todas.
 features:
@@ -62,7 +62,7 @@ hazards:
         Too much oil can cause a slow heartbeat, shaking and unsteady walking.
       fr: Gardez l'huile de menthe poivrée hors de portée des enfants et n'en mettez jamais sur le
         visage ou le nez d'un petit. Un excès peut ralentir le cœur, faire trembler et tituber.
-      sw: Weka mafuta ya mnanaa mkali mbali na watoto, wala usiyapake usoni au puani mwa mtoto mdogo.
+      sw: Weka mafuta ya pepamenti mbali na watoto, wala usiyapake usoni au puani mwa mtoto mdogo.
         Mafuta mengi yanaweza kupunguza mapigo ya moyo na kuleta kutetemeka na kuyumba.
       pt: Guarde o óleo de hortelã-pimenta longe das crianças e nunca o ponha na cara ou no nariz
         de uma criança pequena. Em excesso, pode abrandar o coração e causar tremores e falta de equilíbrio.
@@ -73,8 +73,8 @@ hazards:
         liver and kidney damage.
       fr: La menthe poivrée peut aggraver les brûlures d'estomac et l'irriter. De fortes doses ont
         été associées à des atteintes du foie et des reins.
-      sw: Mnanaa mkali unaweza kuzidisha kiungulia na kuchubua tumbo. Vipimo vikubwa vimehusishwa
-        na madhara ya ini na figo.
+      sw: Pepamenti inaweza kuzidisha kiungulia na kuchubua tumbo. Vipimo vikubwa vimehusishwa na
+        madhara ya ini na figo.
       pt: A hortelã-pimenta pode piorar a azia e irritar o estômago. Doses altas foram associadas
         a danos no fígado e nos rins.
     sources:
@@ -95,7 +95,7 @@ uses:
       en: Both peppermint and spearmint leaves are used for indigestion and wind.
       fr: Les feuilles de menthe poivrée comme de menthe verte s'emploient contre l'indigestion et
         les gaz.
-      sw: Majani ya mnanaa mkali na ya mnanaa wa kijani hutumiwa kwa tumbo kujaa na gesi.
+      sw: Majani ya pepamenti na ya mnanaa wa kijani hutumiwa kwa tumbo kujaa na gesi.
       pt: As folhas da hortelã-pimenta e da hortelã-verde usam-se para a má digestão e os gases.
     sources:
       who_v2: 'Folium Menthae Piperitae: Medicinal uses'
@@ -116,7 +116,7 @@ contraindications:
     note:
       en: It may reduce breast milk.
       fr: Elle peut diminuer le lait maternel.
-      sw: Unaweza kupunguza maziwa ya mama.
+      sw: Inaweza kupunguza maziwa ya mama.
       pt: Pode diminuir o leite materno.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
@@ -196,7 +196,7 @@ interactions:
         and felodipine.
       fr: La menthe poivrée peut augmenter le taux ou l'effet de médicaments de la tension comme la
         nifédipine et la félodipine.
-      sw: Mnanaa mkali unaweza kuongeza kiwango au nguvu ya dawa za presha kama nifedipine na felodipine.
+      sw: Pepamenti inaweza kuongeza kiwango au nguvu ya dawa za presha kama nifedipine na felodipine.
       pt: A hortelã-pimenta pode aumentar o nível ou o efeito de medicamentos da tensão como a nifedipina
         e a felodipina.
     sources:
@@ -206,7 +206,7 @@ interactions:
     text:
       en: Peppermint may slow the body's breakdown of ciclosporin.
       fr: La menthe poivrée peut ralentir l'élimination de la ciclosporine.
-      sw: Mnanaa mkali unaweza kuchelewesha mwili kuvunja ciclosporin.
+      sw: Pepamenti inaweza kuchelewesha mwili kuvunja ciclosporin.
       pt: A hortelã-pimenta pode atrasar a eliminação da ciclosporina.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
@@ -215,7 +215,7 @@ interactions:
     text:
       en: Peppermint may reduce the iron that the body takes in.
       fr: La menthe poivrée peut réduire l'absorption du fer.
-      sw: Mnanaa mkali unaweza kupunguza madini ya chuma yanayoingia mwilini.
+      sw: Pepamenti inaweza kupunguza madini ya chuma yanayoingia mwilini.
       pt: A hortelã-pimenta pode reduzir a absorção do ferro.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131

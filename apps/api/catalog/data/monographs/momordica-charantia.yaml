@@ -21,8 +21,6 @@ local_names:
     ejinrin: duke
   ak:
     nyanya: unverified
-  ig:
-    alo-ose: unverified
 summary:
   en: Bitter melon is a climbing plant used as a vegetable and a remedy. It has caused coma and fits
     in children by dropping their blood sugar, and it is dangerous in pregnancy.

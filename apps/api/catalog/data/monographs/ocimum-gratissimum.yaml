@@ -15,7 +15,6 @@ local_names:
     gros basilic: unverified
     basilic de Ceylan: unijos_ocimum
   sw:
-    kivumbasi kikubwa: unverified
     kivumbasi: unverified
   pt:
     manjericão-africano: unverified
@@ -45,8 +44,8 @@ summary:
   fr: 'Le basilic africain, très parfumé, sert en cuisine et contre les maux de ventre, le rhume et
     la fièvre. Ses feuilles servent aussi à déclencher l''accouchement : ce n''est pas un remède pour
     femme enceinte.'
-  sw: Kivumbasi kikubwa ni mrehani wa Afrika wenye harufu kali, unaotumiwa kwenye supu na kwa tumbo,
-    mafua na homa. Majani yake pia hutumiwa kuanzisha uchungu, kwa hiyo si dawa ya mjamzito.
+  sw: Kivumbasi ni mrehani wa Afrika wenye harufu kali, unaotumiwa kwenye supu na kwa tumbo, mafua
+    na homa. Majani yake pia hutumiwa kuanzisha uchungu, kwa hiyo si dawa ya mjamzito.
   pt: O manjericão-africano, de cheiro forte, usa-se em sopas e para a barriga, a constipação e a
     febre. As folhas também se usam para provocar o parto, por isso não é remédio para grávidas.
 features:
