@@ -10,8 +10,6 @@ local_names:
     caïlcédrat: unverified
     acajou du Sénégal: pfaf
     acajou: pfaf
-  sw:
-    mkangazi: unverified
   pt:
     bissilão: pfaf
     mogno-africano: unverified
