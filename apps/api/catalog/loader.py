@@ -5,13 +5,12 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
-from typing import Any
 
 from catalog.data_files import CatalogError, Violation, read_data_file
 from catalog.phrases import Phrases
 from catalog.rules import find_violations
 from catalog.schema import Monograph, Source
-from catalog.vocabulary import Vocabulary
+from catalog.vocabulary import Condition, DrugClass, Term, Vocabulary
 from core.text import normalize_text
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -74,12 +73,16 @@ def list_monograph_paths(data_directory: Path = DEFAULT_DATA_DIRECTORY) -> list[
 
 
 def load_vocabulary(data_directory: Path = DEFAULT_DATA_DIRECTORY) -> Vocabulary:
-    terms_by_field: dict[str, Any] = {
-        name: read_data_file(data_directory / "vocabulary" / f"{name}.yaml", field.annotation)
-        for name, field in Vocabulary.model_fields.items()
-        if field.annotation
-    }
-    return Vocabulary(**terms_by_field)
+    directory = data_directory / "vocabulary"
+    return Vocabulary(
+        conditions=read_data_file(directory / "conditions.yaml", dict[str, Condition]),
+        drug_classes=read_data_file(directory / "drug_classes.yaml", dict[str, DrugClass]),
+        parts=read_data_file(directory / "parts.yaml", dict[str, Term]),
+        methods=read_data_file(directory / "methods.yaml", dict[str, Term]),
+        contraindication_topics=read_data_file(
+            directory / "contraindication_topics.yaml", dict[str, Term]
+        ),
+    )
 
 
 def load_sources(data_directory: Path = DEFAULT_DATA_DIRECTORY) -> dict[str, Source]:

@@ -11,7 +11,6 @@ local_names:
   fr:
     pois rouge: unverified
     liane réglisse: unverified
-    réglisse: duke
   sw:
     mturituri: unverified
   pt:

@@ -12,7 +12,6 @@ local_names:
     cardo-do-visco: unverified
   ar:
     addad: unverified
-    dad: lesiteinfo2020
 summary:
   en: A stemless thistle of North Africa. Its sweet root tempts children, and it is one of the deadliest plants of the region.
   fr: Un chardon sans tige d'Afrique du Nord. Sa racine sucrée tente les enfants, et c'est l'une des plantes les plus mortelles de la région.

@@ -13,10 +13,8 @@ local_names:
   pt:
     vinca-de-Madagáscar: unverified
     beijo-de-mulata: unverified
-    boa-noite: unverified
   mg:
     vonenina: wiktionary2023
-    tonga: wiktionary2023
 summary:
   en: A garden flower from Madagascar that gives hospitals two cancer drugs. The plant itself is poisonous and is no home treatment.
   fr: Une fleur de jardin venue de Madagascar, dont on tire deux médicaments contre le cancer. La plante elle-même est toxique et n'est pas un remède maison.
