@@ -130,7 +130,7 @@ interactions:
         dawa nyingi.
       pt: Em laboratório, extratos de rooibos travaram enzimas do fígado que eliminam muitos medicamentos.
     sources:
-      sahp2023: chapter 5, section 8.1
+      sahp2023: chapter 5, section 8.1.11
   - drug_class: antidiabetics
     effect: possible_interaction
     text:
@@ -143,7 +143,7 @@ interactions:
       pt: Em laboratório, os extratos travaram as enzimas que eliminam alguns comprimidos da diabetes,
         como as sulfonilureias.
     sources:
-      sahp2023: chapter 5, section 8.1
+      sahp2023: chapter 5, section 8.1.11
   - drug_class: statins
     effect: possible_interaction
     text:
@@ -152,6 +152,6 @@ interactions:
       sw: Maabarani, rooibos ilipunguza kasi ya kimeng'enya kinachoondoa atorvastatin.
       pt: Em laboratório, os extratos travaram uma enzima que elimina a atorvastatina.
     sources:
-      sahp2023: chapter 5, section 8.1
+      sahp2023: chapter 5, section 8.1.11
 review:
   status: model_written

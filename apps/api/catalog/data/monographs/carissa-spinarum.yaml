@@ -4,16 +4,17 @@ synonyms: [Carissa edulis]
 regions: [west, central, east, southern]
 local_names:
   en:
-    simple-spined num-num: unverified
+    simple-spined num-num: orwa2009
     bush plum: unverified
     Egyptian carissa: usda_plants
   fr:
     carissa: unverified
   sw:
+    mtanda-mboo: orwa2009
     mtandamboo: unverified
     mugariga: unverified
   am:
-    agam: unverified
+    agam: orwa2009
   om:
     hagamsa: unverified
   ki:
@@ -21,7 +22,7 @@ local_names:
   luo:
     ochuoga: unverified
   lg:
-    omuyonza: unverified
+    muyonza: orwa2009
   sn:
     mudyabveni: unverified
 summary:
@@ -34,18 +35,18 @@ summary:
   pt: Um arbusto espinhoso de bagas comestíveis, famoso pela chávena de Loliondo, na Tanzânia. Verificou-se
     que essa bebida não funciona, e ninguém deve parar os seus medicamentos por ela.
 features:
-  en: A scrambling shrub with milky sap and stiff thorns in pairs. The small, leathery leaves are
+  en: A scrambling shrub with milky sap and stiff, straight thorns. The small, leathery leaves are
     glossy and opposite. Sweet-scented white flowers, pink outside, give berries that ripen from red
     to purple-black.
-  fr: Arbuste sarmenteux à latex blanc et à épines raides par paires. Les petites feuilles coriaces
+  fr: Arbuste sarmenteux à latex blanc et à épines raides et droites. Les petites feuilles coriaces
     sont luisantes et opposées. Les fleurs blanches parfumées, roses dehors, donnent des baies qui
     passent du rouge au noir violacé.
-  sw: Kichaka kinachotambaa chenye utomvu mweupe na miiba migumu kwa jozi. Majani madogo magumu hung'aa
-    na hukaa kwa kuelekeana. Maua meupe yenye harufu nzuri, ya waridi nje, hutoa matunda yanayoiva
+  sw: Kichaka kinachotambaa chenye utomvu mweupe na miiba migumu iliyonyooka. Majani madogo magumu
+    hung'aa na hukaa kwa kuelekeana. Maua meupe yenye harufu nzuri, ya waridi nje, hutoa matunda yanayoiva
     kutoka mekundu hadi meusi.
-  pt: Arbusto trepador de seiva leitosa e espinhos rijos aos pares. As pequenas folhas rijas são brilhantes
-    e opostas. As flores brancas e perfumadas, rosadas por fora, dão bagas que passam de vermelhas
-    a negro-arroxeadas.
+  pt: Arbusto trepador de seiva leitosa e espinhos rijos e direitos. As pequenas folhas rijas são
+    brilhantes e opostas. As flores brancas e perfumadas, rosadas por fora, dão bagas que passam de
+    vermelhas a negro-arroxeadas.
 similar_species:
   - scientific_name: Acokanthera schimperi
     difference:
@@ -102,6 +103,9 @@ contraindications:
     sources:
       duke: ETHNO=168
 literature:
+  orwa2009:
+    short_name: Agroforestree 2009
+    citation: 'Orwa C et al. Agroforestry Database 4.0: Carissa edulis. 2009'
   plusnews2012:
     short_name: PlusNews 2012
     citation: 'IRIN PlusNews. Tanzania: popular herbal cure-all "ineffective". 2 August 2012'

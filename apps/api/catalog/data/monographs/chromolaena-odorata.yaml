@@ -22,14 +22,14 @@ local_names:
   zu:
     usandanezwe: unverified
 summary:
-  en: This invasive roadside bush is best known as first aid for bleeding cuts. Its safety as a drink
-    is not established, so keep it to the skin.
+  en: 'This invasive roadside bush is best known as first aid for bleeding cuts. Do not drink it:
+    it contains substances that can cause cancer.'
   fr: 'Ce buisson envahissant des bords de route est surtout connu comme premier soin des coupures
-    qui saignent. Sa sécurité en boisson n''est pas établie : réservez-le à la peau.'
-  sw: Kichaka hiki vamizi cha kando ya barabara kinajulikana zaidi kama huduma ya kwanza kwa majeraha
-    yanayotoka damu. Usalama wa kukinywa haujathibitishwa, hivyo kitumie kwenye ngozi tu.
-  pt: Este arbusto invasor das bermas é conhecido sobretudo como primeiro socorro em cortes que sangram.
-    A segurança de o beber não está estabelecida, por isso use-o só na pele.
+    qui saignent. Ne le buvez pas : il contient des substances qui peuvent causer le cancer.'
+  sw: 'Kichaka hiki vamizi cha kando ya barabara kinajulikana zaidi kama huduma ya kwanza kwa majeraha
+    yanayotoka damu. Usikinywe: kina kemikali zinazoweza kusababisha saratani.'
+  pt: 'Este arbusto invasor das bermas é conhecido sobretudo como primeiro socorro em cortes que sangram.
+    Não o beba: contém substâncias que podem causar cancro.'
 features:
   en: A tangled shrub, 2 to 3 m tall, with branches in opposite pairs. The triangular leaves have
     three strong veins and coarse teeth, and smell sharp when crushed. Tufted white or pale mauve
@@ -54,7 +54,15 @@ similar_species:
         kali na matunda meusi.
       pt: A lantana, venenosa, tem caules quadrados com picos, folhas ásperas, flores de cores vivas
         e bagas pretas.
-toxicity: not_documented
+toxicity: caution
+hazards:
+  - text:
+      en: The plant contains pyrrolizidine alkaloids, poisons that can cause cancer.
+      fr: La plante contient des alcaloïdes pyrrolizidiniques, des poisons qui peuvent causer le cancer.
+      sw: Mmea huu una sumu ya pyrrolizidine, inayoweza kusababisha saratani.
+      pt: A planta contém alcaloides pirrolizidínicos, venenos que podem causar cancro.
+    sources:
+      wikipedia2012: Introduction; Toxicity
 uses:
   - conditions: [wound, burn, skin_complaints]
     evidence: traditional
@@ -87,6 +95,10 @@ contraindications:
     sources:
       duke: ETHNO=21667, 81231
 literature:
+  wikipedia2012:
+    short_name: Wikipedia
+    citation: Wikipedia. Chromolaena odorata, revision of 22 March 2012
+    url: https://en.wikipedia.org/wiki/Chromolaena_odorata?oldid=483316912
   obiorah2025:
     short_name: Obiorah 2025
     citation: Obiorah PC et al. Phytochemical, wound healing and toxicological profiles of the methanol
