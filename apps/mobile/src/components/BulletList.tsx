@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, spacing } from '@/theme';
 
+import { CitedText } from './CitedText';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 interface BulletListProps {
   items: readonly string[];
@@ -20,7 +20,7 @@ export function BulletList({ items, icon, color = 'brand' }: BulletListProps): R
           <View style={styles.marker}>
             <Icon name={icon ?? 'ellipse'} size={icon ? 20 : 7} color={color} />
           </View>
-          <Text style={styles.text}>{item}</Text>
+          <CitedText style={styles.text}>{item}</CitedText>
         </View>
       ))}
     </View>

@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+import { StyleSheet, Text, View } from 'react-native';
+import MarkdownDisplay, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
 import { colors, fonts, spacing, typography } from '@/theme';
+
+import { styleCitations } from './CitedText';
 
 // An allowlist: images, links, HTML and code stay literal text, so nothing is fetched or opened.
 const parser = MarkdownIt('zero').enable([
@@ -14,10 +16,18 @@ const parser = MarkdownIt('zero').enable([
   'newline',
 ]);
 
+const rules: RenderRules = {
+  text: (node, _children, _parents, _styles, inheritedStyle) => (
+    <Text key={node.key} style={inheritedStyle}>
+      {styleCitations(node.content)}
+    </Text>
+  ),
+};
+
 export const Markdown = memo(function Markdown({ children }: { children: string }): ReactElement {
   return (
     <View>
-      <MarkdownDisplay markdownit={parser} style={markdownStyles}>
+      <MarkdownDisplay markdownit={parser} rules={rules} style={markdownStyles}>
         {children}
       </MarkdownDisplay>
     </View>

@@ -18,6 +18,7 @@ const SEVERITIES = {
   info: { icon: 'information-circle', fill: 'brandTint', accent: 'brand', isAlert: false },
   success: { icon: 'checkmark-circle', fill: 'brandTint', accent: 'brand', isAlert: false },
   offline: { icon: 'cloud-offline', fill: 'offlineFill', accent: 'text', isAlert: false },
+  unknown: { icon: 'help-circle', fill: 'neutralFill', accent: 'text', isAlert: false },
   warning: { icon: 'alert-circle', fill: 'warningFill', accent: 'warning', isAlert: false },
   error: { icon: 'alert-circle', fill: 'dangerTint', accent: 'danger', isAlert: true },
   urgent: { icon: 'warning', fill: 'danger', accent: 'onDanger', isAlert: true },

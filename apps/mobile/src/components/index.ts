@@ -6,6 +6,7 @@ export * from './Card';
 export * from './CheckboxRow';
 export * from './Chip';
 export * from './ChipRow';
+export * from './CitedText';
 export * from './ConfirmDialog';
 export * from './DisclaimerFooter';
 export * from './EmergencyButton';

@@ -1,4 +1,5 @@
 export * from './formatters';
 export * from './instance';
 export * from './languages';
+export * from './text';
 export * from './useErrorMessages';

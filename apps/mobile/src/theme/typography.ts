@@ -36,6 +36,7 @@ export const typography = {
   bodySmall: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17 },
   badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 17 },
+  citation: { fontFamily: fonts.bold, fontSize: 12 },
 } as const;
 
 export type TextVariant = keyof typeof typography;

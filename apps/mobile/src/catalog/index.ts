@@ -1,0 +1,2 @@
+export type { Catalog } from './catalogStorage';
+export { useCatalog } from './useCatalog';

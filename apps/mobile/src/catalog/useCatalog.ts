@@ -1,0 +1,62 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { ApiError } from '@/api';
+import { useLanguage } from '@/i18n';
+import { useAccount, useApi, useIsSignedIn } from '@/session';
+
+import { type Catalog, readCatalog, type StoredCatalog, writeCatalog } from './catalogStorage';
+import { downloadCatalog } from './downloadCatalog';
+
+const REVALIDATION_INTERVAL_MS = 60 * 60 * 1000;
+
+export interface CatalogState {
+  /** In another language while the active one has not been downloaded. */
+  catalog: Catalog | undefined;
+  /** Why the last download failed, or why none can start. */
+  error: Error | null;
+  isDownloading: boolean;
+  retryDownload?: () => void;
+}
+
+/** Returns the catalog on the phone at once, and revalidates it in the background. */
+export function useCatalog(): CatalogState {
+  const queryClient = useQueryClient();
+  const api = useApi();
+  const isSignedIn = useIsSignedIn();
+  const language = useLanguage();
+  const { storage } = useAccount();
+
+  const storedKey = ['catalog', language, 'stored'];
+  const stored = useQuery({
+    queryKey: storedKey,
+    queryFn: () => readCatalog(storage, language),
+    staleTime: Infinity,
+  });
+
+  const download = useQuery({
+    queryKey: ['catalog', language, 'download'],
+    enabled: isSignedIn && !stored.isPending,
+    staleTime: REVALIDATION_INTERVAL_MS,
+    queryFn: async () => {
+      const update = await downloadCatalog(api, language, queryClient.getQueryData(storedKey));
+      if (!update) return null;
+      // The ETag is withheld until the write succeeds, so that a failed write is repeated.
+      queryClient.setQueryData<StoredCatalog>(storedKey, { ...update, etag: null });
+      await writeCatalog(storage, update);
+      queryClient.setQueryData<StoredCatalog>(storedKey, update);
+      return null;
+    },
+  });
+
+  const catalog = stored.data?.catalog;
+  if (!isSignedIn) {
+    const error = catalog || stored.isPending ? null : new ApiError('not_authenticated');
+    return { catalog, error, isDownloading: false };
+  }
+  return {
+    catalog,
+    error: download.error,
+    isDownloading: download.isFetching,
+    retryDownload: () => void download.refetch(),
+  };
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Text, type TextProps } from './Text';
+
+const CITATION_PATTERN = /((?:\[\d+\])+)/;
+
+export function formatCitations(sourceNumbers: readonly number[]): string {
+  return sourceNumbers.map((number) => `[${number}]`).join('');
+}
+
+/** Sets source numbers such as "[2]" in small green type, so that none is read as an amount. */
+export function styleCitations(text: string): ReactNode[] {
+  return text.split(CITATION_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} variant="citation" color="brand">
+        {part}
+      </Text>
+    ),
+  );
+}
+
+interface CitedTextProps extends TextProps {
+  children: string;
+  sourceNumbers?: readonly number[];
+}
+
+export function CitedText({
+  children,
+  sourceNumbers = [],
+  ...textProps
+}: CitedTextProps): ReactElement {
+  const text = `${children} ${formatCitations(sourceNumbers)}`.trim();
+  return <Text {...textProps}>{styleCitations(text)}</Text>;
+}

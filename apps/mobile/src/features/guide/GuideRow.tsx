@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Card,
+  getThumbnailPath,
+  Icon,
+  Illustration,
+  MediaImage,
+  Text,
+  ToxicityBadge,
+} from '@/components';
+import { markIfUnverified, type Plant, PlantName, useOpenGuidePlant } from '@/plants';
+import { colors, radii, sizes, spacing } from '@/theme';
+
+interface GuideRowProps {
+  plant: Plant;
+  matchedName?: string;
+}
+
+export const GuideRow = memo(function GuideRow({
+  plant,
+  matchedName,
+}: GuideRowProps): ReactElement {
+  const { t } = useTranslation('guide');
+  const openGuidePlant = useOpenGuidePlant();
+  const [photo] = plant.referencePhotos;
+  const placeholder = <Illustration name="plant" size={48} />;
+  const isUnverified =
+    matchedName !== undefined && markIfUnverified(plant, matchedName) !== matchedName;
+  const isNameVisible = matchedName === plant.commonName || matchedName === plant.scientificName;
+
+  return (
+    <Card
+      isCompact
+      onPress={() => openGuidePlant(plant.plantId)}
+      style={[styles.row, plant.toxicity === 'poisonous' && styles.poisonous]}
+    >
+      {photo ? (
+        <MediaImage
+          path={getThumbnailPath(photo)}
+          fallback={placeholder}
+          style={styles.thumbnail}
+        />
+      ) : (
+        <View style={styles.thumbnail}>{placeholder}</View>
+      )}
+      <View style={styles.details}>
+        <PlantName commonName={plant.commonName} scientificName={plant.scientificName} />
+        {matchedName && (isUnverified || !isNameVisible) ? (
+          <Text variant="labelSmall" color="brand">
+            {t(isUnverified ? 'row.unverifiedName' : 'row.matchedName', { name: matchedName })}
+          </Text>
+        ) : null}
+        <ToxicityBadge toxicity={plant.toxicity} />
+      </View>
+      {plant.isIdentifiable && (
+        <View accessible role="img" aria-label={t('scanner.known')} style={styles.scannerMark}>
+          <Icon name="scan" size={18} />
+        </View>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  poisonous: { borderColor: colors.dangerOutline },
+  thumbnail: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.brandTint,
+  },
+  details: { flex: 1, gap: spacing.xs },
+  scannerMark: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api';
+import { useCatalog } from '@/catalog';
+import { Badge, Notice } from '@/components';
+import { LOCALES, useFormatters } from '@/i18n';
+import { LeadPhoto, PlantPage, useOpenGuidePlant } from '@/plants';
+import { getScanPhotoPath } from '@/scans';
+
+import { DeleteScanButton } from './DeleteScanButton';
+import { formatCandidateNames, listPoisonWarnings } from './poisonWarnings';
+import { ScanNotices } from './ScanNotices';
+
+interface IdentifiedResultProps {
+  scan: Schemas['Scan'];
+  result: Schemas['PlantResult'];
+}
+
+export function IdentifiedResult({ scan, result }: IdentifiedResultProps): ReactElement {
+  const { t, i18n } = useTranslation('plant');
+  const { formatPercent } = useFormatters();
+  const openGuidePlant = useOpenGuidePlant();
+  const { catalog } = useCatalog();
+
+  const currentPlant = catalog?.plants.find(({ plantId }) => plantId === result.plantId);
+  const hasSafetyChanged =
+    currentPlant !== undefined && currentPlant.safetyVersion !== result.safetyVersion;
+  const hasTranslation = currentPlant !== undefined && catalog?.language !== result.language;
+  const guideAction = {
+    label: t('openCurrentPage'),
+    onPress: () => openGuidePlant(result.plantId),
+  };
+
+  const translateResult = i18n.getFixedT(LOCALES[result.language], 'plant');
+  const poisonousNames = formatCandidateNames(listPoisonWarnings(scan));
+  const warnings = [
+    poisonousNames && translateResult('poisonWarning.message', { names: poisonousNames }),
+    scan.isDemo && translateResult('demo.message'),
+    hasSafetyChanged && translateResult('safetyChanged.message'),
+    translateResult('match.request'),
+  ].filter((warning): warning is string => Boolean(warning));
+
+  return (
+    <PlantPage
+      isScanResult
+      plant={result}
+      language={result.language}
+      warnings={warnings}
+      notices={
+        <>
+          <ScanNotices scan={scan} />
+          {hasSafetyChanged && (
+            <Notice
+              severity={currentPlant.toxicity === 'poisonous' ? 'urgent' : 'warning'}
+              title={t('safetyChanged.title')}
+              message={t('safetyChanged.message')}
+              action={guideAction}
+            />
+          )}
+          {hasTranslation && !hasSafetyChanged && (
+            <Notice
+              severity="info"
+              icon="language"
+              message={t('savedInOtherLanguage')}
+              action={guideAction}
+            />
+          )}
+        </>
+      }
+      photo={
+        <LeadPhoto
+          photo={{ url: getScanPhotoPath(scan) }}
+          isWide={result.toxicity === 'poisonous'}
+        />
+      }
+      badges={
+        <Badge icon="scan" label={t('confidence', { percent: formatPercent(scan.confidence) })} />
+      }
+      closing={<DeleteScanButton scan={scan} />}
+    />
+  );
+}

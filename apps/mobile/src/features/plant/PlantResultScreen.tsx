@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api';
+import { Button, EmergencyButton, EmptyState, ErrorState, Screen } from '@/components';
+import type { RootScreenProps } from '@/navigation/types';
+import { AskAdvisorButton, PlantPageSkeleton } from '@/plants';
+import { useScan } from '@/scans';
+import { useIsSignedIn } from '@/session';
+
+import { IdentifiedResult } from './IdentifiedResult';
+import { NoPlantResult } from './NoPlantResult';
+import { UncertainResult } from './UncertainResult';
+
+export function PlantResultScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PlantResult'>): ReactElement {
+  const { t } = useTranslation('plant');
+  const isSignedIn = useIsSignedIn();
+  const { data: scan, error, refetch } = useScan(route.params.scanId);
+
+  const mainAction = scan?.result ? (
+    <AskAdvisorButton plant={scan.result} />
+  ) : (
+    <Button
+      icon="camera-outline"
+      label={t('retake')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Scan' })}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      headerRight={<EmergencyButton />}
+      isScrollable={!scan?.result}
+      footer={scan && isSignedIn ? mainAction : null}
+    >
+      {scan && <ScanResult scan={scan} />}
+      {scan === null && (
+        <EmptyState
+          illustration="search"
+          title={t('missing.title')}
+          message={t('missing.message')}
+        />
+      )}
+      {scan === undefined &&
+        (error ? (
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <PlantPageSkeleton />
+        ))}
+    </Screen>
+  );
+}
+
+function ScanResult({ scan }: { scan: Schemas['Scan'] }): ReactElement {
+  if (scan.result) return <IdentifiedResult scan={scan} result={scan.result} />;
+  return scan.status === 'no_plant' ? (
+    <NoPlantResult scan={scan} />
+  ) : (
+    <UncertainResult scan={scan} />
+  );
+}

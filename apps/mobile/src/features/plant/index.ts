@@ -1,0 +1,1 @@
+export { PlantResultScreen } from './PlantResultScreen';

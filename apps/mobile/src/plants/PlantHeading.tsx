@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text, ToxicityBadge } from '@/components';
+import type { Language } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { listAlternativeNames } from './localNames';
+import type { Plant } from './types';
+
+interface PlantHeadingProps {
+  plant: Plant;
+  language: Language;
+  badges?: ReactNode;
+}
+
+export function PlantHeading({ plant, language, badges }: PlantHeadingProps): ReactElement {
+  const { t } = useTranslation('plant');
+  const hasCommonName = plant.commonName !== plant.scientificName;
+  const alternativeNames = listAlternativeNames(plant, language);
+
+  return (
+    <View style={styles.heading}>
+      <View>
+        <Text role="heading" variant="title" isItalic={!hasCommonName}>
+          {plant.commonName}
+        </Text>
+        {hasCommonName && (
+          <Text variant="heading" color="brand" isItalic>
+            {plant.scientificName}
+          </Text>
+        )}
+      </View>
+      {alternativeNames.length > 0 && (
+        <Text variant="bodySmall" color="textMedium">
+          {t('names.alternatives', { names: alternativeNames.join(', ') })}
+        </Text>
+      )}
+      <View style={styles.badges}>
+        <ToxicityBadge toxicity={plant.toxicity} />
+        {badges}
+      </View>
+      <Text>{plant.summary}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingVertical: spacing.xxs },
+});
