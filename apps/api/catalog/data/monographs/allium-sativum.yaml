@@ -220,12 +220,12 @@ contraindications:
       who_v1: 'Bulbus Allii Sativi: Warnings'
       pfaf: LatinName=Allium+sativum
   - topic: diabetes
-    level: caution
+    level: contraindicated
     note:
-      en: Do not take garlic extracts made with alcohol.
-      fr: Ne prenez pas d'extraits d'ail à base d'alcool.
-      sw: Usitumie dawa za kitunguu saumu zilizotengenezwa kwa kileo.
-      pt: Não tome extratos de alho feitos com álcool.
+      en: This applies to extracts made with alcohol.
+      fr: Cela concerne les extraits à base d'alcool.
+      sw: Hii inahusu dawa iliyotengenezwa kwa kileo.
+      pt: Aplica-se aos extratos feitos com álcool.
     sources:
       anvisa: Allium sativum L., p. 28
 interactions:

@@ -97,17 +97,6 @@ uses:
       pt: Na pele, as folhas usam-se para amadurecer furúnculos e contra a sarna.
     sources:
       pfaf: LatinName=Annona+muricata
-  - conditions: [insomnia]
-    parts: [leaf]
-    evidence: traditional
-    text:
-      en: The leaves have a name for bringing sleep, and some people simply put them under the pillow.
-      fr: Les feuilles ont la réputation de faire dormir, et certains les glissent simplement sous
-        l'oreiller.
-      sw: Majani yanasifika kwa kuleta usingizi, na baadhi ya watu huyaweka tu chini ya mto.
-      pt: As folhas têm fama de dar sono, e há quem as ponha simplesmente debaixo da almofada.
-    sources:
-      pfaf: LatinName=Annona+muricata
   - conditions: [cancer]
     evidence: traditional
     text:

@@ -12,7 +12,7 @@ local_names:
   sw:
     mtanda-mboo: orwa2009
     mtandamboo: unverified
-    mugariga: unverified
+    mugariga: tanzmed
   am:
     agam: orwa2009
   om:
@@ -92,6 +92,7 @@ uses:
         ministro da Saúde da Tanzânia anunciou em 2012 que os estudos não encontraram benefício.
     sources:
       plusnews2012: Whole article
+      tafori2011: Whole article
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -106,9 +107,17 @@ literature:
   orwa2009:
     short_name: Agroforestree 2009
     citation: 'Orwa C et al. Agroforestry Database 4.0: Carissa edulis. 2009'
+  tanzmed:
+    short_name: TanzMED
+    citation: TanzMED. Carissa edulis na 'miujiza' yake
+    url: https://tanzmed.co.tz/watoto-uzazi/afya-ya-uzazi/item/124-carissa-edulis-na-miujiza-yake.html
   plusnews2012:
     short_name: PlusNews 2012
     citation: 'IRIN PlusNews. Tanzania: popular herbal cure-all "ineffective". 2 August 2012'
     url: https://www.plusnews.org/Report/96013/TANZANIA-Popular-herbal-cure-all-ineffective
+  tafori2011:
+    short_name: Daily News 2011
+    citation: Daily News (Tanzania). Tree used by 'Babu of Loliondo' is nothing new, says the Tanzania
+      Forestry Research Institute. July 2011
 review:
   status: model_written
