@@ -5,8 +5,9 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@formatjs',
   'react-error-boundary',
+  'fast-check',
+  'pure-rand',
 ];
 
 const createProject = (platform) => ({

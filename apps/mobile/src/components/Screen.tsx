@@ -1,11 +1,18 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { borderWidths, colors, screenContentStyle, spacing } from '@/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -14,7 +21,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   hasHeader?: boolean;
   /** False when the child is a list or manages its own scrolling and padding. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollViewInstance>;
+  scrollRef?: Ref<ScreenScrollRef>;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
 }
@@ -29,25 +36,39 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  return (
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  const footerBar = footer ? (
     <View
-      style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}
+      style={styles.footer}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
       {hasHeader && <ScreenHeader leading={isTab ? 'none' : 'back'} {...headerProps} />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {isScrollable ? (
-          <ScrollView
+      {isScrollable ? (
+        <>
+          <KeyboardAwareScrollView
             ref={scrollRef}
+            bottomOffset={footerHeight + spacing.xxl}
             contentContainerStyle={screenContentStyle}
             keyboardShouldPersistTaps="handled"
           >
             {children}
-          </ScrollView>
-        ) : (
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+          {footerBar}
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }
@@ -61,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderTopWidth: borderWidths.hairline,
     borderTopColor: colors.cardOutline,
+    backgroundColor: colors.page,
   },
 });

@@ -10,6 +10,11 @@ import type { Term } from './filterTerms';
 export type GuideFilter =
   { kind: 'all' | 'identifiable' | 'poisonous' } | { kind: 'complaint'; complaintId: string };
 
+const FLAG_FILTERS = [
+  { kind: 'identifiable', icon: 'scan' },
+  { kind: 'poisonous', icon: 'skull' },
+] as const;
+
 interface GuideFiltersProps {
   complaints: readonly Term[];
   filter: GuideFilter;
@@ -23,23 +28,15 @@ export function GuideFilters({ complaints, filter, onChange }: GuideFiltersProps
     ({ id }) => filter.kind === 'complaint' && id === filter.complaintId,
   );
 
-  const createChip = (
-    kind: 'all' | 'identifiable' | 'poisonous',
-    icon?: 'scan' | 'skull',
-  ): ReactElement => (
-    <Chip
-      role="radio"
-      icon={icon}
-      label={t(`filters.${kind}`)}
-      isSelected={filter.kind === kind}
-      onPress={() => onChange({ kind })}
-    />
-  );
-
   return (
     <>
       <ChipRow isScrollable>
-        {createChip('all')}
+        <Chip
+          role="radio"
+          label={t('filters.all')}
+          isSelected={filter.kind === 'all'}
+          onPress={() => onChange({ kind: 'all' })}
+        />
         <Chip
           icon="chevron-down"
           label={
@@ -48,8 +45,16 @@ export function GuideFilters({ complaints, filter, onChange }: GuideFiltersProps
           isSelected={selectedComplaint !== undefined}
           onPress={() => setIsSheetVisible(true)}
         />
-        {createChip('identifiable', 'scan')}
-        {createChip('poisonous', 'skull')}
+        {FLAG_FILTERS.map(({ kind, icon }) => (
+          <Chip
+            key={kind}
+            role="radio"
+            icon={icon}
+            label={t(`filters.${kind}`)}
+            isSelected={filter.kind === kind}
+            onPress={() => onChange({ kind })}
+          />
+        ))}
       </ChipRow>
       <Sheet
         isVisible={isSheetVisible}
