@@ -1,0 +1,3 @@
+export { MediaCache } from './MediaCache';
+export { MediaProvider, useMediaCache } from './MediaProvider';
+export { usePhotoPicker } from './usePhotoPicker';

@@ -1,0 +1,4 @@
+export { connectDeviceState, useIsForeground, useIsOnline } from './deviceState';
+export { ServicesContext, useServices } from './ServicesContext';
+export type * from './types';
+export { useRequiredContext } from './useRequiredContext';

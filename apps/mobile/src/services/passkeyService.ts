@@ -1,0 +1,3 @@
+export interface PasskeyService {
+  isSupported(): boolean;
+}

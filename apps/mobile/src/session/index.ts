@@ -1,0 +1,11 @@
+export {
+  SessionContext,
+  useAccount,
+  useApi,
+  useIsSignedIn,
+  useProfile,
+  useSession,
+  useSessionState,
+} from './hooks';
+export { type Account, Session } from './Session';
+export { PROFILE_QUERY_KEY, useProfileRefresh } from './useProfileRefresh';
