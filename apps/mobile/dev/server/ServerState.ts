@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Schemas } from '@/api';
+
+import { createPlanState } from './fixtures/plans';
+import type { ScanKind } from './fixtures/scans';
+import { HttpError } from './routing';
+
+export interface ServerAccount {
+  profile: Schemas['Profile'];
+  /** Newest first. */
+  scans: Schemas['Scan'][];
+  scansByIdempotencyKey: Map<string, Schemas['Scan']>;
+}
+
+/** The counters and lists of the in-memory server. Tests read and change them directly. */
+export class ServerState {
+  readonly accountsByEmail = new Map<string, ServerAccount>();
+  readonly accountsByToken = new Map<string, ServerAccount>();
+  /** The results of the next scans. While it is empty, results rotate through the canned ones. */
+  nextScanKinds: ScanKind[] = [];
+
+  getOrCreateAccount(email: string): ServerAccount {
+    const account = this.accountsByEmail.get(email) ?? {
+      profile: {
+        id: randomUUID(),
+        email,
+        displayName: email.split('@')[0] ?? email,
+        language: 'en',
+        role: 'user',
+        createdAt: new Date().toISOString(),
+        planState: createPlanState('trial'),
+      },
+      scans: [],
+      scansByIdempotencyKey: new Map(),
+    };
+    this.accountsByEmail.set(email, account);
+    return account;
+  }
+
+  createSession(email: string): Schemas['Session'] {
+    const isNewProfile = !this.accountsByEmail.has(email);
+    const account = this.getOrCreateAccount(email);
+    const token = randomUUID();
+    this.accountsByToken.set(token, account);
+    return { token, isNewProfile, profile: account.profile };
+  }
+}
+
+export function consumeQuota({ profile }: ServerAccount, kind: 'scans' | 'queries'): void {
+  requireQuota({ profile }, kind);
+  profile.planState[kind].used += 1;
+  profile.planState[kind].remaining -= 1;
+}
+
+export function requireQuota(
+  { profile: { planState } }: Pick<ServerAccount, 'profile'>,
+  kind: 'scans' | 'queries',
+): void {
+  if (planState[kind].remaining === 0) throw new HttpError(402, 'quota_exceeded', { planState });
+}

@@ -1,0 +1,10 @@
+import type { Schemas } from '@/api';
+
+import { createResponse, type Routes, type ServerRequest } from '../routing';
+
+export const accountRoutes: Routes = {
+  'GET /me': ({ account }) => createResponse(account.profile),
+
+  'PATCH /me': ({ account, body }: ServerRequest<Schemas['PatchedProfileUpdateRequest']>) =>
+    createResponse(Object.assign(account.profile, body)),
+};

@@ -1,0 +1,3 @@
+import type { Routes } from '../routing';
+
+export const communityRoutes: Routes = {};

@@ -1,0 +1,2 @@
+export { DisclaimerScreen } from './DisclaimerScreen';
+export { OnboardingScreen } from './OnboardingScreen';

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps, IconDisc, Text } from '@/components';
+import { borderWidths, colors, radii, spacing } from '@/theme';
+
+interface CameraNoticeProps {
+  reason: 'undetermined' | 'denied' | 'failed';
+  action: Pick<ButtonProps, 'label' | 'onPress'>;
+  badge: ReactNode;
+  isBusy: boolean;
+  onOpenGallery: () => void;
+}
+
+export function CameraNotice(props: CameraNoticeProps): ReactElement {
+  const { reason, action, badge, isBusy, onOpenGallery } = props;
+  const { t } = useTranslation('scanner');
+  return (
+    <ScrollView style={styles.frame} contentContainerStyle={styles.content}>
+      <View style={styles.badge}>{badge}</View>
+      <View style={styles.explanation}>
+        <IconDisc icon="camera" tone={reason === 'undetermined' ? 'brand' : 'warning'} size={72} />
+        <Text role="heading" variant="heading" align="center">
+          {t(`camera.${reason}.title`)}
+        </Text>
+        <Text color="textMedium" align="center">
+          {t(`camera.${reason}.text`)}
+        </Text>
+      </View>
+      <Button {...action} />
+      <Button
+        variant="outlined"
+        icon="images-outline"
+        label={t('choosePhoto')}
+        isBusy={isBusy}
+        onPress={onOpenGallery}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderRadius: radii.card,
+    borderWidth: borderWidths.outline,
+    borderColor: colors.cardOutline,
+    backgroundColor: colors.surface,
+  },
+  content: { flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.xs },
+  badge: { alignItems: 'center' },
+  explanation: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

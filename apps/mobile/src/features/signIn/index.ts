@@ -1,0 +1,2 @@
+export { SignInCodeScreen } from './SignInCodeScreen';
+export { SignInScreen } from './SignInScreen';
