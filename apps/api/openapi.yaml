@@ -80,6 +80,270 @@ paths:
           description: ''
         '304':
           description: '`If-None-Match` holds the current ETag.'
+  /community:
+    get:
+      operationId: listEntries
+      description: Lists approved entries, most recently published first, without
+        those of hidden authors.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+          minLength: 1
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+      - in: query
+        name: type
+        schema:
+          enum:
+          - remedy
+          - plant
+          type: string
+          x-spec-enum-id: bbd2388d64093049
+          minLength: 1
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEntryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
+    post:
+      operationId: submitEntry
+      description: Submits an entry for moderation. Needs a paid plan.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A UUID that the client repeats in every retry of this request.
+        required: true
+      tags:
+      - community
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryContentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+  /community/{id}:
+    get:
+      operationId: getEntry
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EntryDetail'
+          description: ''
+    put:
+      operationId: editEntry
+      description: Replaces a pending or rejected entry, which becomes pending.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - community
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EntryContentRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+    delete:
+      operationId: deleteEntry
+      description: Deletes or withdraws the caller's entry.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+  /community/{id}/hide-author:
+    post:
+      operationId: hideAuthor
+      description: Removes the entries of this entry's author from the caller's list.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+  /community/{id}/report:
+    post:
+      operationId: reportEntry
+      description: Reports a published entry. A second report by the same member changes
+        nothing.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - community
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+  /community/hidden-authors:
+    get:
+      operationId: listHiddenAuthors
+      description: Lists the authors that the caller has hidden.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHiddenAuthorList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
+  /community/hidden-authors/{id}:
+    delete:
+      operationId: unhideAuthor
+      description: Shows the author with profile `id` again.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+  /community/mine:
+    get:
+      operationId: listOwnEntries
+      description: Lists the caller's entries in every status, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - community
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEntryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
   /health/live:
     get:
       operationId: checkLiveness
@@ -131,6 +395,17 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+    delete:
+      operationId: deleteAccount
+      description: Signs out every device, releases the e-mail address and erases
+        the account's data.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
   /media:
     post:
       operationId: uploadImage
@@ -186,6 +461,121 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+  /moderation:
+    get:
+      operationId: listModerationQueue
+      description: Lists pending entries, longest waiting first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - moderation
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedQueuedEntryList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
+  /moderation/{id}/approve:
+    post:
+      operationId: approveEntry
+      description: Decides an entry. Returns 409 if it has changed since `revision`
+        or is decided.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApprovalRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+  /moderation/{id}/reject:
+    post:
+      operationId: rejectEntry
+      description: Decides an entry. Returns 409 if it has changed since `revision`
+        or is decided.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefusalRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
+          description: ''
+  /moderation/{id}/remove:
+    post:
+      operationId: removeEntry
+      description: Decides an entry. Returns 409 if it has changed since `revision`
+        or is decided.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - moderation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefusalRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Entry'
           description: ''
   /plans:
     get:
@@ -296,8 +686,214 @@ paths:
       responses:
         '204':
           description: No response body
+  /threads:
+    get:
+      operationId: listThreads
+      description: Lists the threads that have a reply, most recently used first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedThreadList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
+    post:
+      operationId: createThread
+      description: Creates an empty thread. Its first question becomes its title.
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewThreadRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+  /threads/{id}:
+    get:
+      operationId: getThread
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+    patch:
+      operationId: updateThread
+      description: Renames the thread, or changes the plant that it is attached to.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedThreadUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Thread'
+          description: ''
+    delete:
+      operationId: deleteThread
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+  /threads/{id}/messages:
+    get:
+      operationId: listMessages
+      description: Lists a thread's messages, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMessageList'
+          description: ''
+        default:
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: An error.
+    post:
+      operationId: askQuestion
+      description: Answers a question. An emergency is answered even at zero quota,
+        and uses none.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          format: uuid
+        description: A UUID that the client repeats in every retry of this request.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - threads
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Exchange'
+          description: ''
 components:
   schemas:
+    ApprovalRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        revision:
+          type: integer
+          description: The revision that the moderator read.
+      required:
+      - revision
+    Author:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
     Candidate:
       type: object
       description: Describes the output of `scans.rendering.render_candidate`.
@@ -371,6 +967,43 @@ components:
       - language
       - plants
       - version
+    CatalogMatch:
+      type: object
+      description: The catalog taxon that `plantName` refers to.
+      properties:
+        plantId:
+          type: string
+        scientificName:
+          type: string
+        toxicity:
+          enum:
+          - poisonous
+          - caution
+          - low_risk
+          - not_documented
+          type: string
+          x-spec-enum-id: 70325d3535c535ee
+      required:
+      - plantId
+      - scientificName
+      - toxicity
+    CatalogWarnings:
+      type: object
+      description: Describes the catalog's warnings, in the reader's language.
+      properties:
+        commonName:
+          type: string
+        safety:
+          type: string
+          description: Markdown.
+        contraindications:
+          type: array
+          items:
+            type: string
+      required:
+      - commonName
+      - contraindications
+      - safety
     CodeRequest:
       type: object
       description: |-
@@ -422,6 +1055,236 @@ components:
       required:
       - code
       - email
+    Entry:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          allOf:
+          - $ref: '#/components/schemas/Author'
+          nullable: true
+          description: Null for a former member.
+        type:
+          enum:
+          - remedy
+          - plant
+          type: string
+          x-spec-enum-id: bbd2388d64093049
+        plantName:
+          type: string
+        catalogMatch:
+          allOf:
+          - $ref: '#/components/schemas/CatalogMatch'
+          nullable: true
+        title:
+          type: string
+        preparation:
+          type: string
+        uses:
+          type: string
+        cautions:
+          type: string
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - removed
+          type: string
+          x-spec-enum-id: dc3e42883c46a411
+        rejectReason:
+          type: string
+          nullable: true
+        reportCount:
+          type: integer
+        revision:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - catalogMatch
+      - cautions
+      - createdAt
+      - id
+      - language
+      - photoKeys
+      - plantName
+      - preparation
+      - rejectReason
+      - reportCount
+      - revision
+      - status
+      - title
+      - type
+      - uses
+    EntryContentRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        type:
+          enum:
+          - remedy
+          - plant
+          type: string
+          x-spec-enum-id: bbd2388d64093049
+        plantName:
+          type: string
+          minLength: 2
+          maxLength: 120
+        title:
+          type: string
+          minLength: 5
+          maxLength: 80
+        preparation:
+          type: string
+          default: ''
+          maxLength: 2000
+        uses:
+          type: string
+          default: ''
+          maxLength: 2000
+        cautions:
+          type: string
+          minLength: 10
+          maxLength: 1000
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 3
+      required:
+      - cautions
+      - language
+      - plantName
+      - title
+      - type
+    EntryDetail:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          allOf:
+          - $ref: '#/components/schemas/Author'
+          nullable: true
+          description: Null for a former member.
+        type:
+          enum:
+          - remedy
+          - plant
+          type: string
+          x-spec-enum-id: bbd2388d64093049
+        plantName:
+          type: string
+        catalogMatch:
+          allOf:
+          - $ref: '#/components/schemas/CatalogMatch'
+          nullable: true
+        title:
+          type: string
+        preparation:
+          type: string
+        uses:
+          type: string
+        cautions:
+          type: string
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - removed
+          type: string
+          x-spec-enum-id: dc3e42883c46a411
+        rejectReason:
+          type: string
+          nullable: true
+        reportCount:
+          type: integer
+        revision:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        catalogWarnings:
+          allOf:
+          - $ref: '#/components/schemas/CatalogWarnings'
+          nullable: true
+          readOnly: true
+        isReported:
+          type: boolean
+          description: Whether the reader has reported the entry since its last decision.
+          readOnly: true
+      required:
+      - author
+      - catalogMatch
+      - catalogWarnings
+      - cautions
+      - createdAt
+      - id
+      - isReported
+      - language
+      - photoKeys
+      - plantName
+      - preparation
+      - rejectReason
+      - reportCount
+      - revision
+      - status
+      - title
+      - type
+      - uses
     Error:
       type: object
       description: |-
@@ -469,6 +1332,37 @@ components:
       required:
       - code
       - detail
+    Exchange:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        question:
+          $ref: '#/components/schemas/Message'
+        reply:
+          $ref: '#/components/schemas/Message'
+        thread:
+          $ref: '#/components/schemas/Thread'
+        planState:
+          $ref: '#/components/schemas/PlanState'
+      required:
+      - planState
+      - question
+      - reply
+      - thread
+    HiddenAuthor:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        author:
+          $ref: '#/components/schemas/Author'
+      required:
+      - author
     ImageUploadRequest:
       type: object
       description: |-
@@ -512,6 +1406,156 @@ components:
       - effect
       - sourceNumbers
       - text
+    Message:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - user
+          - assistant
+          type: string
+          x-spec-enum-id: da623bca3e193af6
+        text:
+          type: string
+          description: Markdown in a reply; plain text in a question.
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        createdAt:
+          type: string
+          format: date-time
+        replyType:
+          enum:
+          - emergency
+          - dose_refusal
+          - referral
+          - answer
+          - clarification
+          - null
+          type: string
+          x-spec-enum-id: 922ba7de765a4ce5
+          nullable: true
+        scientificNames:
+          type: array
+          items:
+            type: string
+        safetyNotes:
+          type: array
+          items:
+            type: string
+        followUps:
+          type: array
+          items:
+            type: string
+        sources:
+          type: array
+          items:
+            $ref: '#/components/schemas/Source'
+        imageUrls:
+          type: array
+          items:
+            type: string
+        referencePhotos:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReplyPhoto'
+        countsAsQuery:
+          type: boolean
+      required:
+      - countsAsQuery
+      - createdAt
+      - followUps
+      - id
+      - imageUrls
+      - language
+      - referencePhotos
+      - replyType
+      - role
+      - safetyNotes
+      - scientificNames
+      - sources
+      - text
+      - threadId
+    NewThreadRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        plantName:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A catalog taxon, or null.
+          maxLength: 120
+    PaginatedEntryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entry'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedHiddenAuthorList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HiddenAuthor'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedMessageList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Message'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedQueuedEntryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedEntry'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedScanList:
       type: object
       required:
@@ -522,6 +1566,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Scan'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedThreadList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Thread'
         nextCursor:
           type: string
           nullable: true
@@ -544,6 +1601,23 @@ components:
           - pt
           type: string
           x-spec-enum-id: b028a8ffcf692d29
+    PatchedThreadUpdateRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        plantName:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A catalog taxon, or null.
+          maxLength: 120
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
     PlanOffer:
       type: object
       description: |-
@@ -981,6 +2055,107 @@ components:
       - language
       - planState
       - role
+    QuestionRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - text
+    QueuedEntry:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          allOf:
+          - $ref: '#/components/schemas/Author'
+          nullable: true
+          description: Null for a former member.
+        type:
+          enum:
+          - remedy
+          - plant
+          type: string
+          x-spec-enum-id: bbd2388d64093049
+        plantName:
+          type: string
+        catalogMatch:
+          allOf:
+          - $ref: '#/components/schemas/CatalogMatch'
+          nullable: true
+        title:
+          type: string
+        preparation:
+          type: string
+        uses:
+          type: string
+        cautions:
+          type: string
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+        photoKeys:
+          type: array
+          items:
+            type: string
+            format: uuid
+        status:
+          enum:
+          - pending
+          - approved
+          - rejected
+          - removed
+          type: string
+          x-spec-enum-id: dc3e42883c46a411
+        rejectReason:
+          type: string
+          nullable: true
+        reportCount:
+          type: integer
+        revision:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+      required:
+      - author
+      - catalogMatch
+      - cautions
+      - createdAt
+      - id
+      - language
+      - photoKeys
+      - plantName
+      - preparation
+      - rejectReason
+      - reportCount
+      - reports
+      - revision
+      - status
+      - title
+      - type
+      - uses
     Quota:
       type: object
       description: |-
@@ -1019,6 +2194,89 @@ components:
       - licence
       - sourcePage
       - url
+    RefusalRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        revision:
+          type: integer
+          description: The revision that the moderator read.
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - reason
+      - revision
+    ReplyPhoto:
+      type: object
+      description: Describes `ReferencePhotoData`.
+      properties:
+        imageKey:
+          type: string
+          format: uuid
+        url:
+          type: string
+        author:
+          type: string
+        licence:
+          type: string
+        sourcePage:
+          type: string
+        scientificName:
+          type: string
+      required:
+      - author
+      - imageKey
+      - licence
+      - scientificName
+      - sourcePage
+      - url
+    Report:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        reason:
+          enum:
+          - dangerous
+          - inaccurate
+          - offensive
+          - spam
+          - other
+          type: string
+          x-spec-enum-id: 8be1be25f5bc890c
+        details:
+          type: string
+          maxLength: 500
+      required:
+      - reason
+    ReportRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        reason:
+          enum:
+          - dangerous
+          - inaccurate
+          - offensive
+          - spam
+          - other
+          type: string
+          x-spec-enum-id: 8be1be25f5bc890c
+        details:
+          type: string
+          maxLength: 500
+      required:
+      - reason
     Scan:
       type: object
       description: |-
@@ -1222,6 +2480,32 @@ components:
       - id
       - label
       - synonyms
+    Thread:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        plantName:
+          type: string
+          nullable: true
+        lastQuestion:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - lastQuestion
+      - plantName
+      - title
+      - updatedAt
     UploadedImage:
       type: object
       description: |-

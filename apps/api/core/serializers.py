@@ -1,5 +1,6 @@
 """The base class of the API's serializers, and the shapes that every app uses."""
 
+from collections.abc import Sequence
 from typing import Any, TypeVar
 
 from drf_spectacular.types import OpenApiTypes
@@ -49,6 +50,23 @@ def create_rendered_field(schema: Any, **options: Any) -> AnyField:
 @extend_schema_field(OpenApiTypes.BINARY)
 class UploadField(serializers.FileField):
     """A file of a multipart request."""
+
+
+class BlankAsNullMixin:
+    """Outputs null for the empty string, with which Django's text columns store "none"."""
+
+    def to_representation(self, value: Any) -> Any:
+        return value or None
+
+
+class NullableCharField(BlankAsNullMixin, serializers.CharField):
+    def __init__(self, **options: Any) -> None:
+        super().__init__(allow_null=True, **options)
+
+
+class NullableChoiceField(BlankAsNullMixin, serializers.ChoiceField):
+    def __init__(self, choices: Sequence[str], **options: Any) -> None:
+        super().__init__(choices, allow_null=True, **options)
 
 
 class QuotaSerializer(CamelCaseSerializer):

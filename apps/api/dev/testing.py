@@ -66,3 +66,28 @@ def run_concurrently(action: Callable[[], Result], thread_count: int) -> list[Re
 
     with ThreadPoolExecutor(thread_count) as executor:
         return list(executor.map(run_action, range(thread_count)))
+
+
+def build_entry_content(**fields: Any) -> dict[str, Any]:
+    return {
+        "type": "remedy",
+        "plantName": "Azadirachta indica",
+        "title": "Test entry",
+        "cautions": "Written by a test.",
+        "language": "en",
+        **fields,
+    }
+
+
+def post_entry(client: APIClient, key: UUID | None = None, **fields: Any) -> Any:
+    headers = {"Idempotency-Key": str(key or uuid4())}
+    return client.post("/community", build_entry_content(**fields), headers=headers)
+
+
+def post_decision(client: APIClient, entry: dict[str, Any], action: str, **fields: Any) -> Any:
+    body = {"revision": entry["revision"], **fields}
+    return client.post(f"/moderation/{entry['id']}/{action}", body)
+
+
+def upload_photo(client: APIClient) -> str:
+    return str(post_image(client, "/media", create_jpeg()).json()["imageKey"])

@@ -16,12 +16,21 @@ def get_profile_group(profile_id: UUID) -> str:
     return f"profile.{profile_id}"
 
 
-def publish_event(group: str, event_type: EventType) -> None:
-    """Send `event_type` to `group` once the current transaction commits."""
+def get_session_group(session_id: UUID) -> str:
+    return f"session.{session_id}"
 
-    def send_event() -> None:
-        message = {"type": "forward.event", "event_type": event_type}
+
+def publish_event(group: str, event_type: EventType) -> None:
+    send_after_commit(group, {"type": "forward.event", "event_type": event_type})
+
+
+def close_session_sockets(session_id: UUID) -> None:
+    send_after_commit(get_session_group(session_id), {"type": "close.socket"})
+
+
+def send_after_commit(group: str, message: dict[str, str]) -> None:
+    def send_message() -> None:
         async_to_sync(get_channel_layer().group_send)(group, message)
 
     # The app works without events, so `robust` logs a failure instead of failing the request.
-    transaction.on_commit(send_event, robust=True)
+    transaction.on_commit(send_message, robust=True)

@@ -29,6 +29,11 @@ def attach_images(images: QuerySet[StoredImage], audience: Audience) -> None:
     images.update(is_attached=True, audience=audience)
 
 
+def detach_images(images: QuerySet[StoredImage]) -> None:
+    """Hide `images` from everyone but their owner, and leave them to the purge."""
+    images.update(is_attached=False, audience=Audience.OWNER)
+
+
 def read_image_file(stored_image: StoredImage, size: ImageSize) -> bytes:
     with default_storage.open(stored_image.get_file_name(size)) as file:
         content: bytes = file.read()

@@ -72,7 +72,8 @@ def settle_reservation(reservation: Reservation, *, is_counted: bool) -> bool:
 
 @transaction.atomic
 def release_reservation(reservation: Reservation) -> None:
-    settle_reservation(reservation, is_counted=False)
+    lock_usage(reservation.profile)
+    Reservation.objects.filter(id=reservation.id).delete()
 
 
 def increment_counter(profile: Profile, usage: Usage, resource: Resource) -> None:

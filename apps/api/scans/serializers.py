@@ -6,7 +6,12 @@ from rest_framework import serializers
 from catalog.schema import Toxicity
 from catalog.serializers import PlantSerializer
 from core.languages import LANGUAGES
-from core.serializers import CamelCaseSerializer, PlanStateSerializer, create_rendered_field
+from core.serializers import (
+    CamelCaseSerializer,
+    NullableChoiceField,
+    PlanStateSerializer,
+    create_rendered_field,
+)
 from media.serializers import ReferencePhotoSerializer
 from scans.identification.types import IdentificationStatus, PhotoTip
 from scans.models import Scan, ScanStatus
@@ -57,11 +62,6 @@ class PlantResultField(serializers.Field[Scan, Any, Any, Any]):
         }
 
 
-class PhotoTipField(serializers.ChoiceField):
-    def get_attribute(self, scan: Scan) -> str | None:
-        return scan.photo_tip or None
-
-
 class ScanSerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     status = serializers.ChoiceField(get_args(IdentificationStatus))
@@ -71,7 +71,7 @@ class ScanSerializer(CamelCaseSerializer):
     confidence = serializers.FloatField()
     candidates = create_rendered_field(CandidateSerializer(many=True))
     poison_warnings = create_rendered_field(CandidateSerializer(many=True))
-    photo_tip = PhotoTipField(get_args(PhotoTip), allow_null=True)
+    photo_tip = NullableChoiceField(get_args(PhotoTip))
     is_demo = serializers.BooleanField()
     result = PlantResultField(allow_null=True)
 

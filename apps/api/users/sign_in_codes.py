@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import timedelta
+from typing import Any
 
 from django.db import transaction
 from django.utils import timezone
@@ -36,7 +37,8 @@ def issue_code(*, email: str, language: Language) -> None:
         },
     )
     # `argsrepr` keeps the address and the code out of the worker's log.
-    send_sign_in_code.s(email, code, language).set(expires=expires_at, argsrepr="()").delay()
+    options: dict[str, Any] = {"expires": expires_at, "argsrepr": "()"}
+    send_sign_in_code.apply_async((email, code, language), **options)
 
 
 @transaction.atomic

@@ -85,7 +85,11 @@ DATABASES["default"]["OPTIONS"] = {
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": f"{REDIS_KEY_PREFIX}channels"},
+        "CONFIG": {
+            # The socket timeout must exceed the layer's blocking read of 5 s.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 10}],
+            "prefix": f"{REDIS_KEY_PREFIX}channels",
+        },
     }
 }
 

@@ -40,6 +40,10 @@ CELERY_BEAT_SCHEDULE = {
         "task": "media.tasks.purge_unattached_images",
         "schedule": timedelta(hours=1),
     },
+    "erase-deleted-accounts": {
+        "task": "account.tasks.erase_deleted_accounts",
+        "schedule": timedelta(hours=1),
+    },
     "purge-unlisted-scans": {
         "task": "scans.tasks.purge_unlisted_scans",
         "schedule": timedelta(hours=1),

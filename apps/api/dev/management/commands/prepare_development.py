@@ -3,12 +3,13 @@ from typing import Any
 from django.core.management import call_command
 from django.core.management.base import BaseCommand, CommandParser
 
+from dev.sample_entries import create_sample_entries
 from dev.services import check_redis, create_database
 from dev.test_logins import create_test_logins
 
 
 class Command(BaseCommand):
-    help = "Check the services, create and migrate the database, and add the test logins."
+    help = "Check the services, create and migrate the database, and add logins and samples."
     requires_system_checks = []
 
     def add_arguments(self, parser: CommandParser) -> None:
@@ -19,3 +20,4 @@ class Command(BaseCommand):
         create_database(should_replace=reset)
         call_command("migrate", verbosity=0, skip_checks=True)
         create_test_logins()
+        create_sample_entries()

@@ -1,0 +1,81 @@
+"""Reads a thread into an advisor request, and stores a question with its reply."""
+
+from dataclasses import asdict, dataclass
+from typing import cast
+from uuid import UUID
+
+from django.utils.text import Truncator
+
+from advisor.engine.types import AdvisorRequest
+from advisor.models import MAX_TITLE_LENGTH, Message, MessageRole, Thread
+from advisor.replies import IllustratedReply
+from core.languages import Language
+from scans.services import find_last_identified_plant
+from users.models import Profile
+
+
+@dataclass(frozen=True)
+class Exchange:
+    question: Message
+    reply: Message
+
+
+def build_request(thread: Thread, profile: Profile, text: str) -> AdvisorRequest:
+    """Collect all that a model may use: the thread, the language and the last identified plant."""
+    messages = thread.messages.order_by("created_at")
+    questions = messages.filter(role=MessageRole.USER).values_list("text", flat=True)
+    replies = list(
+        messages.filter(role=MessageRole.ASSISTANT).values_list("scientific_names", "follow_ups")
+    )
+    return AdvisorRequest(
+        language=cast(Language, profile.language),
+        message=text,
+        # The slice leaves out an exchange that was stored after `replies` was read.
+        previous_messages=list(questions[: len(replies)]),
+        previous_reply_plants=[scientific_names for scientific_names, _ in replies],
+        thread_plant=thread.plant_name or None,
+        last_scanned_plant=find_last_identified_plant(profile),
+        offered_follow_ups=[follow_up for _, follow_ups in replies for follow_up in follow_ups],
+    )
+
+
+def find_exchange(profile: Profile, idempotency_key: UUID) -> Exchange | None:
+    messages = profile.messages.filter(idempotency_key=idempotency_key).select_related("thread")
+    messages_by_role = {message.role: message for message in messages}
+    if not messages_by_role:
+        return None
+    return Exchange(messages_by_role[MessageRole.USER], messages_by_role[MessageRole.ASSISTANT])
+
+
+def store_exchange(
+    thread: Thread, idempotency_key: UUID, request: AdvisorRequest, illustrated: IllustratedReply
+) -> Exchange:
+    """Store both messages. The caller holds the usage lock, so exchanges do not interleave."""
+    shared_fields = {
+        "profile_id": thread.profile_id,
+        "idempotency_key": idempotency_key,
+        "language": request.language,
+    }
+    question = thread.messages.create(role=MessageRole.USER, text=request.message, **shared_fields)
+    reply = thread.messages.create(
+        role=MessageRole.ASSISTANT,
+        text=illustrated.reply.text,
+        reply_type=illustrated.reply.reply_type,
+        scientific_names=illustrated.reply.scientific_names,
+        safety_notes=illustrated.reply.safety_notes,
+        follow_ups=illustrated.reply.follow_ups,
+        sources=[asdict(source) for source in illustrated.reply.sources],
+        reference_photos=illustrated.reference_photos,
+        counts_as_query=illustrated.reply.counts_as_query,
+        **shared_fields,
+    )
+    thread.title = thread.title or build_title(request.message)
+    thread.last_question = request.message
+    thread.updated_at = reply.created_at
+    thread.save(update_fields=["title", "last_question", "updated_at"])
+    return Exchange(question, reply)
+
+
+def build_title(first_question: str) -> str:
+    # Truncator does not count combining accents, which the column's length does.
+    return Truncator(" ".join(first_question.split())).chars(MAX_TITLE_LENGTH)[:MAX_TITLE_LENGTH]
