@@ -9,6 +9,8 @@ import { downloadCatalog } from './downloadCatalog';
 
 const REVALIDATION_INTERVAL_MS = 60 * 60 * 1000;
 
+type CachedCatalog = StoredCatalog & { isUnsaved?: boolean };
+
 export interface CatalogState {
   /** In another language while the active one has not been downloaded. */
   catalog: Catalog | undefined;
@@ -38,12 +40,14 @@ export function useCatalog(): CatalogState {
     enabled: isSignedIn && !stored.isPending,
     staleTime: REVALIDATION_INTERVAL_MS,
     queryFn: async () => {
-      const update = await downloadCatalog(api, language, queryClient.getQueryData(storedKey));
-      if (!update) return null;
-      // The ETag is withheld until the write succeeds, so that a failed write is repeated.
-      queryClient.setQueryData<StoredCatalog>(storedKey, { ...update, etag: null });
-      await writeCatalog(storage, update);
-      queryClient.setQueryData<StoredCatalog>(storedKey, update);
+      const cached = queryClient.getQueryData<CachedCatalog | null>(storedKey);
+      const update = await downloadCatalog(api, language, cached);
+      // After a failed write, the next attempt repeats the write without downloading again.
+      const unsaved = update ?? (cached?.isUnsaved ? cached : null);
+      if (!unsaved) return null;
+      queryClient.setQueryData<CachedCatalog>(storedKey, { ...unsaved, isUnsaved: true });
+      await writeCatalog(storage, { etag: unsaved.etag, catalog: unsaved.catalog });
+      queryClient.setQueryData<CachedCatalog>(storedKey, { ...unsaved, isUnsaved: false });
       return null;
     },
   });
