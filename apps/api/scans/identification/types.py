@@ -1,12 +1,17 @@
 """The result of an identification, and the interface of every classifier."""
 
 from dataclasses import dataclass, field
-from typing import Literal, Protocol
+from typing import Any, Literal, Protocol
 
+import numpy as np
+from numpy.typing import NDArray
 from PIL import Image
 
 IDENTIFIED_THRESHOLD = 0.6
 UNCERTAIN_THRESHOLD = 0.3
+
+FloatArray = NDArray[np.floating[Any]]
+IndexArray = NDArray[np.intp]
 
 IdentificationStatus = Literal["identified", "uncertain", "no_plant"]
 PhotoTip = Literal["blank", "dark", "blurred", "not_plant", "unknown_plant"]

@@ -1,0 +1,65 @@
+"""Scores an embedding by its similarity to the embeddings of the training photos."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from scans.identification.arrays import normalize_rows
+from scans.identification.types import FloatArray, IndexArray
+
+KERNEL_GAMMA = 2
+
+
+@dataclass(frozen=True)
+class ClassScores:
+    """Each array has a row for each photo and a column for each class."""
+
+    # The prediction of the kernel ridge regression: about 1 for a match and 0 otherwise.
+    regression_scores: FloatArray
+    # The cosine similarity to the nearest training photo of the class, at least 0.
+    nearest_similarities: FloatArray
+    # The sum of the weights of the class's training photos.
+    class_weights: FloatArray
+
+
+@dataclass(frozen=True)
+class KernelModel:
+    embedding_mean: FloatArray
+    projection: FloatArray
+    # These three arrays have a row for each training photo.
+    support_vectors: FloatArray
+    support_classes: IndexArray
+    dual_coefficients: FloatArray
+    class_weights: FloatArray
+
+    def score_embeddings(self, embeddings: FloatArray) -> ClassScores:
+        vectors = project_embeddings(embeddings, self.embedding_mean, self.projection)
+        similarities = vectors @ self.support_vectors.T
+        class_count = len(self.class_weights)
+        return ClassScores(
+            regression_scores=compute_kernel(similarities) @ self.dual_coefficients,
+            nearest_similarities=find_class_maxima(similarities, self.support_classes, class_count),
+            class_weights=np.tile(self.class_weights, (len(embeddings), 1)),
+        )
+
+
+def compress_embeddings(embeddings: FloatArray) -> FloatArray:
+    """Apply a square root, which stops a few strong channels from dominating a similarity."""
+    return normalize_rows(np.sqrt(embeddings))
+
+
+def project_embeddings(
+    embeddings: FloatArray, embedding_mean: FloatArray, projection: FloatArray
+) -> FloatArray:
+    return normalize_rows((compress_embeddings(embeddings) - embedding_mean) @ projection)
+
+
+def compute_kernel(similarities: FloatArray) -> FloatArray:
+    """Return the Gaussian kernel of unit vectors with the given cosine similarities."""
+    return np.exp(KERNEL_GAMMA * (similarities - 1))
+
+
+def find_class_maxima(values: FloatArray, classes: IndexArray, class_count: int) -> FloatArray:
+    """Return each row's maximum, at least 0, over the columns of each class."""
+    maxima = [values[:, classes == index].max(axis=1, initial=0) for index in range(class_count)]
+    return np.stack(maxima, axis=1)
