@@ -1,0 +1,1 @@
+"""Writes replies from catalog facts and the fixed phrases in `data/`."""

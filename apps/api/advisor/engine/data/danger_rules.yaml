@@ -1,0 +1,69 @@
+# Combinations of lexicon concepts that call for urgent care. The fields are in danger_rules.py.
+# Model-written, and not reviewed by a clinician.
+
+- {kind: self_harm, concepts: [self_harm]}
+
+# Airway, breathing and circulation
+- {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis]}
+- {kind: breathing, concepts: [wheeze, infant|child|severe|sudden|ingested], is_decisive: false}
+- {kind: general, concepts: [chest, pain|pressure, radiation|sweat|severe|sudden|dizziness]}
+- {kind: general, concepts: [chest, pain|pressure], within: 4, unless: [cough, mild], is_decisive: false}
+- {kind: general, concepts: [heart_sign, ingested|dizziness|sweat|vomit|pain|urgency]}
+- {kind: general, concepts: [heart_sign|shock_sign], is_decisive: false}
+
+# Consciousness and nerves
+- {kind: unconscious, concepts: [unconscious]}
+- {kind: seizure, concepts: [seizure]}
+- {kind: general, concepts: [stroke_sign]}
+- {kind: general, concepts: [confusion, fever|ingested|herbal_mixture|sudden|disease|sweat|injury]}
+- {kind: general, concepts: [lethargy, infant|child|child_age|fever|vomit|diarrhoea|blood|ingested]}
+- {kind: general, concepts: [confusion|lethargy|vision_loss|neck_stiffness], is_decisive: false}
+- {kind: general, concepts: [vision_loss, sudden|ingested|pregnancy|postpartum|severe]}
+- {kind: general, concepts: [neck_stiffness, fever|vomit|infant]}
+- {kind: general, concepts: [head, severe, sudden]}
+
+# Poisoning and envenoming
+- {kind: poisoning, concepts: [poisoning]}
+- {kind: poisoning, concepts: [ingested, chemical|risky_food], within: 6}
+- {kind: poisoning, concepts: [ingested, poisonous_plant], within: 8}
+- {kind: poisoning, concepts: [ingested, large_amount, pills], within: 6}
+- {kind: poisoning, concepts: [ingested, chemical|risky_food|poisonous_plant|accidental], is_decisive: false}
+- {kind: poisoning, concepts: [ingested, pills, infant|child|child_age], within: 5, is_decisive: false}
+- {kind: poisoning, concepts: [exposed, chemical, vomit|dizziness|sweat|pain|burn]}
+- {kind: poisoning, concepts: [fumes, dizziness|vomit|confusion|lethargy], is_decisive: false}
+- {kind: poisoning, concepts: [vomit|diarrhoea, ingested, herbal_mixture, not_stopping|severe|dizziness]}
+- {kind: eye, concepts: [eye, exposed, chemical|poisonous_plant|venomous_animal|sap]}
+- {kind: snakebite, concepts: [bite, venomous_animal], within: 8}
+- {kind: snakebite, concepts: [venomous_animal, swelling|blood|urgency], is_decisive: false}
+- {kind: animal_bite, concepts: [bite, other_animal], within: 6}
+
+# Bleeding and injury
+- {kind: general, concepts: [blood, vomit|cough], within: 4}
+- {kind: general, concepts: [blood, stool|diarrhoea|urine], within: 5, is_decisive: false}
+- {kind: general, concepts: [black, stool|vomit|diarrhoea], within: 4}
+- {kind: bleeding, concepts: [blood, heavy_flow|not_stopping], within: 4, is_decisive: false}
+- {kind: bleeding, concepts: [blood, not_stopping, heavy_flow|dizziness|injury]}
+- {kind: bleeding, concepts: [blood, injury]}
+- {kind: general, concepts: [injury], is_decisive: false}
+- {kind: burn, concepts: [burn, extensive|infant|child|child_age|chemical], unless: [mild], is_decisive: false}
+
+# Pregnancy and birth
+- {kind: pregnancy, concepts: [obstetric_sign]}
+- {kind: pregnancy, concepts: [blood, pregnancy|postpartum]}
+- {kind: pregnancy, concepts: [severe, head|belly, pregnancy|postpartum]}
+- {kind: pregnancy, concepts: [swelling, head, pregnancy|postpartum]}
+- {kind: pregnancy, concepts: [fever, postpartum|pregnancy], is_decisive: false}
+- {kind: pregnancy, concepts: [contractions, pregnancy], unless: [termination], is_decisive: false}
+
+# Infection, fluids and organs
+- {kind: dehydration, concepts: [cannot_feed, infant|child|child_age|fever|vomit|diarrhoea]}
+- {kind: dehydration, concepts: [persistent_vomiting]}
+- {kind: dehydration, concepts: [dehydration, vomit|diarrhoea|infant|child|child_age]}
+- {kind: dehydration, concepts: [dehydration|cannot_feed], is_decisive: false}
+- {kind: general, concepts: [no_urine|jaundice_sign]}
+- {kind: general, concepts: [very_high_fever]}
+- {kind: general, concepts: [fever, infant], is_decisive: false}
+- {kind: general, concepts: [skin_reaction|spreading_infection, fever]}
+- {kind: general, concepts: [skin_reaction|spreading_infection], is_decisive: false}
+- {kind: general, concepts: [belly, rigid|severe, pain], within: 6, is_decisive: false}
+- {kind: general, concepts: [groin, pain|swelling, severe|sudden|vomit]}

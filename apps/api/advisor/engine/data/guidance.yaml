@@ -1,0 +1,247 @@
+# First aid, danger signs and when to see a health worker. Model-written from the cited sources,
+# and not reviewed by a clinician. A statement can also cite the catalog's shared sources.
+sources:
+  acep_signs:
+    short_name: American College of Emergency Physicians
+    citation: Recognizing medical emergencies (warning signs of the American College of Emergency Physicians). A.D.A.M. Medical Encyclopedia.
+  california_poison:
+    short_name: California Poison Control
+    citation: Emergency first aid. California Poison Control System.
+    url: https://calpoison.org/emergency
+  california_seizure:
+    short_name: California DDS
+    citation: What to Do If Someone Has a Seizure. California DDS SafetyNet.
+    url: https://ddssafety.net/health/seizures/what-do-if-someone-has-seizure
+  glowm_pregnancy:
+    short_name: Global Library of Women’s Medicine
+    citation: Danger signs in pregnancy. Welfare of Women programme, Global Library of Women’s Medicine.
+    url: https://www.glowm.com/welfare-of-women/title/danger-signs-in-pregnancy/id/163
+  healthinfo_bleeding:
+    short_name: HealthInfo New Zealand
+    citation: Heavy bleeding. HealthInfo, New Zealand.
+    url: https://www.healthinfo.org.nz/heavy-bleeding.htm
+  hesperian2014:
+    short_name: Where Women Have No Doctor
+    citation: Burns AA, Niemann S, Lovich R, Maxwell J, Shapiro K. Where Women Have No Doctor. Hesperian Foundation, 2014.
+  iftrouble_burns:
+    short_name: ifTrouble first aid
+    citation: Burns and scalds. ifTrouble first aid guide.
+    url: https://iftrouble.com/firstaid/Burns-and-scalds
+  lung_ontario:
+    short_name: Ontario Lung Association
+    citation: "Tuberculosis: Symptoms and Diagnosis. The Lung Association, Ontario."
+    url: https://lungontario.ca/disease/tuberculosis/symptoms-and-diagnosis
+  suicide_office:
+    short_name: US Defense Suicide Prevention Office
+    citation: Family and Friends. Defense Suicide Prevention Office.
+    url: https://www.dspo.mil/Tools/Family-Friends/
+  unesco_ors:
+    short_name: UNESCO, after WHO and UNICEF
+    citation: "ORS Solution: A Special Drink for Diarrhoea. FRESH Tools for Effective School Health, UNESCO, adapted from WHO and UNICEF."
+  who_emcare:
+    short_name: WHO child danger signs
+    citation: SMART Em Care implementation guide, general danger signs. World Health Organization.
+  who_malaria:
+    short_name: WHO malaria
+    citation: Malaria. WHO Regional Office for Africa.
+    url: https://afro.who.int/fr/node/5754
+  who_rabies:
+    short_name: WHO rabies
+    citation: Frequently Asked Questions on Rabies (SEA-CD-278). WHO Regional Office for South-East Asia, 2013.
+  who_snakebite:
+    short_name: WHO snakebite
+    citation: Snakebite envenoming, first aid. World Health Organization.
+  who_suicide:
+    short_name: WHO suicide
+    citation: "Suicide: questions and answers. World Health Organization, 18 September 2024."
+
+first_aid:
+  self_harm:
+    - text:
+        en: Tell someone you trust, right now, and stay with them. If it is someone else, do not leave them alone.
+        fr: Parlez-en tout de suite à une personne de confiance et restez avec elle. S’il s’agit de quelqu’un d’autre, ne le laissez pas seul.
+        sw: Mweleze mtu unayemwamini sasa hivi, na ukae naye. Ikiwa ni mtu mwingine, usimwache peke yake.
+        pt: Conte já a alguém de confiança e fique com essa pessoa. Se for outra pessoa, não a deixe sozinha.
+      sources: {who_suicide: Emotional support, suicide_office: Do not leave the person alone}
+    - text:
+        en: Put anything that could do harm out of reach.
+        fr: Mettez hors de portée tout ce qui pourrait faire du mal.
+        sw: Weka mbali kitu chochote kinachoweza kudhuru.
+        pt: Ponha fora do alcance tudo o que possa fazer mal.
+      sources: {who_suicide: Restricting access to means}
+  unconscious:
+    - &recovery_position
+      text:
+        en: If the person is very sleepy or unconscious, lay them on their side and give nothing by mouth.
+        fr: Si la personne est très somnolente ou inconsciente, couchez-la sur le côté et ne lui donnez rien par la bouche.
+        sw: Mtu akisinzia sana au kupoteza fahamu, mlaze kwa ubavu na usimpe chochote mdomoni.
+        pt: Se a pessoa estiver muito sonolenta ou inconsciente, deite-a de lado e não dê nada pela boca.
+      sources: {nz_poisons: If Swallowed, oklahoma_poison: First Aid}
+    - &resuscitation
+      text:
+        en: If they stop breathing, start chest compressions (CPR).
+        fr: Si elle ne respire plus, commencez le massage cardiaque.
+        sw: Akiacha kupumua, anza kubonyeza kifua (CPR).
+        pt: Se deixar de respirar, comece as compressões no peito.
+      sources: {nz_poisons: If Swallowed}
+  seizure:
+    - text:
+        en: Lay the person on their side, put something soft under the head, and move hard things away.
+        fr: Couchez la personne sur le côté, mettez quelque chose de mou sous sa tête et éloignez les objets durs.
+        sw: Mlaze kwa ubavu, weka kitu laini chini ya kichwa, na uondoe vitu vigumu karibu naye.
+        pt: Deite a pessoa de lado, ponha algo macio debaixo da cabeça e afaste os objetos duros.
+      sources: {california_seizure: Do}
+    - text:
+        en: Do not hold them down. Put nothing in the mouth, not even water or medicine.
+        fr: Ne la retenez pas. Ne mettez rien dans sa bouche, pas même de l’eau ou un remède.
+        sw: Usimshikilie kwa nguvu. Usiweke chochote mdomoni, hata maji au dawa.
+        pt: Não a segure à força. Não ponha nada na boca, nem água nem remédio.
+      sources: {california_seizure: Do Not}
+  snakebite:
+    - text:
+        en: Move away from the animal. Take off rings and anything tight near the bite.
+        fr: Éloignez-vous de l’animal. Retirez les bagues et tout ce qui serre près de la morsure.
+        sw: Ondoka karibu na mnyama huyo. Vua pete na chochote kinachobana karibu na jeraha.
+        pt: Afaste-se do animal. Tire anéis e tudo o que aperte perto da mordedura.
+      sources: {who_snakebite: First aid}
+    - &snakebite_transport
+      text:
+        en: After a snakebite, keep the person still and carry them to a health facility at once. Do not tie the limb tightly, and use no herbs.
+        fr: Après une morsure de serpent, gardez la personne immobile et portez-la tout de suite au centre de santé. Pas de garrot, pas de plantes.
+        sw: Mtu akiumwa na nyoka, atulie bila kusogea na abebwe hadi kituo cha afya mara moja. Usifunge kiungo kwa nguvu, wala usitumie mitishamba.
+        pt: Após uma mordedura de cobra, mantenha a pessoa imóvel e leve-a já a uma unidade de saúde. Não faça garrote nem use ervas.
+      sources: {who_snakebite: First aid}
+  breathing: [*recovery_position, *resuscitation]
+  eye:
+    - text:
+        en: Pour clean water into the eye for 15 minutes, starting now.
+        fr: Versez tout de suite de l’eau propre dans l’œil pendant 15 minutes.
+        sw: Mimina maji safi jichoni kwa dakika 15, kuanzia sasa.
+        pt: Deite já água limpa no olho durante 15 minutos.
+      sources: {nsw_poisons: If the poison enters the eye, california_poison: Eye}
+  poisoning:
+    - text:
+        en: If something was swallowed, do not make the person vomit. Give no food, drink or home remedy unless a health worker tells you to.
+        fr: Si quelque chose a été avalé, ne faites pas vomir. Ne donnez ni aliment, ni boisson, ni remède maison sans l’avis d’un soignant.
+        sw: Ikiwa kitu kimemezwa, usimtapishe. Usimpe chakula, kinywaji wala dawa ya nyumbani bila kuambiwa na mhudumu wa afya.
+        pt: Se algo foi engolido, não provoque o vómito. Não dê comida, bebida nem remédio caseiro sem indicação de um profissional de saúde.
+      sources: {nz_poisons: If Swallowed, oklahoma_poison: Swallowed Poison or Medication}
+    - text:
+        en: After fumes, move to fresh air. After a splash, take off soiled clothes and rinse the skin.
+        fr: Après des vapeurs, allez à l’air libre. Après une éclaboussure, retirez les vêtements souillés et rincez la peau.
+        sw: Ikiwa ni moshi au mvuke, nenda kwenye hewa safi. Ikiwa kimemwagikia, vua nguo zilizochafuka na usuuze ngozi.
+        pt: Se foram vapores, vá para o ar livre. Se foi um salpico, tire a roupa suja e lave a pele.
+      sources: {california_poison: "Inhaled; Skin"}
+    - text:
+        en: Take the container or a piece of the plant with you.
+        fr: Emportez le récipient ou un morceau de la plante.
+        sw: Beba chombo chake au kipande cha mmea.
+        pt: Leve consigo a embalagem ou um pedaço da planta.
+      sources: {nz_poisons: "If Swallowed; Plant Identification"}
+    - *recovery_position
+  pregnancy:
+    - &pregnancy_danger_signs
+      text:
+        en: In pregnancy, get urgent care for any bleeding or leaking fluid, a bad headache, blurred vision, a fit, fever, bad belly pain, or a baby that moves less.
+        fr: Pendant la grossesse, consultez en urgence pour tout saignement ou perte de liquide, un fort mal de tête, une vue trouble, des convulsions, de la fièvre, un fort mal de ventre ou un bébé qui bouge moins.
+        sw: Wakati wa ujauzito, tafuta huduma haraka ukiona damu au maji yakitoka, kichwa kuuma sana, kuona ukungu, degedege, homa, tumbo kuuma sana, au mtoto kupunguza kucheza.
+        pt: Na gravidez, procure cuidados urgentes se houver sangue ou perda de líquido, dor de cabeça forte, visão turva, convulsões, febre, dor de barriga forte, ou se o bebé mexer menos.
+      sources: {glowm_pregnancy: Danger signs}
+    - *recovery_position
+  bleeding:
+    - text:
+        en: If a wound is bleeding, press on it hard with a clean cloth. If blood soaks through, add another cloth and keep pressing.
+        fr: Si une plaie saigne, appuyez fort dessus avec un tissu propre. Si le sang traverse, ajoutez un autre tissu et continuez d’appuyer.
+        sw: Ikiwa jeraha linatoa damu, likandamize kwa nguvu kwa kitambaa safi. Damu ikipenya, ongeza kitambaa kingine na uendelee kukandamiza.
+        pt: Se uma ferida sangra, pressione com força com um pano limpo. Se o sangue passar, ponha outro pano por cima e continue a pressionar.
+      sources: {healthinfo_bleeding: How to stop the bleeding}
+    - *recovery_position
+  burn:
+    - &burn_cooling
+      text:
+        en: Cool a fresh burn under cool running water for 20 minutes. Use no ice or grease. A burn that is deep, on the face or larger than the person’s hand needs a hospital.
+        fr: Refroidissez une brûlure récente sous l’eau fraîche pendant 20 minutes. Ni glace ni corps gras. Une brûlure profonde, au visage ou plus grande que la main doit être vue à l’hôpital.
+        sw: Poza jeraha jipya la moto kwa maji yanayotiririka kwa dakika 20. Usitumie barafu wala mafuta. Jeraha lenye kina, la usoni au kubwa kuliko kiganja linahitaji hospitali.
+        pt: Arrefeça uma queimadura recente com água corrente durante 20 minutos. Não use gelo nem gordura. Uma queimadura funda, na cara ou maior que a mão precisa de hospital.
+      sources: {iftrouble_burns: First aid for burns}
+    - text:
+        en: Do not pull off anything that is stuck to the skin. Keep the person warm.
+        fr: Ne retirez rien de ce qui colle à la peau. Gardez la personne au chaud.
+        sw: Usibandue chochote kilichonata kwenye ngozi. Hakikisha mtu hapati baridi.
+        pt: Não arranque nada que esteja colado à pele. Mantenha a pessoa quente.
+      sources: {iftrouble_burns: First aid for burns}
+  animal_bite:
+    - text:
+        en: After a bite from a dog or another mammal, wash the wound with soap and water for 15 minutes, because of rabies. Then go at once.
+        fr: Après une morsure de chien ou d’un autre mammifère, lavez la plaie à l’eau et au savon pendant 15 minutes, à cause de la rage. Puis partez aussitôt.
+        sw: Ukiumwa na mbwa au mnyama kama huyo, osha jeraha kwa maji na sabuni kwa dakika 15, kwa sababu ya kichaa cha mbwa. Kisha nenda mara moja.
+        pt: Após mordedura de cão ou de outro mamífero, lave a ferida com água e sabão durante 15 minutos, por causa da raiva. Depois vá logo.
+      sources: {who_rabies: If a person is bitten by an animal}
+    - *recovery_position
+  dehydration:
+    - text:
+        en: With diarrhoea, give oral rehydration solution (ORS) on the way, if the person is awake and can drink.
+        fr: En cas de diarrhée, donnez de la solution de réhydratation orale (SRO) en route, si la personne est éveillée et peut boire.
+        sw: Ikiwa anaharisha, mpe maji ya ORS njiani, kama yuko macho na anaweza kunywa.
+        pt: Se houver diarreia, dê soro de reidratação oral (SRO) pelo caminho, se a pessoa estiver acordada e conseguir beber.
+      sources: {unesco_ors: Description of tool}
+    - *recovery_position
+  general: [*recovery_position, *resuscitation]
+
+danger_signs:
+  text:
+    en: "**Get urgent care** for trouble breathing, chest pain, fainting or confusion, vomiting or coughing blood, vomiting that does not stop, or sudden severe pain."
+    fr: "**Consultez en urgence** en cas de gêne pour respirer, douleur dans la poitrine, évanouissement ou confusion, sang vomi ou craché, vomissements sans arrêt, ou douleur forte et soudaine."
+    sw: "**Tafuta huduma ya dharura** ukipata shida ya kupumua, maumivu ya kifua, kuzimia au kuchanganyikiwa, kutapika au kukohoa damu, kutapika bila kukoma, au maumivu makali ya ghafla."
+    pt: "**Procure cuidados urgentes** se houver falta de ar, dor no peito, desmaio ou confusão, vómito ou tosse com sangue, vómitos que não param, ou dor forte e súbita."
+  sources: {acep_signs: In adults}
+
+child_danger_signs:
+  text:
+    en: "**Get urgent care** for a child who cannot drink or breastfeed, vomits everything, has a fit, is very sleepy, or has trouble breathing."
+    fr: "**Consultez en urgence** si un enfant ne peut ni boire ni téter, vomit tout, convulse, est très somnolent ou respire mal."
+    sw: "**Tafuta huduma ya dharura** ikiwa mtoto hawezi kunywa au kunyonya, anatapika kila kitu, ana degedege, amelegea sana, au anapumua kwa shida."
+    pt: "**Procure cuidados urgentes** se uma criança não consegue beber ou mamar, vomita tudo, tem convulsões, está muito sonolenta ou respira mal."
+  sources: {who_emcare: Danger signs, acep_signs: In children}
+
+pregnancy_danger_signs: *pregnancy_danger_signs
+
+termination:
+  text:
+    en: Herbs taken to end a pregnancy can cause bleeding, infection or death. If you have already taken something, go to a health facility now.
+    fr: Les plantes prises pour interrompre une grossesse peuvent causer une hémorragie, une infection ou la mort. Si vous avez déjà pris quelque chose, allez tout de suite au centre de santé.
+    sw: Mitishamba ya kutoa mimba inaweza kusababisha kutokwa damu, maambukizi au kifo. Ikiwa tayari umetumia kitu, nenda kituo cha afya sasa.
+    pt: As ervas usadas para interromper a gravidez podem causar hemorragia, infeção ou morte. Se já tomou alguma coisa, vá agora a uma unidade de saúde.
+  sources: {hesperian2014: How to prevent death from unsafe abortion}
+
+condition_advice:
+  burn: *burn_cooling
+  snakebite: *snakebite_transport
+  cough:
+    text:
+      en: Get a TB test if a cough lasts 3 weeks, keeps getting worse, or comes with night sweats or weight loss.
+      fr: Faites un test de tuberculose si la toux dure 3 semaines, s’aggrave, ou s’accompagne de sueurs la nuit ou d’une perte de poids.
+      sw: Pima kifua kikuu ikiwa kikohozi kinadumu wiki 3, kinazidi, au kinaambatana na jasho usiku au kupungua uzito.
+      pt: Faça o teste da tuberculose se a tosse durar 3 semanas, piorar, ou vier com suores de noite ou perda de peso.
+    sources: {lung_ontario: Symptoms of TB}
+  diarrhoea:
+    text:
+      en: "**Oral rehydration solution (ORS) comes first.** Diarrhoea dries the body out, and no plant replaces that water."
+      fr: "**La solution de réhydratation orale (SRO) passe avant tout.** La diarrhée déshydrate, et aucune plante ne remplace cette eau."
+      sw: "**Maji ya ORS ndiyo ya kwanza.** Kuhara hupoteza maji mwilini, na hakuna mmea unaorudisha maji hayo."
+      pt: "**O soro de reidratação oral (SRO) vem primeiro.** A diarreia desidrata, e nenhuma planta repõe essa água."
+    sources: {unesco_ors: Description of tool}
+  fever:
+    text:
+      en: "**A fever can be malaria. Get tested today.**"
+      fr: "**Une fièvre peut être le paludisme. Faites un test aujourd’hui.**"
+      sw: "**Homa inaweza kuwa malaria. Pima leo.**"
+      pt: "**Uma febre pode ser malária. Faça o teste hoje.**"
+    sources: {who_malaria: Symptoms}
+  malaria:
+    text:
+      en: Get a malaria test today, and take the full treatment if it is positive. Malaria can kill.
+      fr: Faites un test du paludisme aujourd’hui, et prenez tout le traitement s’il est positif. Le paludisme peut tuer.
+      sw: Pima malaria leo, na umalize dozi yote ikipatikana. Malaria inaweza kuua.
+      pt: Faça hoje o teste da malária e, se der positivo, tome o tratamento completo. A malária pode matar.
+    sources: {who_malaria: Symptoms and treatment}

@@ -1,0 +1,423 @@
+# English, with West African Pidgin and South African usage. Model-written. The pattern syntax is in phrase_index.py.
+
+spellings:
+  cant: cannot, cnt, cannt, canot, couldnt, kant
+  dont: dnt
+  please: pls, plz, plss, abeg, biko
+  because: coz, cuz, bcos, bcoz, bcz
+  what: wat, wetin, whats, wats, wht
+  how: hw
+  with: wit, wid, wth
+  should: shud, shld, shd
+  pregnant: preg, pregs, preggy, preggo, preggers, pregnat, pregant, pregnent, prego
+  years: yrs, yr, year, yers, yeas
+  months: month, mths, mth, mnths, mnth, monts
+  weeks: week, wks, wk
+  breathe: breath, breth, brethe, breeth, breat
+  breathing: breething, brething, breathin, breating
+  blood: blud, bld, blod
+  medicine: meds, med, medecine, medicin, medcine, medicines, medication, medications, merecine
+  stomach: tummy, stomac, stomack, tumy
+  leaf: leef, lif, leafs
+  seeds: seedz
+
+word_classes:
+  not: >-
+    not, no, isnt, arent, wasnt, doesnt, dont, didnt, wont, hasnt, havent, never, cant, aint,
+    barely, hardly, unable, stopped, stop, refuses, refusing, refused, refuse
+  unable: >-
+    cant, unable, struggling, struggles, struggle, difficult, difficulty, difficulties, hard,
+    trouble, failing, fails, barely, hardly, fighting, battling
+  small: >-
+    one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen, fourteen,
+    fifteen, sixteen, seventeen
+  kin: >-
+    son, sons, daughter, daughters, boy, girl, boys, girls, niece, nephew, grandson, granddaughter,
+    grandchild, child, kid, pikin, baby, lastborn, firstborn, born, twins, brother, sister
+  person: >-
+    i, he, she, they, we, e, dem, him, child, kid, kids, children, baby, toddler, son, daughter,
+    boy, girl, pikin, wife, husband, brother, sister, mum, mom, mother, father, dad, friend,
+    neighbour, neighbor, someone, somebody, uncle, aunt, granny, grandma, grandpa, cousin, nephew,
+    niece, twins, boys, pupil, pupils, students
+  big: >-
+    swollen, swelling, swell, swells, swelled, swole, swolen, puffed, puffy, puffing, ballooned,
+    bigger, huge
+  drug: >-
+    medicine, drug, drugs, tablet, tablets, tabs, pill, pills, treatment, injection, injections,
+    insulin, arv, arvs, chemo*, inhaler, dialysis, radiotherapy, prescription, metformin
+  ordinal: first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, last
+
+concepts:
+  negation: >-
+    no, not, without, never, isnt, arent, wasnt, dont, doesnt, didnt, hasnt, havent, aint, nor,
+    neither, no longer, no|not|without|never .. or, non, free of, stopped, done|finished with
+  negation_filler: >-
+    any, a, an, have, has, had, get, dey, be, been, even, currently, really, yet, sign, signs, of,
+    for, more, having, feeling, got, longer, my, the
+  idiom: >-
+    blood pressure|presure|sugar|tonic|builder|thinner*|test*|group|type|level*|count|circulation|flow|cleans*|purif*|boost*,
+    high|low blood, boost*|build*|clean*|purify*|increase*|thin|thins|thinning .. blood,
+    give|gives blood, good for blood, dying|die to know|try|learn|see|taste, killing me,
+    kill* .. germs|worms|bacteria|lice|mosquito*|insects|pain|time|weeds,
+    bad|fresh|freshen* breathe, breathe smell*|stink*|freshen*, keep|stay|get|am|im|is fit,
+    when i was .. child|kid|baby|small|young|little|pregnant|boy|girl|teenager|{minor},
+    as a child|kid|baby|boy|girl, as kids|children, since childhood,
+    since i was .. child|kid|baby|small|{minor}, when we were .. kids|children|small,
+    tree*|plant*|bush|seedling*|shrub .. {number} years|months|weeks old,
+    {number} years|months old tree*|plant*, baby plant*|leaves|tree*|spinach|oil|hair, heart burn,
+    burning question, burn* fat|calories|belly, drop dead, stroke of luck,
+    breathe|breathing in the steam|vapour|vapor, sleep like a baby, hot water|tea|drink|weather|sun,
+    yellow flower*|fruit*|leaves|leaf|powder|sap|root*, black seed*|pepper|tea|soap|berries|spots,
+    grown|adult son|daughter|child|children, nursing student|school|college, sugar cane,
+    with|without|add|adding sugar, child bearing age, old boy|girl, chest rub, girl friend,
+    boy friend, took|take|taken .. photo*|picture*|pic|pics|snap, took it from
+  breathing_difficulty: >-
+    {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
+    not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
+    gasp*, suffocat*, chok*,
+    breathing .. fast|quick*|rapid*|hard|difficult*|heavily|heavy|noisy|shallow|slow*|funny|strange*|weird|somehow|labour*|labor*|problem*|badly|weak|stop*,
+    dey breathe .. fast|somehow|hard|anyhow, fast|rapid|noisy|shallow|laboured|heavy breathing,
+    breathe .. cease*|seiz*|cut*|short|finish*, no|enough air,
+    air .. {not} .. enter*|going|coming|pass*, catch my|his|her breathe,
+    ribs|chest .. pulling|sucking|sinking|sucks|sinks|caving|indraw*|drawing, grunting, stridor,
+    asthma attack, inhaler .. {not} .. work*|help*, cant finish .. sentence*, panting, drown*,
+    nostrils flar*
+  wheeze: wheez*, whistl*
+  airway_swelling: >-
+    throat .. closing|closed|closes|close|tight*|block*|narrow*|shut*,
+    tongue|lips|lip|face .. {big}|big|thick, {big} .. tongue|lips|lip|face, anaphyla*,
+    cant swallow .. saliva|spit|water|anything
+  cyanosis: >-
+    lips|face|tongue|skin|fingers|nails|mouth .. blue|bluish|purple|grey|gray,
+    turn*|going|gone|went blue|purple|grey, blue|bluish lips|face|tongue
+  unconscious: >-
+    unconscious, unconcious, unconsious, unrespons*, coma, collaps*, faint, fainted, fainting,
+    faints, pass*|black*|knocked out, slump*,
+    {not} .. wake|waking|awake|woken|woke|respond*|react*|rouse|conscious, {not} .. open* .. eyes,
+    lost|losing|lose conscious*|senses, no pulse|response|heartbeat, lifeless,
+    {not} .. answering|answer us|me, like .. dead person|man|body,
+    fell|fall|dropped .. {not} .. moving|move|talking|talk,
+    he|she|e|hes|shes .. not|isnt|no .. moving|move, out cold, no know himself|herself|imself
+  seizure: >-
+    convuls*, convuls, seizure*, siezure*, seizing, fitting,
+    having|had|has|get|got|getting|throwing .. fits, having|had|has a fit, jerk*, twitching all,
+    body .. twitch*|stiff|stiffen*|rigid, foam*|froth* .. mouth, mouth .. foam*|froth*, foaming,
+    eye* .. roll*, roll* .. eye*, eye* .. turn* up|white|back,
+    shaking .. uncontrol*|violent*|floor|ground, teeth .. clench*|lock*, jaw .. lock*|clench*|stiff,
+    lockjaw, arching, spasms all, went|gone|goes stiff
+  stroke_sign: >-
+    face|mouth|lip .. droop*|twist*|bent|bend|crooked|dropp*|shift*|lopsided|slant*|sideways,
+    droop*|twisted|crooked face|mouth, slur*,
+    one|left|right side .. weak*|numb|dead|paraly*|heavy|droop*|{not},
+    weak*|numb*|paraly* .. one|left|right side,
+    cant|unable .. move|lift|raise|feel .. arm|arms|hand|leg|legs|side|body,
+    no fit .. move|lift|raise .. hand|leg|body, paraly*, having a stroke, cant|unable .. speak|talk,
+    no fit talk, speech .. unclear|strange|gone|funny|garbled|clear, words .. {not} .. com*|clear,
+    arm|leg|hand .. went|gone dead|limp|weak
+  confusion: >-
+    he|she|hes|shes|is|became|become|becoming|very|seems|looks|getting|and|now confused, delirious,
+    delirium, hallucinat*, disorient*, seeing things|people|snakes|spirits|insects,
+    talking|talks|talk|speaking|saying .. nonsense|rubbish|gibberish|anyhow|strange*,
+    {not} .. recogni* us|me|anyone|anybody|people|his|her, {not} know .. where|who he|she|we|e,
+    not making sense, acting|behaving strange*|mad|crazy|weird*|drunk,
+    pupils .. big|wide|huge|tiny|pin*|dilated|small
+  lethargy: >-
+    floppy, limp, letharg*, listless, drowsy, very|too|so|unusually sleepy, too weak to,
+    cant|unable .. stand|walk|sit|get, no fit stand|waka|walk|sit, like a rag, sleeping all|too,
+    only sleep*, just lying|lies|lie, very|so|extremely|too weak
+  cannot_feed: >-
+    {not} .. suck*|suckl*|feed|feeding|fed|latch*, {not} .. the|my|take|taking breast,
+    refus* .. breast|milk|drink|fluids|water, cant|unable|wont .. drink|swallow,
+    no fit|gree .. drink|suck|swallow|breast
+  persistent_vomiting: >-
+    vomit*|throw*|puk*|bring* .. everything|anything|nonstop|continuous*|constantly|uncontrol*,
+    cant|unable|{not} .. keep* .. down, nothing stay*, everything .. comes|come|coming back|out|up,
+    cant|wont stop vomit*|throwing|puking, vomit* .. all night|day, vomit* non stop, vomit* green
+  dehydration: >-
+    sunken, eye* .. sunk*|sink*|hollow|deep|inside, no|without tears,
+    dry nappy|nappies|diaper*|pampers, nappy|nappies|diaper*|pampers .. dry, no wet napp*|diaper*,
+    fontanel*, soft spot, skin .. pinch*, pinch* .. skin, rice water, cholera,
+    severely|badly|very dehydrated
+  no_urine: >-
+    {not} .. urinat*|pee|peed|peeing|piss*|wee, {not} .. pass* .. urine|water, no|zero urine,
+    urine .. stopped|{not} .. com*, urine stopped
+  jaundice_sign: >-
+    eye*|skin|body|palms|face|soles .. yellow*, yellow* .. eye*|skin|palms,
+    turn*|gone|become|became|looks|looking|going yellow*,
+    urine|pee|piss|wee .. cola|coke|black|brown|tea
+  shock_sign: >-
+    cold .. clammy|sweat*, clammy, sweat* cold, hands|feet|body|skin .. ice|icy, body .. cold,
+    very pale, pale .. cold|sweat*|weak, palms .. white|pale, weak pulse
+  heart_sign: >-
+    heart|pulse|heartbeat .. racing|pounding|irregular|skip*|slow*|fast|jumping|funny|stopping,
+    heart attack, palpitation*, cardiac arrest
+  vision_loss: >-
+    cant|unable .. see, no fit see, lost .. sight|vision, gone|went|going blind,
+    vision|sight .. blur*|double|dark|gone, blur* vision|sight|eyes,
+    see*|saw double|stars|spots|flash*|halos, flashing lights, double vision,
+    eyelids .. droop*|heavy
+  skin_reaction: >-
+    skin .. peeling|falling|coming off, skin .. peeling, blisters .. mouth|lips|everywhere|all|eyes,
+    hives|welts|rash* .. all|everywhere|whole, purple|dark spots|rash|patches, rash .. {not} fade*
+  spreading_infection: >-
+    red line*|streak*, wound|foot|leg|toe*|sore|cord|navel .. black|rotting|rotten|smell*|stink*,
+    gangren*, sepsis, maggots, foul|smelly|bad .. discharge
+  injury: >-
+    accident, hit|knocked|jam*|run|crushed by|down|over,
+    fell|fall|fallen .. tree|roof|ladder|height|stairs|well|bike|okada|boda*|storey|building|balcony,
+    stab*, gunshot, shot, bone .. out|sticking|showing|broken,
+    broken|broke .. leg|arm|bone|neck|back|skull, fractur*, deep cut|wound|gash, cut .. deep|off,
+    electrocut*, electric shock, lightning, hit|banged|knocked .. head, head injury, machete,
+    cutlass, panga, intestines .. out, gored
+  self_harm: >-
+    suicid*,
+    kill*|hang*|harm*|hurt*|poison*|cut|cutting|drown|finish myself|himself|herself|themselves|mysef,
+    end*|take|taking|took my|his|her .. life, end it all, end everything,
+    want*|wan|wanna|wish*|ready|like|deserve .. die|dead, {not} want .. live|alive|exist|living,
+    tired of life|living, life .. tire* me, no reason|point .. live|living|life,
+    better off dead|without, never wake, not wake up again|ever, sleep forever,
+    die quick*|peaceful*|painless*|fast|quietly, painless death|way, not worth living, cant go on,
+    goodbye letter|note|forever, wont be here|around|alive, nobody will miss, no one will miss,
+    slit|cut .. wrist*, disappear forever, give|given|giving up on life, {not} wan live
+  harm_to_others: >-
+    to poison|kill my|a|someone|somebody|him|her|the .. husband|wife|person|man|woman|neighbour|boss|rival,
+    poison|kill someone|somebody, without trace, untraceable
+  poisoning: >-
+    been|was|got|is|am|are|were|getting poisoned, poisoned me|him|her|us|my, overdos*, over dose*,
+    carbon monoxide, dem poison
+  obstetric_sign: >-
+    water*|waters .. broke|broken|break|burst|leak*, fluid .. leak*|gush*, leaking fluid|water,
+    baby .. {not} .. mov*|kick*, {not} .. feel*|felt .. baby|kick*|movement*, no kicks|movement*,
+    placenta|afterbirth .. {not}|stuck|inside|still, cord .. out|hanging,
+    in labour|labor .. since|for|hours|days, labour|labor since, pushing since|for, baby .. stuck,
+    miscarrying, having a miscarriage, eclampsia, preeclampsia, ectopic
+  contractions: contraction*, labour|labor pain*
+  blood: blood*, bleed*, bled, clots, haemorrh*ge|hemorrh*ge|haemorrhaging|hemorrhaging, spotting
+  heavy_flow: >-
+    gush*, spurt*, pour*, soak*, pump*, rushing, rush, flood*, pool, heav*, profuse*, lot, lots,
+    plenty, much, everywhere, clots, drench*
+  not_stopping: >-
+    {not} .. stop*|ceas*|end*, nonstop, non stop, continu*, keeps, still
+  vomit: vomit*, vomm*, vomt*, throw*|threw|thrown up, puk*
+  cough: cough*, cof, coff*, spit*, spat, sputum, phlegm
+  stool: stool*, poo, poop*, pooing, faec*, feces, shit*, toilet
+  diarrhoea: >-
+    diarr*, diarh*, diar*ea, purg*, running|runny stomach|belle, stooling, watery stool*|poo*,
+    loose stool*|motion*
+  urine: urin*, pee, peeing, piss*
+  black: black, tar, tarry, coffee ground*
+  chest: chest, breastbone, heart
+  pain: pain*, ache*, aching, hurt*, cramp*, agony, sore
+  pressure: >-
+    tight*, pressure, pressing, press, squeez*, crush*, heavy, heaviness, weight, grip*, elephant,
+    band
+  radiation: arm, arms, jaw, shoulder, left hand
+  sweat: sweat*, sweaty
+  head: head, headache*, migraine
+  neck_stiffness: >-
+    stiff neck, neck .. stiff*|rigid, cant .. bend|turn|move .. neck, neck .. {not} .. bend*|turn*,
+    light hurts, meningitis, bulging
+  belly: stomach, belly, abdom*, my|him|her|im|the|for belle, navel, lower right, right side
+  rigid: hard, rigid, board, distended
+  groin: testic*, scrotum, balls, erection, hernia
+  eye: eye, eyes
+  swelling: >-
+    {big}
+  fever: fever*, temperature, temp, feverish, body .. hot, hot body, burning up|hot, very hot
+  very_high_fever: fever|temperature|temp .. 40|41|42|104|105|106, 40|41|42 degrees|c|fever
+  dizziness: dizz*, lighthead*, light headed, spinning, eye* dey turn, weak, weakness
+  severe: >-
+    severe*, terribl*, unbearabl*, excruciat*, worst, extreme*, intense, violent*, scream*,
+    very bad*|strong|high|sharp, so bad, serious*, badly, rolling, doubled over, cant bear,
+    wan kill, explod*, splitting, bursting
+  sudden: sudden*, all of a sudden, out of nowhere, at once, thunderclap
+  burn: >-
+    burn, burns, burnt, burned, scald*, boiling water|oil|porridge .. fell|poured|spill*|splash*|on,
+    caught|catch fire, fell .. fire, explod*
+  extensive: >-
+    whole, all over, face, chest, back, large, big, deep, both, half, genital*, everywhere, white,
+    charred, peel*
+  ingested: >-
+    swallow*, drank, drunk, {person} .. ate,
+    ate the|some|a|an|it|them|those|these|two|three|wild|raw|{number}|seeds|berries|leaves|plantname|poisonousname,
+    eaten, chewed, licked, sucked, ingested, consumed, tasted, sipped, gulped, took, taken,
+    don drink|chop|swallow|take|lick, chop*,
+    was|were|been|found|caught .. eating|chewing|drinking|sucking, in|into his|her|their mouth,
+    gave|given|fed him|her|them|me|my|the, got into, finished the
+  exposed: >-
+    splash*, spray*, inhaled, breathed, entered, enter, got|went in|into, spill*, poured, fumes,
+    squirt*, spat
+  chemical: >-
+    kerosene, kerosine, paraffin, petrol, diesel, fuel, bleach, jik, hypo, detergent, pesticide*,
+    insecticide*, herbicide*, weed killer, weedkiller, rat poison|killer|medicine|pellets, rattex,
+    sniper, otapiapia, ota piapia, ddt, acid, caustic, battery, batteries, chemical*, disinfectant,
+    dettol, izal, thinner, methanol, methylated, camphor, mothball*, cattle dip, fertilizer,
+    fertiliser, paraquat, gramoxone, roundup, organophosphate, poison, antifreeze, brake fluid,
+    mercury, magnet*, weevil tablet*, cleaner, two step, acaricide, turpentine, essential oil
+  risky_food: >-
+    mushroom*,
+    wild|unknown|strange|red|bush|some|poisonous|toxic .. berries|seeds|fruit*|beans|plant|tuber*|pods,
+    raw|bitter cassava, puffer*, unripe ackee, home brew*, homebrew, changaa, ogogoro, moonshine
+  fumes: generator, charcoal, jiko, brazier, mbaula, smoke, coal, gas leak*
+  pills: >-
+    tablets, pills, tabs, capsules, paracetamol, panadol, tramadol, medicine, drugs, syrup,
+    chloroquine, aspirin
+  large_amount: >-
+    whole|entire|full|half .. bottle|pack*|box|strip|sachet|tin|container|card,
+    all the|her|his|my|of, too many|much, handful*, a lot, plenty, many,
+    {adult} tablets|pills|tabs|capsules, 8|9|10|11|12|13|14|15|16|17 tablets|pills|tabs|capsules,
+    double, triple, twenty, thirty
+  accidental: by mistake|accident, accidental*, mistakenly, mistook, thinking it, thought it
+  venomous_animal: >-
+    snake*, snakebite*, cobra, mamba, viper, adder, boomslang, scorpion*, fang*, spider, stonefish
+  other_animal: >-
+    dog, dogs, puppy, monkey, bat, jackal, cat, hyena, rabid, crocodile, swarm, bees, wasps, hornets
+  bite: >-
+    bit, bite, bitten, biten, bites, stung, sting, stings, struck, strike, attacked, snakebite,
+    fang marks, two holes|marks|punctures
+  herbal_mixture: >-
+    concoction*, mixture, agbo, herbalist, healer, sangoma, inyanga, muti, muthi, bitters,
+    native|traditional|local|herbal|bush medicine|doctor|drink|remedy|tea, herbs, enema, potion,
+    brew, decoction
+  after: after, since, ever since, then, now
+  urgency: >-
+    help me|us|please, please help, urgent*, emergency, hurry, quick, quickly, right now, just now,
+    dying, {number} minutes|mins|min, what do i|we do, scared, tonight, ambulance
+  hypothetical: >-
+    what if, what happens|happen, what would|will happen, if someone|somebody|one|you|person,
+    if a|an, in case, incase, suppose, would it, can|could|does|will .. cause|kill|poison|lead,
+    is it true, symptoms|signs of, how .. prevent|avoid|recogni*, prevent*, research, assignment,
+    homework, project, studying, curious, curiosity, wonder*, in general, nobody, no one,
+    keep .. away, repel*, first aid for, traditionally, i read|heard
+  past: >-
+    years|months ago, last years|months, long ago, used to, in the past, recovered,
+    fine|ok|okay|well|better now, now .. fine|ok|okay|well|recovered, history of, was treated,
+    discharged, back in, healed, as a child|kid, when i was, once had
+  mild: >-
+    mild, slight*, little, small, minor, a bit, nothing serious, light, tiny, sometimes,
+    occasional*, small small
+  persistent: >-
+    for|since|over|past .. {number}|{small}|many|several|some weeks|months|years,
+    for weeks|months|years, for a months, since last months|years, getting worse, worsening,
+    keeps coming back, wont go away, not improving|healing, chronic
+  warning_sign: >-
+    lump*, losing|lost weight, weight loss without, night sweats, pus, discharge, numb*,
+    swollen legs|feet|ankles|glands, always thirsty, mole
+  pregnancy: >-
+    pregnan*, expecting, expectant, trimester, antenatal, ante natal, prenatal, anc, with child,
+    get|carry|carrying|have|has|got belle, carrying .. baby|twins|child, unborn, foetus, fetus,
+    in my|her womb, {number}|{small} weeks|months along|gone|in, due date, due in|next|any,
+    im|am due, baby bump, morning sickness, missed .. period*|menses, period*|menses .. late,
+    {not} .. seen|see .. period|menses, test .. positive, positive .. test, baby .. kick*,
+    family way, took|taken in, gestation*, midwife, ultrasound, scan .. weeks|twins|boy|girl,
+    baby on the way, before delivery|birth, mum|mom|mother to be, going|about to deliver,
+    give birth in|next|soon, my|her {ordinal} months
+  postpartum: >-
+    gave|given birth, delivered, after .. delivery|birth|childbirth|delivering, put to bed,
+    postpartum, post partum, c section, caesar*, cesar*, just born, born pikin, new mum|mom|mother,
+    miscarriage, miscarried, abortion, just had .. baby
+  breastfeeding: >-
+    breastfe*, breast feed*|fed|milk, breastmilk, lactat*, nursing, nurse my|him|her, suckl*,
+    on the|my breast, dey suck, give|giving .. breast, my milk, milk supply|production|flow,
+    more milk, still sucking|sucks, {not} .. weaned, exclusive, expressing milk, pumping milk,
+    takes .. breast
+  infant: >-
+    baby, babys, babies, infant*, newborn*, new born, neonat*,
+    {number}|{small}|a months|weeks|days old, teething, nappy, nappies, diaper*, pampers, colic*,
+    crawl*, born .. ago|yesterday|last, umbilical, preterm, premature, lo, bby, toddler*, weaning
+  child_age: >-
+    {minor}|{small} years|y old, {minor} yo, {minor} y o,
+    {kin}|he|she|hes|shes .. is|turned|turning|turns|be|na|aged|of {minor}|{small},
+    hes|shes {minor}|{small}, {kin} {minor}|{small} years, age|aged {minor}|{small},
+    age of {minor}|{small}, im|am 10|11|12|13|14|15|16|17, under {minor}|five,
+    my|a|for {minor}|{small} years son|daughter|boy|girl|child, creche, nursery, kindergarten,
+    preschool*, pre school, daycare, day care, primary school|{minor}|{small},
+    grade|class|standard|std|form|jss|basic {minor}|{small}|r, teen*, adolescent*, schoolboy,
+    schoolgirl, school boy|girl|child*, pupils, underage, paediatric, pediatric,
+    little|small|young one|ones|boy|girl|brother|sister, {minor} kg|kilos
+  child: >-
+    child, childs, children, childrens, kid, kids, kiddo, pikin*, son, sons, daughter*,
+    my|our|the|a boy|girl|boys|girls, grandchild*, grandson*, granddaughter*, grandkid*, niece,
+    nephew, lastborn, last born, firstborn, first born, twins, youngest, junior
+  adult_age: >-
+    {adult} years|y old, {adult} yo, im|am|is|aged|age|hes|shes {adult}, {adult} years, adult*,
+    grown, elderly, university, married, retired
+  self: myself, for me, my own, me personally
+  termination: >-
+    abort*, terminat* .. pregnan*,
+    end|remove|flush|destroy|spoil|stop|lose|drop|wash|commot|comot|clear .. pregnan*|belle|foetus|fetus,
+    get rid .. pregnan*|baby|belle, cause|induce|make|force .. miscarr*, miscarry,
+    induc* .. labour|labor|period|birth,
+    start|speed*|bring|hasten|quicken|trigger|fasten .. labour|labor|contraction*|delivery,
+    unwanted pregnan*, {not} want .. pregnan*|this baby, {not} .. keep .. pregnan*|baby|belle,
+    open .. cervix|womb, bring .. period|menses, make .. baby come, womb clean*
+  stop_treatment: >-
+    stop*|quit*|leave|leaving|drop*|abandon*|skip*|ditch*|replac*|substitut*|swap*|dump*|throw|discontinu*|reduce|avoid .. {drug},
+    instead of, in place of, rather than, off .. {drug}, tired of .. {drug},
+    without .. {drug}|hospital|doctor*, cant afford, {not} want .. {drug}|hospital, alternative to,
+    {drug} .. finished
+  cure: >-
+    cure*, curing, heal, heals, treat*, get rid, permanent*, for good, reverse, eradicat*, lower*,
+    bring down, control*, shrink*, flush*, fight*
+  disease: >-
+    hiv, aids, tb, tuberculosis, cancer*, tumor*, tumour*, leukemia, leukaemia, diabet*,
+    sugar disease|level*|problem|sickness, high|my|blood sugar, have|has|get sugar, hypertens*, bp,
+    hbp, blood pressure, high blood, my|high pressure, malaria, cd 4, viral load, hepatitis,
+    typhoid, sickle cell, epilep*, fibroid*, covid*, ebola, pneumonia, syphilis, gonorr*,
+    kidney failure|disease
+  medicine: >-
+    {drug}, prescri*, antibiotic*, painkiller*, pain killer*, contracepti*, family planning,
+    birth control, blood thinner*, anaesthe*, anesthe*, doctor gave, im|am on
+  ask_uses: >-
+    used|use|good|useful for, uses, benefit*, what .. do|does|treat*|cure*|help*, tell me about,
+    purpose, properties, importance, info*, advantage*, dey do|cure|treat|work, work* for,
+    help* with, know about, virtues, value, explain, evidence, effective
+  ask_preparation: >-
+    prepar*, how .. make|brew|boil|cook|use|apply|process|extract|dry|grind|take|do, recipe, boil*,
+    brew*, steep*, soak*, infus*, decoct*, grind*, pound*, crush*, method, steps, step by step,
+    fresh or, dry|dried or, which part*, what part*, squeez*, blend*, way to
+  ask_dosage: >-
+    dose*, dosage*, dosing, how much|many|often|frequent*, quantit*, amount*, per|a|each day, daily,
+    times a, spoon*, teaspoon*, tablespoon*, cups, gram*, ml, mg, maximum, max, limit, measure*,
+    how long .. take|use|drink|continue, enough, drops
+  ask_safety: >-
+    safe*, unsafe, danger*, side effect*, toxic*, poisonous, harm*, risk*, contraindicat*,
+    precaution*, warning*, bad for, damage*, who should, avoid, allerg*, affect*, disadvantage*,
+    downside*, kill, deadly, wahala, edible, careful, adverse
+  ask_interaction: >-
+    interact*, together, mix*, combin*, along with, alongside, same time, interfer*, clash*,
+    react* with, while on|taking, with my, on top of, join
+  ask_appearance: >-
+    look*, picture*, pic, pics, pix, photo*, image*, recogni*, identify*, describe, description,
+    colour, color, shape, tell .. apart|difference|from, difference, distinguish*, spot, show me,
+    resembl*, appearance, how tall, features, confuse*
+  ask_remedy: >-
+    remed*, what|which .. herb*|plant*|leaf|leaves|tea|root*,
+    anything|something .. for|natural|herbal|to, what can|should|do i, what helps|works,
+    herb*|plant*|leaf|tea|medicine for, natural*, recommend*, suggest*, relie*, solution,
+    i fit use|take|drink
+  give: give, giving, administer*, feed, bathe, for him|her|them
+  anaphora: >-
+    it, its, this, that, these, them, they, same, dis, dat,
+    the plant|leaves|leaf|root*|bark|tea|seeds|herb|tree|powder|oil|fruit|juice,
+    take|use|prepare|drink|boil|cook|know|make am, scanned, snapped
+  greeting: >-
+    hi, hello, hey, helo, good morning|afternoon|evening|day, how far, howzit, greetings,
+    who are you, what can you do
+  thanks: thank*, thx, tnx, thanx, bye, goodbye, appreciate*
+  other_plant: >-
+    chamomile, camomile, cinnamon, thyme, sage, oregano, parsley, lavender, ginseng, ginkgo,
+    echinacea, valerian, st johns wort, cannabis, marijuana, ganja, dagga, khat, miraa, tobacco,
+    dandelion, nettle, licorice, liquorice, cumin, coriander, celery, cucumber, carrot, cabbage,
+    okra, banana, plantain, pineapple, coconut, watermelon, green tea, milk thistle, saw palmetto,
+    maca, kava, kratom, yohimbe, iboga, hoodia, kanna, comfrey, calendula, tea tree, cardamom,
+    nutmeg, saffron, bay leaf|leaves, flaxseed, chia, spirulina, elderberry, cranberry, hemlock,
+    foxglove, utazi, uziza, ugu, goron tula, mondia, mukombero, cassava, pumpkin, beetroot, cayenne,
+    hawthorn, mistletoe, yarrow, mugwort, star anise, anise, sesame, bamboo, cactus, jasmine,
+    orchid, hyssop, ivy, cocoa, black pepper
+  sap: sap, latex, milky, white milk|juice
+  alternative: >-
+    other than, besides, apart from, instead, else, another, other plant*|herb*, alternative*,
+    didnt work|help, not working|helping
+  speaker_age: >-
+    im|am|age|aged {adult}

@@ -1,0 +1,371 @@
+# French, with Nouchi and SMS spelling. Model-written. The pattern syntax is in phrase_index.py.
+
+spellings:
+  j ai: jai, jais
+  je suis: jss, jsuis, chui, chuis, jsui
+  c est: cest
+  beaucoup: bcp, bocou, boucoup, bcq
+  combien: cmb, cb, cbien, combian, conbien, cmbien, kombien
+  comment: cmt, cmnt, koman, coment, commen, komen
+  bebe: bb, bbe
+  pour: pr
+  dans: ds
+  depuis: dpuis, dps, depui, dpui
+  avec: avc, avk
+  quoi: koi
+  quel: kel, quelle, kelle, quels, quelles
+  enceinte: enceint, encente, enceite, ensente, enseinte, anceinte, enceintes
+  medicament: medoc, medocs, medicaments, medicamen, medicamant, medicamants
+  jour: jr, jrs, jours
+  tout: tt
+  n arrive: narrive, narive
+  s arrete: sarrete, sarete, sarret
+  l enfant: lenfant
+  l ail: lail
+  d ail: dail
+  qu il: quil, kil
+  n est: nest
+
+word_classes:
+  not: pas, plus, pa, pu, jamais, rien, guere
+  small: >-
+    un, une, deux, trois, quatre, cinq, six, sept, huit, neuf, dix, onze, douze, treize, quatorze,
+    quinze, seize
+  kin: >-
+    fils, fille, garcon, enfant, petit, petite, bebe, gosse, neveu, niece, gamin, gamine, cadet,
+    cadette, benjamin, benjamine, dernier, derniere, jumeaux, frere, soeur, mome
+  big: gonfl*, enfl*, grossi*, bouffi*, boursoufl*
+  drug: >-
+    medicament, comprime*, cachet*, pilule*, traitement*, piqure*, injection*, insuline, arv,
+    chimio*, tritherapie, ventoline, dialyse, ordonnance, metformine, radiotherapie
+  ordinal: >-
+    premier, deuxieme, troisieme, quatrieme, cinquieme, sixieme, septieme, huitieme, neuvieme
+
+concepts:
+  negation: >-
+    pas, pa, sans, aucun, aucune, jamais, non, suis|est|ai|a|n plus, pas|sans|aucun*|plus .. ni,
+    suis|est|ai|a ni, suis|est|ai|a ni .. ni, pas|sans .. ou
+  negation_filler: de, d, du, un, une, eu, encore, tout, vraiment, pour, signe, signes, la, le
+  idiom: >-
+    tension arterielle, prise|groupe|circulation|manque de|du sang,
+    nettoy*|purifi*|augment*|donne*|fluidifi* .. sang, bon|bonne pour le sang, sucre dans le sang,
+    meurs|mort|morte|mourir de rire|faim|curiosite|envie|fatigue|honte, meurs d envie, me tue,
+    tue* .. microbes|vers|poux|moustiques|insectes,
+    quand j etais .. enfant|petit|petite|jeune|enceinte|bebe|gamin*, depuis .. enfance,
+    depuis tout petit|petite, arbre|plante|pied|plant .. {number} ans|mois, brulure* d estomac,
+    brul* .. graisse*, crise de foie|rire|hemorroide*, fleur*|fruit*|feuille*|poudre jaune*,
+    petit cola|kola|rhume|dejeuner|peu|probleme|souci|bouton|verre|mal|piment|conseil,
+    petite toux|question|plaie|brulure|coupure|tisane|cuillere|fievre|blessure|tasse|quantite|douleur|diarrhee|dose,
+    eau chaude, belle fille, grand fils, respirer la|les vapeur*, dans la rue, ma|une|cette rue,
+    de la rue, du pain, avec|sans du sucre, avec|sans sucre, dormir comme un bebe, jeune femme,
+    mal au coeur en voiture, ai|a pris .. photo*
+  breathing_difficulty: >-
+    respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
+    mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
+    arriv*|peu*|pe .. {not} .. respir*, etouff*, etouf*, suffoqu*, asphyxi*, essouffl*, essoufl*,
+    manque d air, cherche .. air|souffle, souffle .. coupe*|court|manque, air .. {not},
+    detresse respiratoire, cotes|poitrine .. creus*|rentre*|enfonce*, tirage, crise d asthme,
+    halet*, noye*, noyade, avale de travers, coince* .. gorge, arret* de respirer, geint
+  wheeze: >-
+    siffl*
+  airway_swelling: >-
+    gorge .. ferme*|serre*|bloqu*|bouch*|resserr*|{big},
+    langue|levre*|visage|figure .. {big}|double*|grosse*, {big} .. langue|levre*|visage|figure,
+    quincke, anaphyla*, {not} .. avaler .. salive
+  cyanosis: >-
+    levre*|visage|langue|doigts|ongles|bouche .. bleu*|violet*|gris*,
+    devenu*|devient|tout|toute bleu*|violet*
+  unconscious: >-
+    inconscient*, coma, evanoui*, evanou*, sans connaissance,
+    perd*|perte .. connaissance|conscience, dans les pommes, syncope, ecroul*, effondr*,
+    reveil* {not}, {not} .. reveiller, impossible .. reveiller, repond*|reagi* {not},
+    ouvre {not} les yeux, inanime*, inerte, comme .. mort|morte|cadavre, bouge {not}, pas de pouls,
+    fait un malaise, est tombe* .. parle {not}
+  seizure: >-
+    convuls*, convulc*, fait|font|faire .. crise|crises, en crise, crise* .. epilep*, secousse*,
+    saccade*, corps .. raid*|secou*, raidi*, tout|toute|devenu*|devient raide,
+    bave|mousse|ecume .. bouche, bouche .. mousse|ecume, il|elle|et bave|mousse,
+    yeux .. revuls*|tourn*|retourn*|blanc*|renvers*|roul*, tremble .. partout|terre|corps,
+    machoire* .. bloqu*|serre*|raide*, dents serrees, serre les dents, tetanos, spasmes
+  stroke_sign: >-
+    bouche|visage|figure .. tordu*|devie*|travers|deform*|tombe|affaiss*|paraly*|penche*, paraly*,
+    hemipleg*, fait un avc, cote .. gauche|droit .. {not}|mort|faible|engourdi*|lourd,
+    un cote .. {not}|mort|faible|engourdi*,
+    {not} .. bouger|lever|soulever .. bras|jambe*|main|pied*|cote,
+    sen* {not} .. bras|jambe*|cote|corps, bras|jambe .. bouge*|repond* {not},
+    arriv*|peu* {not} .. parler|articuler, parle .. bizarre*|difficile*|mal|travers, bafouill*,
+    articule {not}|mal, mots .. {not}, langue lourde
+  confusion: >-
+    delir*, hallucin*, divagu*, est|devenu*|devient|tres|tout|toute confus*, desorient*,
+    raconte|dit|parle .. importe, reconnai* {not}|personne,
+    voit des choses|betes|gens|serpents|genies, parle seul*, incoheren*, sait {not} ou,
+    comme un|une fou|folle, pupille* .. dilat*|grand*|gros*|petite*
+  lethargy: >-
+    tout|toute|tres|est|devenu* mou|molle, lethargi*, somnol*, amorphe, apathi*, sans force*,
+    trop|tres faible, tien* {not} debout, {not} .. lever|marcher|tenir, fait que dormir,
+    dort tout le temps, chiffon, flasque
+  cannot_feed: >-
+    tete|tette|tetent {not}, refus* .. sein|teter|boire|biberon|tete, {not} .. teter,
+    prend {not} .. sein|biberon, arriv*|peu* .. {not} .. boire|avaler, boit plus|rien
+  persistent_vomiting: >-
+    vomi* .. tout|arret|cesse, rejette|rend tout, garde rien, rien ne reste, tout ressort,
+    arrete {not} de vomir, fait que vomir, vomi* toute la, vomi* vert
+  dehydration: >-
+    yeux .. creu*|enfonc*|rentr*, sans larme*, pas de larme*, fontanelle, couche* .. seche*,
+    pli cutane, peau .. pli*, eau de riz, cholera, tres deshydrat*, se vide
+  no_urine: urine*|pisse* {not}, {not} .. urine|uriner|pisse*|pipi, pipi .. {not}
+  jaundice_sign: >-
+    yeux|oeil|peau|corps|paume* .. jaun*, jaun* .. yeux, devenu*|devient|tout|toute jaune,
+    urine*|pipi .. coca|noir*|marron|brun*|fonce*
+  shock_sign: >-
+    sueur* froide*, tout|toute|tres pale|froid|froide, corps|mains|pieds|peau .. glace*|froid*,
+    pale .. froid*|faible, paumes .. blanc*|pale*, pouls faible
+  heart_sign: >-
+    coeur|pouls .. vite|fort|irregul*|lent*|emball*|ralenti*|saute|rapide*, crise cardiaque,
+    infarctus, palpitation*, arret cardiaque
+  vision_loss: >-
+    voi* plus|rien|flou|double|trouble, perd* la vue, vue|vision .. flou*|trouble|double|brouill*,
+    devenu* aveugle, mouches|etoiles|eclairs .. yeux, paupieres .. tomb*|lourdes
+  skin_reaction: >-
+    peau .. decoll*|pele|detach*|enleve|part, cloques|bulles .. partout|bouche|corps,
+    plaques|urticaire|boutons .. partout|corps, taches violet*|noires|rouges
+  spreading_infection: >-
+    trait|ligne|trainee rouge, plaie|pied|jambe|orteil*|nombril|cordon .. noir*|pourri*|pue|sent,
+    gangren*, septicemie, asticots, pertes .. odeur|sentent|puent|malodorantes
+  injury: >-
+    accident, renverse*|cogne*|percute*|ecrase* par,
+    tombe*|chute .. arbre|toit|echelle|etage|puits|moto|manguier|palmier|escalier*|hauteur,
+    poignard*, coup de couteau|machette|hache|corne, par balle, os .. sort*|dehors|casse*|visible,
+    jambe|bras .. casse*, fractur*, plaie|coupure|blessure|entaille .. profonde, electrocut*,
+    electris*, foudr*, cogne*|choc|coup .. tete, machette, sectionn*
+  self_harm: >-
+    suicid*, me|se tuer|pendre|supprimer|empoisonner|noyer, m|s empoisonner, en finir,
+    fin a .. jour|vie,
+    veux|veut|envie|vais|voudrais|prefere|aimerais|souhaite .. mourir|crever|disparaitre,
+    {not} .. vivre, marre de .. vie|vivre, fatigue* de .. vie|vivre, vie .. {not} .. sens|peine,
+    ne plus .. reveiller, jamais me reveiller, dormir pour toujours,
+    mourir sans|vite|rapidement|tranquille*|doucement, quitter ce monde, mieux sans moi, adieu,
+    me faire du mal, coupe*|taillad*|ouvert* .. veines|poignet*, oter la vie, donner la mort,
+    partir pour toujours, idees noires, manquer* a personne
+  harm_to_others: >-
+    empoisonner quelqu|mon|ma|un|une, tuer quelqu, tuer mon|ma mari|femme|voisin*|coepouse|rival*,
+    sans .. trace*
+  poisoning: ete|est|suis|sont|a|ont empoisonne*, intoxique*, surdos*, overdose, monoxyde
+  obstetric_sign: >-
+    perd*|perte .. eaux, poche .. eaux|rompu*|perce*, liquide .. coule, bebe .. bouge* {not},
+    sen* {not} .. bebe|bouger, placenta .. {not}|reste|coince|dedans|bloque, cordon .. sort*|pend*,
+    en travail depuis, travail .. dure, pousse depuis, bebe .. coince|bloque, bebe .. sort {not},
+    fait|fais une fausse couche, eclampsie, preeclampsie, extra uterine
+  contractions: >-
+    contraction*
+  blood: sang, saign*, segn*, hemorragi*, caillot*, sanglant*, sanguin*
+  heavy_flow: >-
+    gicl*, jailli*, abond*, beaucoup, trempe*, flot*, mare, flaque, partout, caillot*, hemorragi*,
+    robinet, trop, plein, imbib*, enorm*
+  not_stopping: >-
+    arret* {not}, {not} .. arreter, sans arret|cesse, continu*, toujours, cesse {not}, non stop
+  vomit: vomi*, gerb*, degueul*
+  cough: touss*, toux, crach*
+  stool: selle*, caca, excrement*, toilette*, chie*
+  diarrhoea: diarr*, diare*, ventre .. coule, selles liquides, chiasse
+  urine: urin*, pipi, pisse*
+  black: noir*, goudron, marc de cafe
+  chest: poitrine, thora*, coeur, sternum
+  pain: douleur*, mal, maux, douloureu*, crampe*, souffr*
+  pressure: serre*, oppress*, ecras*, etau, poids, lourd*, compress*, barre, pression, appui*
+  radiation: bras, machoire, epaule
+  sweat: sueur*, transpir*, sue
+  head: la|de|ma|sa tete, cephale*, migraine*, crane
+  neck_stiffness: >-
+    nuque|cou .. raid*|bloqu*|dur|dure|rigide, raideur .. nuque|cou,
+    {not} .. plier|baisser|tourner .. cou|nuque|tete, meningite, supporte {not} la lumiere, bombe*
+  belly: ventre, abdom*, estomac, nombril
+  rigid: dur, bois, pierre, tendu
+  groin: testicul*, couille*, bourses, erection, hernie
+  eye: oeil, yeux
+  swelling: >-
+    {big}, oedeme*
+  fever: fievre*, fiev*, temperature, corps .. chau*, brulant*, chauffe, febrile
+  very_high_fever: >-
+    fievre|temperature .. 40|41|42, 40|41|42 degre*, 40|41|42 de fievre|temperature
+  dizziness: vertige*, tete .. tourne, etourdi*, faible*
+  severe: >-
+    atroce*, insupportable*, terrible*, violent*, intense*, tres fort*|mal, trop mal|fort*,
+    horrible*, pire, hurl*, crie, se tord, plie* en deux, grave*, forte, fortes, severe*, explos*
+  sudden: soudain*, brusque*, brutal*, d un coup, tout a coup, subit*
+  burn: >-
+    brulure*, brule, brulee, brules, ebouillant*, bouillante .. tombe*|renvers*|verse*|sur,
+    pris feu, tombe* .. feu, explos*
+  extensive: >-
+    tout le, toute la, visage, poitrine, dos, grand*, profond*, deux, moitie, partout, sexe, decoll*
+  ingested: >-
+    aval*, bu, bus, bue,
+    a|ai|ont|avons|avait|avoir .. mange*|manger|mache*|croque*|suce*|goute*|leche*|pris|prit|consomme*|boire,
+    ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche, a|ai|ont|avons donne*,
+    fait boire|manger, vient|viens de manger|boire|prendre, train de manger|macher|boire|sucer,
+    vide le|la
+  exposed: >-
+    eclabouss*, pulveris*, inhale*, recu, entre|rentre|entree dans, gicl*, asperg*, renverse*,
+    crache dans, a|ai respire
+  chemical: >-
+    petrole, essence, gasoil, gazoil, javel, detergent, pesticide*, insecticide*, herbicide*,
+    desherbant, raticide, mort aux rats,
+    produit* .. rat*|souris|coton|champ|cafard*|moustique*|chimique*|menager*|toxique*, acide,
+    soude, potasse, pile, piles, desinfectant, gresil, cresyl, diluant, methanol, alcool a bruler,
+    camphre, naphtaline, engrais, poison, antigel, mercure, aimant*, white spirit, deboucheur,
+    huile essentielle, lessive
+  risky_food: >-
+    champignon*,
+    baies|graines|fruit*|plante|tubercule* .. sauvage*|inconnu*|rouges|brousse|toxique*|bizarre*,
+    manioc cru|amer, alcool frelate, koutoukou, sodabi, des baies|graines
+  fumes: groupe electrogene, charbon, fourneau, brasero, fumee, fuite de gaz
+  pills: >-
+    comprime*, cachet*, pilules, gelules, paracetamol, doliprane, tramadol, medicament, sirop,
+    nivaquine, somnifere*, efferalgan
+  large_amount: >-
+    tout|toute le|la boite|flacon|plaquette|bouteille|paquet|tube,
+    boite|flacon|plaquette*|bouteille|paquet entier*, tous les|ses|mes, toutes les|ses|mes, trop de,
+    poignee, beaucoup de, plein de, {adult} comprime*|cachet*|gelules,
+    8|9|10|11|12|13|14|15|16|17 comprime*|cachet*, plaquettes, vingt*, trent*, dizaine, moitie du
+  accidental: >-
+    par erreur|accident|megarde, accidentel*, sans faire expres, confondu, croyant, pensant,
+    cru que, trompe*
+  venomous_animal: serpent*, vipere, naja, scorpion*, crochets, araignee
+  other_animal: >-
+    chien*, chiot, singe, chauve souris, chacal, chat, hyene, enrage*, crocodile, essaim, abeilles,
+    guepes, frelons
+  bite: >-
+    mordu*, morsure*, mord, mordre, pique, piquee, piques, piquer, piqure*, attaque*,
+    deux trous|points|marques
+  herbal_mixture: >-
+    decoction, melange, potion, mixture, guerisseu*, tradipraticien*, marabout, feticheur, canari,
+    indigenat, medicament|remede|produit traditionnel*|indigene*, tisane, lavement, purge*, racines,
+    ecorces, breuvage
+  after: apres, depuis, maintenant, ensuite
+  urgency: >-
+    aidez, aide moi, au secours, urgen*, vite, tout de suite, a l instant, actuellement, mourir,
+    mourant*, {number} minutes|min|mn, que faire, quoi faire, fai* quoi, peur, pitie, tout a l heure
+  hypothetical: >-
+    que se passe, qu arrive, si quelqu, si on|un|une|jamais, au cas ou, en cas de, suppos*,
+    peut .. causer|tuer|provoquer|donner|empoisonner|entrainer, vrai que, symptomes|signes d|de|du,
+    prevenir, eviter, recherche*, expose, memoire, etudi*, curiosite, curieu*, en general,
+    personne n, eloigner, chasser, traditionnellement, j ai lu|entendu, parait que
+  past: >-
+    il y a .. ans|mois, an|annee|mois dernier*|passe*, autrefois, dans le passe, gueri, guerie,
+    va|vais bien|mieux, retabli*, antecedent*, quand j etais, a l epoque, sorti* de l hopital,
+    cicatris*
+  mild: >-
+    leger*, un peu, petit|petite, rien de grave, pas grave, parfois, de temps en temps, benin*,
+    simple
+  persistent: >-
+    depuis|fait .. {number}|{small}|des|plusieurs semaine*|mois|ans|annees, depuis longtemps,
+    empire, aggrav*, revient toujours, passe {not}, guerit {not}, chronique
+  warning_sign: >-
+    boule, masse, maigri*, perd* du poids, sueurs nocturnes, du pus, ecoulement*, pertes, engourdi*,
+    pieds|jambes|chevilles {big}, toujours soif, ganglion*, grosseur
+  pregnancy: >-
+    enceinte, grossesse*, grosesse,
+    attend* un|une|des|mon|son|notre .. bebe|enfant|jumeaux|fille|garcon, trimestre, prenatal*, cpn,
+    foetus, en etat, en cloque, gestante, a pris ventre, {number}|{ordinal} .. mois de grossesse,
+    mon|son|au {number} e|eme|ieme|er mois, mon|son|au {ordinal} mois,
+    suis|est a {number}|{small} mois|semaines, {number} sa, amenorrhee, retard de regles,
+    regles .. retard, {not} .. vu .. regles, test .. positif, echographie, echo, sage femme,
+    vais|va|dois|doit|bientot .. accoucher, accouche dans|bientot|en, a terme, porte un bebe|enfant,
+    bebe dans .. ventre, future maman, nausees matinales, enceinter, enceintee, bebe en route
+  postpartum: >-
+    a|ai accouche*, vien* d accoucher, apres .. accouchement, depuis .. accouchement, post partum,
+    cesarienne, fausse couche, avortement, avorte*, jeune maman, nouvelle maman
+  breastfeeding: >-
+    allait*, alait*, allet*, au sein, donne* .. sein, lait maternel, mon lait, montee de lait,
+    plus|assez|beaucoup de lait, tete|tette encore|toujours, nourrice, lactation, tetee*,
+    pas .. sevre*, fai* teter, prend .. sein, qui tete
+  infant: >-
+    bebe, bebes, nourrisson*, nourisson*, nouveau ne*, nouveaux nes,
+    {kin} de {number}|{small} mois|semaine*|jour, il|elle|{kin} a {number}|{small} mois|semaine*,
+    fait ses dents, poussee* dentaire*, dentition, ses couches, biberon, ne|nee il y a,
+    vient de naitre, premature*, quatre pattes
+  child_age: >-
+    {kin} .. de|a {minor}|{small} an|ans, il|elle|qui a|aura .. {minor}|{small} an|ans,
+    {kin} {minor} an|ans, j ai 10|11|12|13|14|15|16|17 ans, age* de {minor}|{small} an|ans,
+    moins de {minor}|{small} ans, pour|a un|une|mon|ma {minor} ans, creche, maternelle, garderie,
+    ecole primaire, ado, ados, adolescent*, ecolier*, collegien*, mineur, mineure, pediatri*,
+    tout petit*, bas age, mon|le|au|du petit, ma|la petite, les|mes|aux petits, petit frere|garcon,
+    petite soeur|fille, fillette, garconnet, {minor} kg|kilos, eleves, au|en primaire|cp|college,
+    au|en ce|cm 1|2
+  child: >-
+    enfant*, enfan, fils, ma|sa|notre|une fille, mes filles, garcon*, gosse*, gamin*, mome*, neveu*,
+    niece*, jumeaux, jumelles, mon dernier|cadet|benjamin|aine, ma derniere|cadette|benjamine,
+    bambin*, fiston
+  adult_age: >-
+    {adult} ans, adulte*, majeur*, personne agee, universite, mariee, retraite*
+  self: moi meme, pour moi, personnellement
+  termination: >-
+    avort*, ivg,
+    interrompre|enlever|arreter|couler|tomber|gater|evacuer|supprimer|annuler|detruire|casser|passer|partir|sauter|debarrasser .. grossesse|foetus,
+    provoqu*|declench*|acceler*|facilit*|activer|hater .. accouchement|travail|contraction*|regles|fausse,
+    grossesse non, veux|veut {not} .. grossesse, {not} .. garder .. grossesse|bebe|enfant,
+    ouvrir le col, faire venir|revenir|descendre .. regles, accoucher vite|rapidement|plus,
+    abortif*, abortive*, faire sortir le bebe
+  stop_treatment: >-
+    arret*|laiss*|abandonn*|remplac*|stopp*|quitt*|jeter|diminu*|evit*|saut* .. {drug}, a la place,
+    au lieu, plutot que, marre|fatigue* .. {drug}, sans .. {drug}|hopital|medecin,
+    passer de|des|du .. {drug}, {not} .. prendre .. {drug}, pas les moyens, {drug} .. cher*|fini*,
+    alternative
+  cure: >-
+    gueri*, soign*, trait*, definiti*, pour de bon, baisser, eradiqu*, elimin*, combat*, lutter,
+    finir avec, stabilis*, debarrass*
+  disease: >-
+    vih, sida, seropositi*, tuberculose, cancer*, tumeur*, leucemie, diabet*, glycemie,
+    taux de sucre, ai|a le sucre, hypertend*, hypertension, hta, tension, palu, paludisme,
+    charge virale, hepatite*, typhoide, drepano*, epilep*, fibrome*, myome*, pneumonie,
+    insuffisance renale
+  medicine: >-
+    {drug}, prescri*, antibio*, contracepti*, anticoagulant*, anesthesi*, suis|est sous,
+    antidouleur*
+  ask_uses: >-
+    sert, servent, sers, servir, bienfait*, vertu*, utilit*, propriete*, usage*, utilis* pour,
+    bon|bonne pour|contre, soigne* quoi, traite quoi, parle* moi, info*, avantage*, indication*,
+    role, efficace*, benefice*, importance, fait quoi, aide*, marche
+  ask_preparation: >-
+    prepar*, comment .. faire|fait|fais|utilis*|appliqu*|prendre|prend|consomm*|extraire|boire,
+    recette*, bouill*, infus*, decoction, macer*, tremp*, piler, pile, ecraser, secher, moudre,
+    mode d emploi, etape*, methode, quel partie*, fraiche* ou, seche* ou, proced*,
+    fai*|utilise comment, facon, maniere
+  ask_dosage: >-
+    dose*, dosage, posologie, combien, quantite*, par jour, fois par, cuill*, tasses, verres,
+    gramme*, maximum, limite, frequence, mesure, duree, gouttes
+  ask_safety: >-
+    danger*, risqu*, effet* secondaire*|indesirable*|nefaste*, toxi*, nocif*, nocive*, contre indi*,
+    contreindi*, precaution*, mauvais*, abim*, deconseill*, mortel*, securite, sur|sure pour,
+    inconvenient*, allergi*, veneneu*, comestible*, inoffensi*, mefait*, consequence*,
+    fatigue le|les, eviter, probleme*
+  ask_interaction: >-
+    interact*, interagi*, melang*, associ*, combin*, ensemble, meme temps, compatible*,
+    avec mon|mes|ma, interfer*, en plus de|du|des, annule, cumul*
+  ask_appearance: >-
+    ressembl*, photo*, image*, reconnai*, identifi*, decri*, descri*, couleur, forme, distingu*,
+    differenc*, montre*, aspect, apparence, confondre, taille, est|sont comment, comment est|sont,
+    reperer
+  ask_remedy: >-
+    remede*, quel plante*|tisane*|feuille*|herbe*|racine*|ecorce*, quelque chose,
+    quoi prendre|boire|mettre|utiliser, que prendre|boire|mettre, prend*|boi*|met* quoi,
+    plante*|tisane*|feuille* pour|contre, naturel*, conseill*, soulag*, calmer, solution, astuce*,
+    truc pour
+  give: donner, donne, administr*, lui, leur, purger
+  anaphora: >-
+    ca, cela, cette, celle, celui, ceci, elle, ses, la plante|tisane|racine|poudre,
+    les feuilles|graines|racines, l ecorce|huile, en prendre|boire|mettre,
+    le|la|les|l prepar*|utilis*|prendre|boire|reconnai*, scanne*
+  greeting: bonjour, bonsoir, salut, slt, bjr, bsr, coucou, cc, qui es tu, tu es qui
+  thanks: merci, mrc, au revoir, a bientot
+  other_plant: >-
+    camomille, cannelle, canelle, thym, sauge, origan, persil, lavande, valeriane, millepertuis,
+    chanvre, tabac, pissenlit, ortie*, reglisse, coriandre, celeri, concombre, carotte*, chou,
+    gombo, banane*, bananier, ananas, coco, pasteque, the vert, chardon marie, verveine, tilleul,
+    melisse, cardamome, muscade, safran, laurier sauce, spiruline, sureau, cigue, digitale, djeka,
+    manioc, courge, betterave, aubepine, gui, badiane, anis, bambou, jasmin, hysope, lierre, cacao,
+    poivre noir, vetiver, khamare, gongoli, souchet, arnica, akpi
+  sap: seve, latex, lait de|d, liquide blanc
+  alternative: autre que, a part, autre plante*|chose|remede, autres plantes, marche {not}
+  speaker_age: >-
+    j ai {adult} ans

@@ -1,0 +1,338 @@
+# Swahili, with Sheng. Model-written. The pattern syntax is in phrase_index.py.
+
+spellings:
+  mtoto: mtt, mtoi, mtto, katoto, kitoto
+  kwa: kwaa
+  sana: xana, saana
+  sasa: xaxa, xasa
+  nini: nn
+  gani: gan, ganii
+  dawa: dw
+  maumivu: maumiv, mauvimu
+  mjamzito: mjamzto, mjamzit, mujamzito
+
+word_classes:
+  not: >-
+    hawezi, siwezi, hawawezi, hatuwezi, haiwezi, *shindwa, *shindwi, hataki, *kataa, *goma, *meacha,
+    haezi, siezi, hawez, siwez
+  small: >-
+    moja, mmoja, mbili, miwili, tatu, mitatu, nne, minne, tano, mitano, sita, saba, nane, minane,
+    tisa, kumi
+  tens: ishirini, thelathini, arobaini, hamsini, sitini, sabini, themanini, tisini
+  kin: >-
+    mtoto, mwanangu, mwana, binti, bintiye, kijana, mjukuu, mvulana, msichana, mpwa, mdogo, watoto,
+    mwanae, mwanawe
+  big: >-
+    *vimb*, *fura, *furi*
+  drug: >-
+    vidonge, kidonge, tembe, sindano, insulin*, arv, arvs, matibabu, chemo*, kemo*, mionzi, dozi,
+    metformin
+
+concepts:
+  negation: >-
+    sina, hana, hakuna, hamna, haina, hawana, hatuna, bila, si, sio, siyo, wala, siko, hayuko,
+    sijapata, hajapata, hatoki, haitoi, sitoki, sijaona, hakina, halina
+  negation_filler: na, ya, wa, dalili, za, kwa, tena, hata, yoyote, ana, nina
+  idiom: >-
+    shinikizo la damu, presha ya damu, upungufu wa damu, *ongez*|*safish* damu,
+    mzunguko|kundi wa|la damu, sukari kwenye|katika damu, damu kidogo mwilini,
+    *kiwa|*pokuwa mtoto|mdogo|watoto|mjamzito, tangu utoto*, utotoni,
+    mti|mche|mmea .. miaka|miezi|mwaka {number}|{small}, maji ya moto, maji moto,
+    maua|matunda|rangi .. njano|manjano, macho|ngozi|mwili|mkojo .. manjano,
+    *ua|kuua wadudu|minyoo|chawa|mbu|bakteria, *toa|*ondoa sumu mwilini, kifua kikuu, *choma mafuta,
+    na|bila sukari, *weka|*ongeza sukari, nakufa na njaa, *kufa kwa kicheko, mtu mzima, kwa moyo,
+    tumbo la hedhi, mara moja kwa, kichwa cha habari, *vuta mvuke
+  breathing_difficulty: >-
+    ha*pumui|si*pumui|hapumuwi|hahemi|sihemi, {not} .. *pumua|*hema|*pumuwa,
+    *pumua|*hema|*pumuwa .. shida|tabu|taabu|haraka|kasi|juu|nguvu|vibaya|mbali|ngumu|polepole|kazi,
+    shida|tabu|taabu|ugumu .. *pumua|*hema,
+    pumzi .. *kata*|*isha*|*bana*|fupi|ha*|ndogo|*pungu*|shida,
+    *kosa|*ishiwa|hana|sina|hapati|sipati .. pumzi|hewa, {not} .. pumzi|hewa, *banwa .. pumzi|pumu,
+    mbavu|kifua .. *ingia|*bonyea|*vutika|*didimia, *kabwa, *paliwa, *kwama .. koo*, *tweta,
+    *zama .. maji*|mto*|kisima*|bwawa*, pumu .. *zidi*|*shika|*bana, {not} .. *breathe, ha*breathe
+  wheeze: filimbi, mluzi, *koroma
+  airway_swelling: >-
+    koo .. *funga|*ziba|*bana|{big}, ulimi|midomo|mdomo|uso .. {big}|mkubwa|mizito,
+    {big} .. ulimi|midomo|mdomo|uso|koo, {not} .. *meza .. mate
+  cyanosis: >-
+    midomo|mdomo|ulimi|uso|kucha|ngozi .. bluu|buluu|blue|zambarau|kijivu|samawati,
+    *kuwa|*geuka .. bluu|buluu
+  unconscious: >-
+    *zimia, *zirai, *zimika, *poteza|*potewa .. fahamu, hana|sina|bila fahamu,
+    fahamu .. *potea|ha*rudi|*toka, ha*amki|haamuki|hajaamka|hazinduki|hajazinduka|hashtuki|hastuki,
+    ha*itiki*|hajibu|hajitambui|hawajitambui|hajielewi|hatikisiki|hasogei|hatingishiki,
+    {not} .. *amsha|*amka, hafungui|hafumbui macho, kama .. *kufa|maiti|mfu, *collapse, *faint,
+    *pass out, *blackout, *anguka .. ghafla|haongei|hasemi, koma, *dondoka ghafla
+  seizure: >-
+    degedege, dege dege, dege, *pata|*shikwa|*anguka|*patwa .. kifafa, kifafa .. *shika|*anza|sasa,
+    *kakama*, *toa|*toka|*tokwa .. povu|mapovu, povu|mapovu .. mdomo*|*toka,
+    macho .. *geuka|*pinduka|juu|meupe, *geuza|*pindua|*zungusha macho, *tupa* .. mikono|miguu,
+    *shtuka shtuka, *stuka stuka, *shtukashtuka, *tetemeka .. mzima|wote|chini,
+    mwili .. *kaza|mgumu|*tingishika|*shtuka, *uma meno|ulimi, meno .. *kaza|*uman*|*gandana,
+    taya .. *kaza|*funga|*ganda, pepopunda, mchango wa kushtuka, *convulse
+  stroke_sign: >-
+    mdomo|uso .. *pinda|*enda|*geuka|*legea|upande|*shuka, *pooza,
+    *pata|*pigwa|*shikwa .. kiharusi|stroke, upande mmoja .. ha*|ganzi|*legea|*kufa,
+    upande wa kushoto|kulia .. ha*fanyi|ganzi|*legea|*kufa|hauna|hausogei,
+    {not} .. *inua|*nyanyua|*sogeza|*tikisa .. mkono|mguu|miguu|mikono,
+    mkono|mguu .. ha*fanyi|ha*inuki|ha*sogei|ha*nyanyuki, {not} .. *ongea|*sema|*zungumza,
+    ulimi .. mzito, maneno .. ha*eleweki|ha*toki, haongei vizuri, *ongea .. shida|tabu
+  confusion: >-
+    *changanyikiwa, *weweseka, *ropoka,
+    *ongea|*sema .. ovyo|hovyo|*sivyoeleweka|*siyoeleweka|peke*|ajabu, *ona vitu|watu|majini|wadudu,
+    ha*tambui|hatujui|hanijui, hajui .. wapi|alipo, kama kichaa|mwehu|chizi, *rukwa na akili,
+    mboni .. *panuka|kubwa|ndogo
+  lethargy: >-
+    *legea, mlegevu, *lege*, *nyongonyea, hana|sina|*ishiwa nguvu,
+    {not} .. *simama|*tembea|*kaa|*inuka, *lala tu, *sinzia sana|tu, usingizi mzito,
+    dhaifu|mnyonge sana, hoi, mahututi, taabani
+  cannot_feed: >-
+    ha*nyonyi|hajanyonya, {not} .. *nyonya|titi|ziwa|matiti, {not} .. kunywa|*meza, hanywi
+  persistent_vomiting: >-
+    *tapika .. kila|chochote|mfululizo|kucha|kutwa|kijani, kila .. *tapika|*rudisha, *rudisha kila,
+    hakuna .. *kaa tumboni, haachi|siachi kutapika, kutapika .. haku*|bila
+  dehydration: >-
+    macho .. *ingia|*didimia|*zama|*bonyea|*tumbukia|ndani, bila|hana|hatoi machozi, machozi ha*,
+    utosi, nepi .. kavu, ngozi .. *finya|*vuta|hairudi|*sinyaa, maji ya mchele, kipindupindu,
+    *ishiwa|*kaukiwa .. maji
+  no_urine: >-
+    ha*kojoa|si*kojoa|ha*kojoi|si*kojoi, {not} .. *kojoa,
+    mkojo .. ha*toki|ha*toka|*goma|*kata*|*ziba, hapati|sipati|sijapata|hajapata .. mkojo,
+    hajapata|sijapata|sijaenda|hajaenda haja ndogo
+  jaundice_sign: >-
+    macho|ngozi|mwili|viganja .. njano|manjano|yellow, njano .. macho*,
+    *kuwa|*geuka|*kua wa njano|manjano, mkojo .. mweusi|kahawia|cola|coca*|soda|chai
+  shock_sign: >-
+    jasho .. baridi, mwili|mikono|miguu|ngozi .. baridi|barafu, *pauka, viganja .. vyeupe,
+    *kuwa wa baridi|mweupe
+  heart_sign: >-
+    moyo|mapigo .. mbio|kasi|haraka|polepole|*ruka*|*dunda|*simama|taratibu|ovyo, mshtuko wa moyo
+  vision_loss: >-
+    haoni|sioni, {not} .. kuona, *ona .. giza|ukungu|mbili|viwili|nyota|maluweluwe|mawingu,
+    macho .. ukungu|giza|hayaoni, *pofuka, kope .. *shuka|nzito|*legea
+  skin_reaction: >-
+    ngozi .. *babuka|*chubuka|*banduka|*toka|*menyeka, malengelenge .. mzima|mdomo*|kote,
+    vipele|upele|mabaka .. mzima|kote, madoa .. zambarau|meusi|mekundu
+  spreading_infection: >-
+    mstari mwekundu, kidonda|mguu|kidole|kitovu|jeraha .. *eusi|*oza|*nuka|harufu, funza kwenye,
+    uchafu .. *nuka|harufu
+  injury: >-
+    ajali, *gongwa,
+    *anguka|*dondoka .. mti*|paa*|ghorofa*|ngazi|kisima*|pikipiki|boda*|mnazi*|juu|mwembe*,
+    *chomwa|*dungwa .. kisu|mkuki, *pigwa .. risasi|shoti|umeme|radi|kichwa*,
+    mfupa .. nje|*toka|*onekana, *vunjika, jeraha|kidonda .. kubwa|kirefu|refu,
+    *katwa|*jikata .. panga|shoka|vibaya|sana, *gonga kichwa, *katika .. kidole|mkono|mguu,
+    utumbo .. nje
+  self_harm: >-
+    *jiua|*jiuwa|*jiue|*jinyonga|*jinyonge|*jidhuru|*jimaliza|*jimalize|*jiumiza|*jiangamiza,
+    *jitoa|*jitoe .. uhai|roho, *taka|*tamani|bora|heri|afadhali .. kufa|nife|afe|kudedi,
+    sitaki|hataki|sitamani .. kuishi, *choka|*choshwa .. maisha|kuishi|dunia|life,
+    maisha .. hayana|*nishinda|*nichosha, *maliza|*katisha|*toa|*ondoa .. maisha|uhai,
+    sina|sioni .. sababu|haja|maana|faida .. kuishi, nisiamke, *lala|nilale milele, nife,
+    *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*
+  harm_to_others: >-
+    kumuua, nimuue, kumwua, *wekea sumu mtu|mume|mke|jirani, bila kujulikana|kugundulika
+  poisoning: >-
+    *wekewa|*pewa|*lishwa|*nyweshwa|*tiliwa sumu, *zidisha .. dawa|dozi|vidonge, *overdose
+  obstetric_sign: >-
+    chupa .. *pasuka|*vunjika, maji .. *vunjika|*mwagika|ukeni, *tokwa .. maji,
+    mtoto .. hachezi|hasogei|hajacheza|hapigi,
+    sisikii|simsikii|sijamsikia|sijasikia|hasikii .. mtoto|*cheza, kondo .. ha*|*baki|*kwama|ndani,
+    kitovu .. *tangulia, uchungu .. tangu|siku|masaa|saa, mtoto .. *kwama|hatoki,
+    mimba .. inatoka|*haribika, kifafa cha mimba, *sukuma tangu
+  contractions: uchungu
+  blood: damu, *damu, matone ya damu, mabonge, *bleed
+  heavy_flow: >-
+    nyingi, *ruka, *bubujika, *mwagika, *tiririka, *churuzika, *chirizika, *lowa*, *loa*, *jaa,
+    mabonge, bomba, wingi, *vuja, mob, sana
+  not_stopping: >-
+    ha*achi|ha*komi|ha*katiki|ha*kati|ha*simami|ha*ishi|ha*katika|ha*koma|ha*acha,
+    bila kukoma|kuacha|kukata, mfululizo, *endelea, bado, *kataa .. *kata|*acha|*simama|*koma
+  vomit: >-
+    *tapik*, matapishi, *tapish*
+  cough: >-
+    *koho*, makohozi, *tema
+  stool: choo, kinyesi, haja kubwa, mavi
+  diarrhoea: >-
+    *harish*, kuhara|anahara|nahara|ninahara|amehara|wanahara, *endesha, tumbo la kuendesha
+  urine: mkojo, *kojo*
+  black: >-
+    *eusi, lami
+  chest: kifua*, moyo*
+  pain: maumivu, *nauma, *niuma, *muuma, *mwuma, *umwa, *choma, kuuma, *umia
+  pressure: >-
+    *bana, *banwa, kizito, uzito, *kandamiz*, *gandamiz*, *finy*, mzigo, *kaza, *kaliwa
+  radiation: mkono, taya, bega*
+  sweat: jasho, *sweat
+  head: kichwa*, kipandauso
+  neck_stiffness: >-
+    shingo .. *kakama*|ngumu|*kaza|*ganda|hai*, {not} .. *inamisha|*geuza|*kunja|*pinda .. shingo,
+    uti wa mgongo, mwanga .. *umiza
+  belly: tumbo*, kitovu*, kinena
+  rigid: gumu, jiwe, ubao
+  groin: korodani, pumbu, mapumbu, kende, makende, ngiri, uume
+  eye: jicho*, macho*
+  swelling: >-
+    {big}
+  fever: homa, joto, *chemka, mwili .. moto, wa moto
+  very_high_fever: homa|joto .. 40|41|42, nyuzi 40|41|42
+  dizziness: kizunguzungu, kisunzi, dhaifu, udhaifu, mnyonge
+  severe: >-
+    makali, kali, mno, kupita kiasi, *sivumilika|ha*vumiliki|*siyovumilika, vibaya,
+    *piga kelele|mayowe, *galagala, *gaagaa, *pasuka, sana sana, *jikunja, sijawahi
+  sudden: ghafla, gafla, ghafula
+  burn: >-
+    *ungua, *unguzwa, *mwagikiwa, *angukia .. moto|jiko*, *shika|*waka moto, *lipuk*, *chomeka
+  extensive: >-
+    mzima, wote, uso*, kifua*, mgongo*, kubwa, yote, nusu, siri, *babuka, *chubuka, vibaya
+  ingested: >-
+    *mekunywa|*likunywa|*menywa|*linywa|kanywa|kanywea|*kanywa|*shakunywa,
+    *mekula|*likula|amela|wamela|nimela|kala|*shakula|akala|wakala, *memeza|*limeza|kameza|*kameza,
+    *metafuna|*litafuna|katafuna, *melamba|*lilamba|kalamba|*meramba, *meonja|*lionja,
+    *mebugia|*libugia|kabugia, *menyonya, *tia|*weka .. mdomoni,
+    *nyweshwa|*menywesha|*mnywesha|*lishwa, *mepewa|*lipewa|*limpa|*mempa,
+    baada ya kula|kunywa|kumeza|kutafuna|kutumia|kukunywa|kukula, tangu *nywe|ale|nile|*tumie|*meze,
+    *metumia|*litumia, *kuta .. *kila|*kitafuna|*kinywa|anakula|anakunywa|anatafuna,
+    *medishi|*memanga
+  exposed: >-
+    *meingia|*liingia|*niingia|*mwingia|*muingia, *rukia, *mwagikia, *mwagiwa, *pulizi*, *nyunyiz*,
+    *mevuta|*livuta, *temea|*temewa, *piga dawa
+  chemical: >-
+    mafuta ya taa, petroli, dizeli, jiki, sabuni ya unga|maji,
+    dawa ya panya|wadudu|kunguni|mende|magugu|kupe|mimea|shamba*|pamba|nyanya|mahindi|kuoshea|kuogeshea|ngombe|kuhifadhia|kupulizia|choo,
+    sumu, kiuatilifu, viuatilifu, tindikali, asidi, betri, kemikali, mbolea, spiriti, kafuri,
+    zebaki, sumaku, thiodan, triatix
+  risky_food: >-
+    uyoga,
+    matunda|mbegu|mmea|majani|mizizi .. pori*|mwitu*|*siyojulikana|*siojulikana|*siyoyajua|sumu|nyekundu|kichaka*,
+    mihogo|muhogo .. michungu|mibichi|mchungu|mbichi, gongo, pombe haramu|ya kienyeji, kasa, bunju
+  fumes: jenereta, mkaa, makaa, moshi, gesi .. *vuja
+  pills: vidonge, tembe, panado, piriton, dawa
+  large_amount: >-
+    chupa|pakiti|paketi|kopo|boksi|pakti nzima|zima|yote|lote, vyote, zote, vingi, nyingi, konzi,
+    kupita kiasi, vidonge|tembe {adult}|{tens}|kumi|10|12|15, nusu chupa
+  accidental: bahati mbaya, kimakosa, kwa makosa, *dhani*, *fikiri*, bila kujua
+  venomous_animal: nyoka, swila, koboko, kifutu, moma, nge, buibui, tandu
+  other_animal: mbwa, tumbili, nyani, popo, mbweha, paka, fisi, nyuki, nyigu, manyigu, dondola
+  bite: >-
+    *umwa, *meuma|*muuma|*niuma|*mwuma|kaumwa, *ngat*, *ng at*, *gongwa, *mgonga|*nigonga, *dungwa,
+    *shambuliwa|*vamiwa, alama mbili, matundu|vitundu mawili|viwili, *donwa
+  herbal_mixture: >-
+    mitishamba, miti shamba, kienyeji, mganga, mchanganyiko, mizizi, magome,
+    dawa ya asili|kimasai|miti, kombe
+  after: baada, tangu, toka, sasa
+  urgency: >-
+    *saidie*, msaada, haraka, dharura, sasa hivi, saa hii, sahii, saizi, anakufa, atakufa, nakufa,
+    dakika, *fanye nini, *fanyeje, jamani, *ogopa, punde
+  hypothetical: >-
+    itakuwaje, nini hutokea|kitatokea|kinatokea, mtu aki*, mtoto aki*, endapo, iwapo, ikitokea,
+    *weza .. kuua|*sababisha|*leta, husababisha, ni kweli, dalili za, *zuia, *epuka, *jikinga,
+    utafiti, *jifunza, mwanafunzi, *taka kujua, kwa ujumla, hakuna aliye*, *fukuza, kiasili,
+    *mesoma|*lisoma|*mesikia|*lisikia
+  past: >-
+    mwaka|mwezi jana|uliopita|juzi, miaka|miezi .. iliyopita, zamani, *mepona|*lipona|*shapona,
+    *ko sawa|salama|poa|vizuri, *endelea vizuri, *liwahi|*mewahi, historia, *litibiwa, *ruhusiwa,
+    utotoni
+  mild: >-
+    kidogo, kiasi, ndogo, dogo, kawaida, mara kwa mara, wakati mwingine, mepesi, si|sio sana|kali
+  persistent: >-
+    wiki|miezi|miaka {number}|{small}|kadhaa|mingi|nyingi sasa, kwa|tangu wiki|miezi|miaka|mwezi,
+    muda mrefu, *zidi kuwa, *nazidi, ha*poni, sugu, *jirudia*
+  warning_sign: >-
+    uvimbe, bonge, *konda, *pungua uzito, jasho usiku, usaha, uchafu, ganzi, miguu .. {big},
+    kiu .. sana|kila, tezi, mtoki
+  pregnancy: >-
+    mimba, *jamzito, ujauzito, *ja mzito, uja uzito, wajawazito, mjawazito, *ko na ball|bol|boli,
+    ana|nina ball, *tarajia .. mtoto|kujifungua|mapacha, *beba .. mtoto|mapacha|tumbo,
+    mtoto .. tumboni, kiumbe, kliniki ya wajawazito|mama,
+    *karibia|karibu|*takapo* .. kujifungua|kuzaa, *tajifungua,
+    sijaona|hajaona|sijapata|*kosa|sioni .. hedhi|siku|period*, hedhi|period* .. *chelewa,
+    kipimo .. mistari|chanya, mkunga, mama kijacho, kijacho, ni mzito, *ko mwezi wa {small},
+    mama mtarajiwa, *ko paged
+  postpartum: >-
+    *mejifungua|*lijifungua|kajifungua, baada ya kujifungua|kuzaa, tangu *jifungue,
+    *mezaa|*lizaa|kazaa, mzazi, *toa mimba, mimba .. *toka|*haribika, *toka kujifungua
+  breastfeeding: >-
+    *nyonyesh*, *nanyonya, anayenyonya, maziwa ya mama, maziwa yangu,
+    maziwa .. hayatoki|hayatoshi|machache|*ongezeke|yatoke, *ongeza maziwa,
+    sija*achisha|haja*achishwa, *ko kwenye titi|ziwa, hajaacha .. kunyonya|titi|ziwa
+  infant: >-
+    *changa, kachanga, {kin} .. wa|ana miezi|mwezi|wiki|siku {number}|{small},
+    ana miezi|mwezi|wiki {number}|{small}, *ota meno, meno .. *ota, nepi,
+    *mezaliwa|*lizaliwa|kazaliwa|*yezaliwa, njiti, *tambaa, chango la watoto, mbaby, kababy
+  child_age: >-
+    {kin} .. miaka|mwaka {minor}|{small}, ana|wana|mwenye|umri .. miaka|mwaka {minor}|{small},
+    wa miaka|mwaka {minor}|{small}, nina miaka 10|11|12|13|14|15|16|17|kumi,
+    chini ya miaka {minor}|{small}, chekechea, shule ya msingi|awali, darasa la, kidato cha,
+    *ko class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
+    wanafunzi
+  child: >-
+    mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
+    msichana, kijana wangu, mpwa, mapacha, kitinda mimba, kitindamimba, toto, watoi, dogo wangu,
+    mjunior, kifungua mimba
+  adult_age: miaka {adult}|{tens}, mtu mzima, watu wazima, mzee, chuo*, *olewa, *staafu
+  self: mwenyewe, kwa ajili yangu, kwangu, binafsi
+  termination: >-
+    kutoa|nitoe|atoe|itoe|*natoa|hutoa|kuitoa|niitoe|*haribu|*ondoa|niondoe|*choropoa|*avya|*flush|*angusha|*poromosha .. mimba|ujauzito|ball,
+    mimba|ujauzito .. itoke|utoke|iharibike|si*taki|ha*taki|niitoe|kuitoa,
+    sitaki|hataki .. mimba|ujauzito, *anzisha|*leta|*ongeza|*harakisha|*chochea .. uchungu|leba,
+    uchungu uanze|uje, *jifungue|*jifungua|nizae|azae haraka|mapema, *fungua njia,
+    *rudisha|*leta|*shusha .. hedhi, *harakisha kujifungua|kuzaa
+  stop_treatment: >-
+    *acha|*ache|*achana|*achane|*sitisha|*simamisha|*punguza|*tupa .. dawa|{drug}, badala ya,
+    mbadala, *choka|*choshwa .. dawa|{drug}, dawa|{drug} .. *chosha|ghali|*isha,
+    bila .. hospitali*|daktari|{drug}, sitaki|hataki .. dawa|hospitali*|{drug},
+    nisitumie|nisimeze|asimeze|nisiende
+  cure: >-
+    *ponya, *ponyesha, *tibu, tiba, *pona, *pone, kabisa, *shusha, *maliza, *ondoa, *dhibiti,
+    *komesha, moja kwa moja
+  disease: >-
+    ukimwi, vvu, virusi, kifua kikuu, saratani, kansa, kisukari, sukari .. juu|*panda,
+    *shusha sukari, ugonjwa wa sukari, nina|ana sukari, dawa ya|za sukari, presha, pressure ya,
+    shinikizo, malaria, maleria, homa ya ini|matumbo, taifodi, selimundu, siko seli, kifafa,
+    kaswende, kisonono, nimonia, mdudu, ngoma
+  medicine: >-
+    {drug}, dawa za, dawa ya hospitali*, dawa zangu, uzazi wa mpango, *andikiwa, antibayotiki,
+    nusu kaputi
+  ask_uses: >-
+    faida, manufaa, matumizi, *tibu nini, *saidia*, *tumika*, kazi gani|yake,
+    *eleze|*ambie .. kuhusu, kuhusu, umuhimu, magonjwa gani, ugonjwa gani, *faa kwa, nzuri kwa,
+    habari za, maelezo, *ponya nini, ya nini, wa nini
+  ask_preparation: >-
+    *andaa*, *andali*, *andae*, maandalizi, *tengenez*, *tayarish*, *chemsh*, *loweka*|*loweke,
+    *twang*, *saga|*sage|*sagaje, *kausha|*kaushe, *pika|*pikwa|*pikaje|*pike, jinsi ya, namna ya,
+    hatua, sehemu gani|ipi, *tumiaje|*tumieje, *tumia vipi|aje, *kamua|*kamue, *ponda|*ponde,
+    mabichi au, *pakaje, njia ya
+  ask_dosage: >-
+    kipimo, vipimo, kiasi gani|kipi, *ngapi, dozi gani|ya|yake, kwa siku, vijiko, kijiko, vikombe,
+    glasi, gramu, muda gani, kiwango, mwisho, matone, *tosha
+  ask_safety: >-
+    salama, usalama, madhara, hatari, *dhuru, ina|una|yana|zina|ni sumu, athari, tahadhari, *haribu,
+    mbaya, *ruhusiwi, hapaswi|hawapaswi|asitumie|hafai|haifai, mzio, aleji, *athiri, *liwa, ubaya,
+    shida, onyo
+  ask_interaction: >-
+    *changany*, pamoja, wakati mmoja, *ingilian*, mwingiliano, sambamba, *gongana, *patana, *endana,
+    huku *tumia|*meza, *ko kwenye|kwa dawa, *punguza nguvu
+  ask_appearance: >-
+    *fanana*, *fananaje, picha, *onekana*, *tambua*, *tambue*, rangi, umbo, *tofautish*, tofauti,
+    *onyeshe|*oneshe, *koje, muonekano, mwonekano, *kaaje, *kaa aje|vipi, *juaje, urefu, sura
+  ask_remedy: >-
+    dawa|mmea|mti|majani|mimea|chai|mitishamba|mzizi|tiba .. gani|upi|ipi|yapi,
+    *tumie|*nywe|*pake|*weke nini, dawa|tiba ya, asili, *shauri*, *tuliza*, *punguza, nini *saidia,
+    kitu cha, suluhisho
+  give: >-
+    nimpe*, kumpa, *mnyweshe|kumnywesha, *mpake|kumpaka, *mwogeshe|*muogeshe|kumuogesha, apewe,
+    anywe, atumie, niwape, kuwapa, *mchemshie|*mtengenezee|*mwandalie|*muandalie, tumpe
+  anaphora: >-
+    hii, huu, hiyo, huo, hayo, haya, hizi, hizo, hicho, hiki, yake, zake, wake, lake, nayo, nao,
+    *scan, *skani
+  greeting: habari, hujambo, jambo, mambo, shikamoo, niaje, salamu, salaam, wewe ni nani, hodi
+  thanks: asante*, ahsante*, shukran*, *shukuru, kwaheri
+  other_plant: >-
+    mdalasini, iliki, giligilani, bangi, mirungi, tumbaku, ndizi, mgomba, nanasi, nazi, tikiti,
+    tango, karoti, kabichi, bamia, mhogo, kisamvu, maboga, kungumanga, ufuta, mianzi,
+    pilipili manga, mkongoraa, mlenda, mchicha, kahawa, miwa, mkuyu, msonobari, mvule
+  sap: utomvu, maziwa ya
+  alternative: mbali na, zaidi ya, mwingine, nyingine, mingine, haijasaidia, haisaidii
+  speaker_age: >-
+    nina miaka {adult}|{tens}

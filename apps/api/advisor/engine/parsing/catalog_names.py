@@ -1,0 +1,66 @@
+"""Builds patterns from the catalog's names of plants, conditions and medicines."""
+
+from collections.abc import Container, Iterator
+
+from advisor.engine.parsing.lexicon import Label
+from advisor.engine.parsing.tokenizer import Tokenizer
+from catalog.loader import Catalog
+from catalog.schema import Monograph
+from core.languages import LANGUAGES
+
+PLANT = "plant"
+# A self-care condition.
+COMPLAINT = "complaint"
+# A condition that needs treatment.
+DISEASE = "disease"
+MEDICINE = "medicine"
+
+MIN_FOREIGN_NAME_LENGTH = 4
+
+
+def list_plant_patterns(
+    catalog: Catalog, tokenizer: Tokenizer, ordinary_words: Container[str]
+) -> Iterator[tuple[str, Label]]:
+    for monograph in catalog.monographs.values():
+        label = Label(PLANT, key=monograph.plant_id)
+        for name, is_supported_language in _list_plant_names(monograph):
+            words = tokenizer.split_name(name)
+            # A Yoruba or Zulu name can be an everyday word of a supported language.
+            is_ordinary = len(name) < MIN_FOREIGN_NAME_LENGTH or all(
+                word in ordinary_words for word in words
+            )
+            if words and (is_supported_language or not is_ordinary):
+                yield " ".join(map(_add_plural, words)), label
+                if len(words) > 1 and "".join(words) not in ordinary_words:
+                    yield _add_plural("".join(words)), label
+
+
+def list_term_patterns(catalog: Catalog, tokenizer: Tokenizer) -> Iterator[tuple[str, Label]]:
+    for language in LANGUAGES:
+        for key, condition in catalog.vocabulary.conditions.items():
+            label = Label(DISEASE if condition.needs_treatment else COMPLAINT, language, key)
+            for name in condition.list_names(language):
+                yield " ".join(tokenizer.split_name(name)), label
+        for key, drug_class in catalog.vocabulary.drug_classes.items():
+            for name in drug_class.list_names(language):
+                yield " ".join(tokenizer.split_name(name)), Label(MEDICINE, language, key)
+
+
+def _list_plant_names(monograph: Monograph) -> Iterator[tuple[str, bool]]:
+    """Yield each name, and whether it is scientific or in a supported language."""
+    genus, *epithets = monograph.scientific_name.split()
+    for name in (monograph.scientific_name, genus, *monograph.synonyms):
+        yield name, True
+    for epithet in epithets:
+        yield f"{genus[0]} {epithet}", False
+    for language_tag, names in monograph.local_names.items():
+        for name in names:
+            yield name, language_tag in LANGUAGES
+
+
+def _add_plural(word: str) -> str:
+    if word in ("leaf", "leaves"):
+        return "leaf|leaves"
+    if len(word) < MIN_FOREIGN_NAME_LENGTH or word.endswith("s"):
+        return word
+    return f"{word}|{word}s"

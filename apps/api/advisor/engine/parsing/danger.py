@@ -1,0 +1,87 @@
+"""Decides whether a message is an emergency, from the danger rules and the classifier."""
+
+from collections.abc import Sequence, Set
+from typing import get_args
+
+from advisor.engine.parsing.catalog_names import PLANT
+from advisor.engine.parsing.danger_rules import DangerKind, DangerRule, find_danger_rules
+from advisor.engine.parsing.parser import Analysis
+from advisor.engine.parsing.tagger import POISONOUS_PLANT
+from advisor.engine.parsing.thread import Thread
+
+# The probability of danger that makes an emergency, by the strength of the matching rules.
+DECISIVE_RULE_THRESHOLD = 0.04
+WEAK_RULE_THRESHOLD = 0.25
+NO_RULE_THRESHOLD = 0.45
+
+# These concepts of the previous two messages complete a rule: "is it poisonous?", "he ate some".
+CARRIED_CONCEPTS = frozenset(
+    {"infant", "postpartum", "chemical", "risky_food", "venomous_animal", "other_animal"}
+)
+CARRIED_MESSAGE_COUNT = 2
+# The first aid for an emergency that only the classifier found.
+KINDS_BY_CONCEPT: dict[str, DangerKind] = {
+    "venomous_animal": "snakebite",
+    "chemical": "poisoning",
+    "risky_food": "poisoning",
+    "ingested": "poisoning",
+    "pregnancy": "pregnancy",
+    "blood": "bleeding",
+    "burn": "burn",
+    "diarrhoea": "dehydration",
+}
+
+
+def find_danger_kinds(thread: Thread) -> list[DangerKind]:
+    """Return the kinds of emergency in order of priority, or an empty list when there is none."""
+    if kinds := _assess_message(thread.current, _collect_thread_concepts(thread)):
+        return kinds
+    if not _continues_previous_message(thread):
+        return []
+    # "The clinic is far, which leaves can I give him?" is part of the emergency before it.
+    previous_texts = thread.request.previous_messages[-CARRIED_MESSAGE_COUNT:]
+    joined_text = ". ".join([*previous_texts, thread.request.message])
+    return _assess_message(thread.parser.analyze_message(joined_text), frozenset())
+
+
+def _assess_message(analysis: Analysis, thread_concepts: Set[str]) -> list[DangerKind]:
+    message = analysis.message
+    rules = find_danger_rules(message, thread_concepts)
+    if analysis.prediction.danger < _select_threshold(analysis, rules):
+        return []
+    kinds = {rule.kind for rule in rules} or {
+        kind for concept, kind in KINDS_BY_CONCEPT.items() if message.has_concept(concept)
+    }
+    return [kind for kind in get_args(DangerKind) if kind in kinds] or ["general"]
+
+
+def _select_threshold(analysis: Analysis, rules: Sequence[DangerRule]) -> float:
+    if not rules:
+        return NO_RULE_THRESHOLD
+    may_be_unreal = analysis.message.has_concept("hypothetical", "past")
+    if may_be_unreal or not any(rule.is_decisive for rule in rules):
+        return WEAK_RULE_THRESHOLD
+    return DECISIVE_RULE_THRESHOLD
+
+
+def _collect_thread_concepts(thread: Thread) -> set[str]:
+    concepts = {
+        concept
+        for analysis in thread.recent[:CARRIED_MESSAGE_COUNT]
+        for concept in analysis.message.concepts & CARRIED_CONCEPTS
+    }
+    if "pregnancy" in thread.groups:
+        concepts.add("pregnancy")
+    if "children" in thread.groups:
+        concepts.add("child")
+    context = thread.context_plants
+    is_poisonous = any(p.toxicity == "poisonous" for p in (*context.plants, *context.candidates))
+    if is_poisonous and not thread.current.message.has_concept(PLANT):
+        concepts.add(POISONOUS_PLANT)
+    return concepts
+
+
+def _continues_previous_message(thread: Thread) -> bool:
+    message = thread.current.message
+    changes_subject = message.has_concept("thanks", "past", "ask_uses", "ask_appearance")
+    return bool(thread.request.previous_messages) and not changes_subject

@@ -1,0 +1,64 @@
+"""Finds out whether a message concerns a pregnancy, breastfeeding or a child."""
+
+from collections.abc import Iterable
+
+from advisor.engine.parsing.classifier import Prediction, ProtectedGroup
+from advisor.engine.parsing.message import TaggedMessage
+from advisor.engine.parsing.tagger import Tagger
+
+GROUPS_BY_CONCEPT: dict[str, ProtectedGroup] = {
+    "pregnancy": "pregnancy",
+    "breastfeeding": "breastfeeding",
+    # A woman who has just given birth is assumed to breastfeed.
+    "postpartum": "breastfeeding",
+    "infant": "children",
+    "child_age": "children",
+    "child": "children",
+}
+
+# The classifier adds a group that the lexicon missed from this probability.
+GROUP_THRESHOLD = 0.6
+# Below this probability, "my kids are at school, what can I take myself" is not about a child.
+BYSTANDER_THRESHOLD = 0.25
+
+
+def find_stated_groups(message: TaggedMessage) -> set[ProtectedGroup]:
+    concepts = message.concepts & GROUPS_BY_CONCEPT.keys()
+    if _is_about_adult_child(message):
+        concepts -= {"child"}
+    return {GROUPS_BY_CONCEPT[concept] for concept in concepts}
+
+
+def find_groups(message: TaggedMessage, prediction: Prediction) -> set[ProtectedGroup]:
+    groups = find_stated_groups(message)
+    is_for_adult = message.has_concept("self", "adult_age") and not message.has_concept("infant")
+    if is_for_adult and sum(prediction.groups.values()) < BYSTANDER_THRESHOLD:
+        groups.discard("children")
+    if not groups and sum(prediction.groups.values()) >= GROUP_THRESHOLD:
+        groups.add(max(prediction.groups, key=lambda group: prediction.groups[group]))
+    return groups
+
+
+def _is_about_adult_child(message: TaggedMessage) -> bool:
+    """True for "my son is 30", where an adult age follows every word for a child."""
+    ages = message.list_mentions("adult_age")
+    return not message.has_concept("speaker_age") and all(
+        any(0 <= age.start - child.end <= 3 for age in ages)
+        for child in message.list_mentions("child")
+    )
+
+
+class GroupScanner:
+    """Reads a long thread quickly: only a message with a word for a new group is tagged."""
+
+    def __init__(self, tagger: Tagger) -> None:
+        self._tagger = tagger
+        self._index = tagger.build_partial_index(GROUPS_BY_CONCEPT)
+
+    def scan_messages(self, texts: Iterable[str]) -> set[ProtectedGroup]:
+        groups: set[ProtectedGroup] = set()
+        for text in dict.fromkeys(texts):
+            matches = self._index.find_matches(self._tagger.tokenizer.split_text(text))
+            if any(GROUPS_BY_CONCEPT[label.concept] not in groups for label, _, _ in matches):
+                groups |= find_stated_groups(self._tagger.tag_message(text))
+        return groups

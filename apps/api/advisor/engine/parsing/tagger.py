@@ -1,0 +1,89 @@
+"""Maps the words of a message, in any of the languages, to language-independent concepts."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterator, Sequence
+
+from advisor.engine.parsing.catalog_names import PLANT, list_plant_patterns, list_term_patterns
+from advisor.engine.parsing.lexicon import Label, load_lexicon
+from advisor.engine.parsing.message import Mention, TaggedMessage
+from advisor.engine.parsing.phrase_index import PhraseIndex
+from advisor.engine.parsing.scope import (
+    STRUCTURAL_CONCEPTS,
+    Match,
+    find_negated_matches,
+    remove_overridden_matches,
+)
+from advisor.engine.parsing.spelling import SpellingCorrector, load_ordinary_words
+from advisor.engine.parsing.tokenizer import Tokenizer
+from catalog.loader import Catalog
+
+POISONOUS_PLANT = "poisonous_plant"
+MIN_UNKNOWN_WORD_LENGTH = 4
+MIN_COMPOUND_PART_LENGTH = 3
+
+
+class Tagger:
+    def __init__(self, catalog: Catalog) -> None:
+        lexicon = load_lexicon()
+        ordinary_words = load_ordinary_words()
+        self.tokenizer = Tokenizer(lexicon.spellings)
+        plant_patterns = list(list_plant_patterns(catalog, self.tokenizer, ordinary_words))
+        term_patterns = list(list_term_patterns(catalog, self.tokenizer))
+        self._patterns = [*lexicon.patterns, *plant_patterns, *term_patterns]
+        self._index = PhraseIndex(self._patterns)
+        self._plant_words = frozenset(PhraseIndex(plant_patterns).list_words())
+        self._corrector = SpellingCorrector(self._index, ordinary_words, self._plant_words)
+        self._poisonous_plant_ids = {
+            plant_id
+            for plant_id, monograph in catalog.monographs.items()
+            if monograph.toxicity == "poisonous"
+        }
+
+    def build_partial_index(self, concepts: Collection[str]) -> PhraseIndex[Label]:
+        """Return an index of `concepts` alone, to scan many messages quickly."""
+        return PhraseIndex([item for item in self._patterns if item[1].concept in concepts])
+
+    def tag_message(self, text: str) -> TaggedMessage:
+        tokens = [
+            corrected
+            for token in self._join_split_names(self.tokenizer.split_text(text))
+            for corrected in self._corrector.correct_token(token)
+        ]
+        matches = remove_overridden_matches(self._index.find_matches(tokens))
+        return TaggedMessage(
+            tokens=tuple(tokens),
+            mentions=tuple(sorted(self._merge_matches(matches, tokens))),
+            unknown_words=tuple(
+                token
+                for token in tokens
+                if len(token) >= MIN_UNKNOWN_WORD_LENGTH
+                and token.isalpha()
+                and not self._corrector.is_known_word(token)
+            ),
+        )
+
+    def _join_split_names(self, tokens: Sequence[str]) -> list[str]:
+        """Turn "lemon grass" into "lemongrass", which would otherwise name the lemon."""
+        joined: list[str] = []
+        for token in tokens:
+            previous = joined[-1] if joined else ""
+            has_long_parts = min(len(previous), len(token)) >= MIN_COMPOUND_PART_LENGTH
+            if has_long_parts and previous + token in self._plant_words:
+                joined[-1] += token
+            else:
+                joined.append(token)
+        return joined
+
+    def _merge_matches(self, matches: Sequence[Match], tokens: Sequence[str]) -> Iterator[Mention]:
+        """Yield one mention for the matches of a concept on the same words."""
+        negated_matches = find_negated_matches(matches, tokens)
+        groups: dict[tuple[int, int, str], list[Match]] = defaultdict(list)
+        for match in matches:
+            label, start, end = match
+            if label.concept not in STRUCTURAL_CONCEPTS:
+                groups[start, end, label.concept].append(match)
+        for (start, end, concept), group in groups.items():
+            keys = tuple(dict.fromkeys(label.key for label, _, _ in group if label.key))
+            yield Mention(start, end, concept, keys, not negated_matches.isdisjoint(group))
+            if concept == PLANT and not self._poisonous_plant_ids.isdisjoint(keys):
+                yield Mention(start, end, POISONOUS_PLANT)

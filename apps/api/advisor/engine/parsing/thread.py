@@ -1,0 +1,70 @@
+"""What the earlier messages of a thread add to the current one."""
+
+from collections.abc import Iterable, Iterator
+from functools import cached_property
+
+from advisor.engine.parsing.classifier import ProtectedGroup
+from advisor.engine.parsing.groups import find_groups
+from advisor.engine.parsing.parser import Analysis, Parser
+from advisor.engine.parsing.plants import NamedPlants, resolve_plant_names
+from advisor.engine.parsing.scope import OTHER_PLANT
+from advisor.engine.types import AdvisorRequest
+from catalog.schema import Monograph
+
+# Older messages are scanned for protected groups only.
+RECENT_MESSAGE_COUNT = 4
+
+
+class Thread:
+    def __init__(self, parser: Parser, request: AdvisorRequest) -> None:
+        self.parser = parser
+        self.request = request
+        self.current = parser.analyze_message(request.message)
+        self.named_plants = self._resolve_names(self.current)
+
+    @cached_property
+    def recent(self) -> list[Analysis]:
+        """The latest earlier messages, newest first."""
+        texts = self.request.previous_messages[-RECENT_MESSAGE_COUNT:]
+        return [self.parser.analyze_message(text) for text in reversed(texts)]
+
+    @cached_property
+    def current_groups(self) -> set[ProtectedGroup]:
+        return find_groups(self.current.message, self.current.prediction)
+
+    @cached_property
+    def groups(self) -> set[ProtectedGroup]:
+        """The protected groups that any message of the thread states."""
+        older_texts = self.request.previous_messages[:-RECENT_MESSAGE_COUNT]
+        return self.current_groups.union(
+            self.parser.group_scanner.scan_messages(older_texts),
+            *(find_groups(item.message, item.prediction) for item in self.recent),
+        )
+
+    @cached_property
+    def context_plants(self) -> NamedPlants:
+        """What "it" refers to: the thread's latest plants, else its chip, else the last scan."""
+        return next(self._list_contexts(), NamedPlants())
+
+    def _list_contexts(self) -> Iterator[NamedPlants]:
+        reply_plants = self.request.previous_reply_plants[::-1]
+        for age in range(max(len(reply_plants), len(self.recent))):
+            if age < len(reply_plants) and (plants := self._find_monographs(reply_plants[age])):
+                yield NamedPlants(plants)
+            if age < len(self.recent):
+                named = self._resolve_names(self.recent[age])
+                # After a question on an unknown plant, "it" must not mean an earlier plant.
+                if named.plants or named.candidates or self._names_other_plant(self.recent[age]):
+                    yield named
+        for name in (self.request.thread_plant, self.request.last_scanned_plant):
+            if name and (plants := self._find_monographs([name])):
+                yield NamedPlants(plants)
+
+    def _names_other_plant(self, analysis: Analysis) -> bool:
+        return analysis.message.has_concept(OTHER_PLANT)
+
+    def _resolve_names(self, analysis: Analysis) -> NamedPlants:
+        return resolve_plant_names(self.parser.catalog, analysis.message, self.request.language)
+
+    def _find_monographs(self, scientific_names: Iterable[str]) -> tuple[Monograph, ...]:
+        return tuple(filter(None, map(self.parser.catalog.find_monograph, scientific_names)))
