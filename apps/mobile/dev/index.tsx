@@ -32,6 +32,7 @@ const services: AppServices = {
 
 if (process.env.EXPO_PUBLIC_IN_MEMORY_SERVER) {
   services.httpAdapter = new InMemoryServer().adapter;
+  services.openSocket = () => ({ send() {}, close() {} });
   console.info(`Using the in-memory server. Any address signs in with the code ${SIGN_IN_CODE}.`);
 }
 

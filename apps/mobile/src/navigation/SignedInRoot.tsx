@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useLiveEvents } from '@/events';
 import { useCatalogDownload } from '@/features/guide';
 import { useScanSync } from '@/scans';
 import { useProfileRefresh } from '@/session';
@@ -13,6 +14,7 @@ import { PlansRoot } from './routes/plansRoutes';
 export function SignedInRoot(): ReactElement {
   useProfileRefresh();
   useScanSync();
+  useLiveEvents();
   useCatalogDownload();
   return (
     <>

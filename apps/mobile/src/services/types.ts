@@ -47,10 +47,22 @@ export interface ConnectivityService {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export interface Socket {
+  send(message: string): void;
+  close(): void;
+}
+
+export interface SocketListeners {
+  onOpen(): void;
+  onMessage(data: unknown): void;
+  onClose(code: number | undefined): void;
+}
+
 /** Everything that differs between a phone, the dev entry and a test. */
 export interface AppServices {
   apiUrl: string;
   httpAdapter: 'xhr' | AxiosAdapter;
+  openSocket(url: string, listeners: SocketListeners): Socket;
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;

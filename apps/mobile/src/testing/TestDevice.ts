@@ -5,6 +5,7 @@ import { InMemoryServer } from '../../dev/server/InMemoryServer';
 import type { ServerAccount } from '../../dev/server/ServerState';
 import { MemoryDisk } from './MemoryDisk';
 import { TestNetwork } from './TestNetwork';
+import { TestSockets } from './TestSockets';
 
 export const TEST_EMAIL = 'user@example.com';
 
@@ -12,6 +13,7 @@ export const TEST_EMAIL = 'user@example.com';
 export class TestDevice {
   readonly disk = new MemoryDisk();
   readonly network = new TestNetwork();
+  readonly sockets = new TestSockets();
   readonly server = new InMemoryServer(this.network.middleware);
 
   private isOnline = true;
@@ -20,6 +22,7 @@ export class TestDevice {
   readonly services = {
     apiUrl: 'https://api.mizizi.test',
     httpAdapter: this.server.adapter,
+    openSocket: this.sockets.openSocket,
     tokenStorage: this.disk.tokenStorage,
     keyValueStorage: this.disk.keyValueStorage,
     fileStorage: this.disk.fileStorage,

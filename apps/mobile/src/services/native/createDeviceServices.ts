@@ -5,6 +5,7 @@ import type { AppServices } from '../types';
 import { cacheFiles } from './cacheFiles';
 import { documentFileStorage } from './documentFileStorage';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
+import { openWebSocket } from './openWebSocket';
 import { createPhotoService } from './photoService';
 import { secureTokenStorage } from './secureTokenStorage';
 
@@ -13,6 +14,7 @@ export function createDeviceServices(apiUrl: string): Omit<AppServices, 'billing
   return {
     apiUrl,
     httpAdapter: 'xhr',
+    openSocket: openWebSocket,
     tokenStorage: secureTokenStorage,
     keyValueStorage: AsyncStorage,
     fileStorage: documentFileStorage,
