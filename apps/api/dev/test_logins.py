@@ -11,11 +11,16 @@ TEST_LOGINS = {
 }
 
 
+def create_test_login(*, email: str, display_name: str, plan: str, role: str) -> Profile:
+    profile, _ = get_or_create_profile(email=email, language="en")
+    profile.display_name = display_name
+    profile.plan = plan
+    profile.role = role
+    profile.save()
+    return profile
+
+
 def create_test_logins() -> None:
     for email, (display_name, plan, role) in TEST_LOGINS.items():
         if not Profile.objects.filter(user__email=email).exists():
-            profile, _ = get_or_create_profile(email=email, language="en")
-            profile.display_name = display_name
-            profile.plan = plan
-            profile.role = role
-            profile.save()
+            create_test_login(email=email, display_name=display_name, plan=plan, role=role)
