@@ -134,23 +134,31 @@ preparations:
 contraindications:
   - topic: pregnancy
     level: contraindicated
+    note:
+      en: In remedy amounts it is reported to cause miscarriage.
+      fr: À dose de remède, il est signalé comme abortif.
+      sw: Kwa kiasi cha dawa, imeripotiwa kuharibu mimba.
+      pt: Em quantidade de remédio, há relatos de que provoca aborto.
     sources:
-      herbaltransitions: Contraindications
-      chiroweb: Precautions and interactions
-      homeremedies: Interactions; Important points
+      natmed_buchu: Pregnancy
   - topic: breastfeeding
     level: contraindicated
     sources:
-      chiroweb: Precautions and interactions
-      homeremedies: Interactions; Important points
+      natmed_buchu: Lactation
   - topic: kidney_disease
     level: contraindicated
     sources:
       homeremedies: Interactions; Important points
   - topic: liver_disease
     level: contraindicated
+    note:
+      en: 'This is a precaution: the oil in the leaves contains a substance that harms the liver.'
+      fr: 'C''est une précaution : l''huile des feuilles contient une substance toxique pour le foie.'
+      sw: 'Hii ni tahadhari: mafuta ya majani yana kemikali inayodhuru ini.'
+      pt: 'É uma precaução: o óleo das folhas contém uma substância que prejudica o fígado.'
     sources:
-      homeremedies: Interactions; Important points
+      natmed_buchu: Safety
+      sahp2023: chapter 2, section 8.3
 interactions:
   - drug_class: diuretics
     effect: possible_interaction
@@ -167,12 +175,23 @@ interactions:
   - drug_class: anticoagulants
     effect: possible_interaction
     text:
-      en: A warning is given against taking buchu with blood thinners such as warfarin.
-      fr: Il est déconseillé de prendre le buchu avec un anticoagulant comme la warfarine.
-      sw: Kuna onyo dhidi ya kutumia buchu pamoja na dawa za kuzuia damu kuganda kama warfarin.
-      pt: Desaconselha-se tomar buchu com anticoagulantes como a varfarina.
+      en: In theory, buchu may strengthen blood thinners and raise the risk of bleeding.
+      fr: En théorie, le buchu peut renforcer les anticoagulants et augmenter le risque de saignement.
+      sw: Kinadharia, buchu inaweza kuongeza nguvu ya dawa za kuzuia damu kuganda na hatari ya kuvuja
+        damu.
+      pt: Em teoria, o buchu pode reforçar os anticoagulantes e aumentar o risco de hemorragia.
     sources:
-      homeremedies: Interactions; Important points
+      natmed_buchu: Interactions
+  - drug_class: antiplatelets
+    effect: possible_interaction
+    text:
+      en: In theory, buchu may strengthen blood thinners and raise the risk of bleeding.
+      fr: En théorie, le buchu peut renforcer les anticoagulants et augmenter le risque de saignement.
+      sw: Kinadharia, buchu inaweza kuongeza nguvu ya dawa za kuzuia damu kuganda na hatari ya kuvuja
+        damu.
+      pt: Em teoria, o buchu pode reforçar os anticoagulantes e aumentar o risco de hemorragia.
+    sources:
+      natmed_buchu: Interactions
 literature:
   livertox_buchu:
     short_name: 'LiverTox: Buchu'
@@ -183,13 +202,13 @@ literature:
     short_name: ChiroWeb
     citation: 'ChiroWeb. Tell me about: Buchu'
     url: http://chiroweb.com/hg/tellmeabout/buchu.html
-  herbaltransitions:
-    short_name: Herbal Transitions
-    citation: 'Herbal Transitions. Materia medica: Buchu, Barosma betulina'
-    url: http://www.herbaltransitions.com/materiamedica/Barosma.htm
   homeremedies:
     short_name: Best Home Remedies
     citation: 'Best Home Remedies. Herbal medicine: Buchu'
     url: http://best-home-remedies.com/herbal_medicine/herbs/buchu.htm
+  natmed_buchu:
+    short_name: Natural Medicines
+    citation: 'Natural Medicines, Therapeutic Research Center. Buchu: ingredient safety and interactions'
+    url: https://naturalmedicines.therapeuticresearch.com/databases/commercial-products/commercial-product.aspx?cpid=280343
 review:
   status: model_written

@@ -101,6 +101,11 @@ contraindications:
       sibeko2023: Table 1B
   - topic: liver_disease
     level: contraindicated
+    note:
+      en: This is a precaution, because the plant poisons the liver.
+      fr: C'est une précaution, car la plante empoisonne le foie.
+      sw: Hii ni tahadhari, kwa sababu mmea huu hudhuru ini.
+      pt: É uma precaução, porque a planta envenena o fígado.
     sources:
       belete2020: Abstract
 literature:

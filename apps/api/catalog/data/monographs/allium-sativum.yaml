@@ -197,7 +197,7 @@ contraindications:
       pfaf: LatinName=Allium+sativum
   - topic: children
     level: contraindicated
-    under_age_years: 12
+    under_age_years: 18
     note:
       en: This concerns garlic as a remedy.
       fr: Cela concerne l'ail pris comme remède.

@@ -49,13 +49,15 @@ toxicity: caution
 hazards:
   - text:
       en: Too much sap irritates the organs of the lower belly, and long use may play a part in bowel
-        cancer. Aloes can also cause a skin rash.
+        cancer. Aloes can also cause a skin rash. Do not swallow the sap if you have piles.
       fr: Trop de suc irrite les organes du bas-ventre, et un usage prolongé pourrait favoriser le
-        cancer de l'intestin. Les aloès peuvent aussi causer une éruption.
+        cancer de l'intestin. Les aloès peuvent aussi causer une éruption. N'avalez pas le suc si
+        vous avez des hémorroïdes.
       sw: Utomvu mwingi huwasha viungo vya tumbo la chini, na matumizi ya muda mrefu huenda yakachangia
-        saratani ya utumbo. Mishubiri inaweza pia kuleta upele.
+        saratani ya utumbo. Mishubiri inaweza pia kuleta upele. Usimeze utomvu ukiwa na bawasiri.
       pt: Seiva a mais irrita os órgãos do baixo-ventre, e o uso prolongado pode contribuir para o
-        cancro do intestino. Os aloés também podem causar erupção na pele.
+        cancro do intestino. Os aloés também podem causar erupção na pele. Não engula a seiva se tiver
+        hemorroidas.
     sources:
       pfaf: LatinName=Aloe+arborescens
       cpcs: Aloe spp
@@ -136,6 +138,24 @@ contraindications:
       pt: A OMS dá este aviso para a seiva de aloés aparentados, que tem as mesmas substâncias purgantes.
     sources:
       who_v1: 'Aloe: Contraindications'
+      pfaf: LatinName=Aloe+arborescens
+  - topic: breastfeeding
+    level: contraindicated
+    note:
+      en: This applies to swallowing the bitter yellow sap, or a drink that contains it.
+      fr: Cela concerne le suc jaune amer avalé, ou toute boisson qui en contient.
+      sw: Hii inahusu kumeza utomvu mchungu wa njano, au kinywaji chenye utomvu huo.
+      pt: Aplica-se a engolir a seiva amarela amarga, ou uma bebida que a contenha.
+    sources:
+      pfaf: LatinName=Aloe+arborescens
+  - topic: inflammatory_bowel_disease
+    level: contraindicated
+    note:
+      en: This applies to swallowing the bitter yellow sap, or a drink that contains it.
+      fr: Cela concerne le suc jaune amer avalé, ou toute boisson qui en contient.
+      sw: Hii inahusu kumeza utomvu mchungu wa njano, au kinywaji chenye utomvu huo.
+      pt: Aplica-se a engolir a seiva amarela amarga, ou uma bebida que a contenha.
+    sources:
       pfaf: LatinName=Aloe+arborescens
 review:
   status: model_written

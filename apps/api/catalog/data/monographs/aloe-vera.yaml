@@ -193,13 +193,16 @@ doses:
     route: internal
     text:
       en: For constipation, 0.04 to 0.11 g of dried sap by mouth in a day, for no longer than 1 to
-        2 weeks. This is too little to measure at home, so ask a pharmacist.
+        2 weeks. This is too little to measure at home, so ask a pharmacist. Take the least that works.
       fr: 'Contre la constipation, 0,04 à 0,11 g de suc séché par jour, par la bouche, pas plus de
-        1 à 2 semaines. C''est trop peu pour être mesuré à la maison : demandez à un pharmacien.'
+        1 à 2 semaines. C''est trop peu pour être mesuré à la maison : demandez à un pharmacien. Prenez
+        le minimum efficace.'
       sw: Kwa kufunga choo, gramu 0.04 hadi 0.11 za utomvu mkavu kwa kumeza kwa siku, isizidi wiki
-        1 hadi 2. Ni kidogo mno kupimwa nyumbani, hivyo muulize mfamasia.
+        1 hadi 2. Ni kidogo mno kupimwa nyumbani, hivyo muulize mfamasia. Tumia kiasi kidogo zaidi
+        kinachosaidia.
       pt: 'Para a prisão de ventre, 0,04 a 0,11 g de seiva seca por dia, por via oral, no máximo 1
-        a 2 semanas. É pouco demais para medir em casa: peça ajuda a um farmacêutico.'
+        a 2 semanas. É pouco demais para medir em casa: peça ajuda a um farmacêutico. Tome o mínimo
+        que faça efeito.'
     sources:
       who_v1: 'Aloe: Posology, Precautions'
 contraindications:

@@ -10,6 +10,7 @@ local_names:
     cajou: wiktionary2023
     anacarde: wiktionary2023
     pomme de cajou: unverified
+    acajou: pfaf
   sw:
     mkorosho: wiktionary2023
     mkanju: pfaf
@@ -127,10 +128,13 @@ doses:
     part: bark
     route: internal
     text:
-      en: Drink 150 ml, made from 0.4 to 3.75 g of bark, up to 4 times a day.
-      fr: Buvez 150 ml, préparés avec 0,4 à 3,75 g d'écorce, jusqu'à 4 fois par jour.
-      sw: Kunywa ml 150, zilizotengenezwa kwa gramu 0.4 hadi 3.75 za gome, hadi mara 4 kwa siku.
-      pt: Beba 150 ml, feitos com 0,4 a 3,75 g de casca, até 4 vezes por dia.
+      en: Drink 150 ml, made from 0.4 to 3.75 g of tree bark, up to 4 times a day. Never use the nutshell.
+      fr: Buvez 150 ml, préparés avec 0,4 à 3,75 g d'écorce de l'arbre, jusqu'à 4 fois par jour. N'utilisez
+        jamais la coque de la noix.
+      sw: Kunywa ml 150, zilizotengenezwa kwa gramu 0.4 hadi 3.75 za gome la mti, hadi mara 4 kwa
+        siku. Usitumie kamwe ganda la korosho.
+      pt: Beba 150 ml, feitos com 0,4 a 3,75 g de casca do tronco, até 4 vezes por dia. Nunca use
+        a casca da castanha.
     sources:
       anvisa: Anacardium occidentale L., p. 39
 contraindications:
@@ -170,7 +174,7 @@ interactions:
       en: Do not take the bark tea together with these medicines.
       fr: Ne prenez pas la décoction d'écorce avec ces médicaments.
       sw: Usinywe maji ya gome pamoja na dawa hizi.
-      pt: Não tome o chá da casca juntamente com estes medicamentos.
+      pt: Não tome o chá da casca do tronco juntamente com estes medicamentos.
     sources:
       anvisa: Anacardium occidentale L., p. 39
   - drug_class: anti_inflammatories
@@ -179,7 +183,7 @@ interactions:
       en: Do not take the bark tea together with these medicines.
       fr: Ne prenez pas la décoction d'écorce avec ces médicaments.
       sw: Usinywe maji ya gome pamoja na dawa hizi.
-      pt: Não tome o chá da casca juntamente com estes medicamentos.
+      pt: Não tome o chá da casca do tronco juntamente com estes medicamentos.
     sources:
       anvisa: Anacardium occidentale L., p. 39
   - drug_class: corticosteroids
@@ -188,7 +192,7 @@ interactions:
       en: Do not take the bark tea together with these medicines.
       fr: Ne prenez pas la décoction d'écorce avec ces médicaments.
       sw: Usinywe maji ya gome pamoja na dawa hizi.
-      pt: Não tome o chá da casca juntamente com estes medicamentos.
+      pt: Não tome o chá da casca do tronco juntamente com estes medicamentos.
     sources:
       anvisa: Anacardium occidentale L., p. 39
 review:

@@ -78,15 +78,22 @@ toxicity: caution
 hazards:
   - text:
       en: It contains thujone, which in large amounts causes confusion, fits and even coma. Do not
-        use it for more than 2 weeks.
+        use it for more than 2 weeks. Never take more than 3 g of dried herb in a day. WHO declared
+        the plant unsafe to consume in the 1970s, though later animal tests found little harm.
       fr: Elle contient de la thuyone qui, à forte dose, provoque confusion, convulsions et même coma.
-        Ne l'utilisez pas plus de 2 semaines.
+        Ne l'utilisez pas plus de 2 semaines. Ne dépassez jamais 3 g de plante séchée par jour. L'OMS
+        l'a déclarée impropre à la consommation dans les années 1970, même si des essais ultérieurs
+        chez l'animal ont montré peu de danger.
       sw: Ina thujone, ambayo kwa wingi husababisha kuchanganyikiwa, degedege na hata kupoteza fahamu.
-        Usiitumie zaidi ya wiki 2.
+        Usiitumie zaidi ya wiki 2. Usizidishe kamwe gramu 3 za mmea mkavu kwa siku. WHO iliutangaza
+        kuwa si salama kunywa katika miaka ya 1970, ingawa majaribio ya baadaye kwa wanyama yaliona
+        madhara machache.
       pt: Contém tujona, que em grande quantidade causa confusão, convulsões e até coma. Não a use
-        por mais de 2 semanas.
+        por mais de 2 semanas. Nunca passe de 3 g de planta seca por dia. A OMS declarou-a imprópria
+        para consumo nos anos 1970, embora testes posteriores em animais tenham mostrado pouco dano.
     sources:
       sahp2023: chapter 4, section 8.3
+      globinmed: Dosage
 uses:
   - conditions: [cough, common_cold, sore_throat]
     parts: [leaf]
@@ -207,10 +214,10 @@ contraindications:
   - topic: seizure_history
     level: contraindicated
     note:
-      en: Thujone can cause fits.
-      fr: La thuyone peut provoquer des convulsions.
-      sw: Thujone inaweza kusababisha degedege.
-      pt: A tujona pode causar convulsões.
+      en: 'This is a precaution: the plant contains thujone, which can cause fits.'
+      fr: 'C''est une précaution : la plante contient de la thuyone, qui peut provoquer des convulsions.'
+      sw: 'Hii ni tahadhari: mmea huu una thujone, inayoweza kusababisha degedege.'
+      pt: 'É uma precaução: a planta contém tujona, que pode causar convulsões.'
     sources:
       sahp2023: chapter 4, section 8.3
       drugs_wormwood: Pregnancy/Lactation; Adverse reactions
@@ -223,5 +230,9 @@ literature:
     short_name: 'Drugs.com: Wormwood'
     citation: Drugs.com Natural Products. Wormwood (Artemisia absinthium), updated 21 June 2024
     url: https://drugs.com/npp/wormwood.html
+  globinmed:
+    short_name: GlobinMed
+    citation: GlobinMed. Artemisia afra
+    url: https://globinmed.com/?p=23746
 review:
   status: model_written

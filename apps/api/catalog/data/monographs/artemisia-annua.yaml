@@ -141,11 +141,11 @@ contraindications:
         sem poder provar a causa.
     sources:
       willcox2011: Abstract
-      globinmed: Pregnancy
+      natmed_sweet_annie: Pregnancy and lactation
   - topic: breastfeeding
     level: contraindicated
     sources:
-      globinmed: Pregnancy
+      natmed_sweet_annie: Pregnancy and lactation
   - topic: allergy
     level: contraindicated
     sources:
@@ -184,9 +184,9 @@ literature:
     short_name: Willcox 2011
     citation: Willcox ML et al. Malar J 2011;10:84. PMID 21481234
     url: https://doi.org/10.1186/1475-2875-10-84
-  globinmed:
-    short_name: GlobinMed
-    citation: Global Information Hub on Integrated Medicine. Qing Hao (Artemisia annua)
-    url: http://globinmed.com/index.php?option=com_content&view=article&id=83811:qing-hao&catid=22&Itemid=125
+  natmed_sweet_annie:
+    short_name: Natural Medicines
+    citation: 'Natural Medicines, Therapeutic Research Center. Sweet Annie: ingredient safety'
+    url: https://naturalmedicines.therapeuticresearch.com/databases/commercial-products/commercial-product.aspx?cpid=25155
 review:
   status: model_written

@@ -119,6 +119,16 @@ preparations:
       pt: As folhas e os caules finos são fermentados, secos ao sol e preparados como um chá comum.
     sources:
       pfaf: LatinName=Aspalathus+linearis
+contraindications:
+  - topic: breastfeeding
+    level: caution
+    note:
+      en: Specialists advise only moderate, occasional drinking.
+      fr: Les spécialistes conseillent de n'en boire que modérément et de temps en temps.
+      sw: Wataalamu wanashauri kunywa kiasi tu, mara moja moja.
+      pt: Os especialistas aconselham beber só com moderação e de vez em quando.
+    sources:
+      e_lactancia: Rooibos
 interactions:
   - drug_class: liver_metabolised_medicines
     effect: possible_interaction
@@ -153,5 +163,10 @@ interactions:
       pt: Em laboratório, os extratos travaram uma enzima que elimina a atorvastatina.
     sources:
       sahp2023: chapter 5, section 8.1.11
+literature:
+  e_lactancia:
+    short_name: e-lactancia 2023
+    citation: APILAM. Rooibos. e-lactancia, updated 4 November 2023
+    url: https://e-lactancia.org/breastfeeding/rooibos/product/
 review:
   status: model_written

@@ -111,18 +111,6 @@ uses:
         graves.
     sources:
       anvisa: Bidens pilosa L., p. 48
-preparations:
-  - conditions: [wound]
-    part: leaf
-    method: juice
-    route: external
-    text:
-      en: Juice pressed from the leaves is put on the wound. Keep it covered from the sun.
-      fr: Le jus pressé des feuilles se met sur la plaie. Protégez-la du soleil.
-      sw: Maji yaliyokamuliwa kwenye majani huwekwa kwenye jeraha. Lifunike lisipigwe na jua.
-      pt: O suco espremido das folhas põe-se na ferida. Mantenha-a tapada do sol.
-    sources:
-      pfaf: LatinName=Bidens+pilosa
 contraindications:
   - topic: pregnancy
     level: contraindicated

@@ -86,7 +86,7 @@ hazards:
       pt: Em grande quantidade, o látex do fruto verde pode lesar o esófago, e pode não ser seguro
         na pele. Engolido, o látex é um purgante forte.
     sources:
-      medlineplus_papaya: ¿Es seguro?
+      medlineplus_papaya: Is it safe?
       pfaf: LatinName=Carica+papaya
   - text:
       en: Leaf extract can cause nausea and vomiting. Older leaves contain carpaine, which may affect
@@ -98,7 +98,7 @@ hazards:
       pt: O extrato das folhas pode causar náuseas e vómitos. As folhas velhas contêm carpaína, que
         pode afetar os nervos.
     sources:
-      medlineplus_papaya: ¿Es seguro?
+      medlineplus_papaya: Is it safe?
       pfaf: LatinName=Carica+papaya
 uses:
   - conditions: [constipation, indigestion]
@@ -167,7 +167,7 @@ preparations:
       pt: Coma o fruto bem maduro, não verde.
     sources:
       pfaf: LatinName=Carica+papaya
-      medlineplus_papaya: ¿Es seguro?
+      medlineplus_papaya: Is it safe?
   - conditions: [wound]
     part: leaf
     method: applied
@@ -195,7 +195,6 @@ contraindications:
       pfaf: LatinName=Carica+papaya
       sibeko2023: Table 1B
       duke: ETHNO=166, 20768
-      lechosa: Contraindications; Drug interactions
   - topic: breastfeeding
     level: contraindicated
     note:
@@ -220,7 +219,7 @@ contraindications:
   - topic: allergy
     level: contraindicated
     sources:
-      lechosa: Contraindications; Drug interactions
+      drugs_papaya: Contraindications
 interactions:
   - drug_class: anticoagulants
     effect: possible_interaction
@@ -232,14 +231,24 @@ interactions:
       pt: A papaína, enzima do fruto verde, pode causar hemorragia forte com a varfarina.
     sources:
       lechosa: Contraindications; Drug interactions
+      norwood2015: Abstract
 literature:
   medlineplus_papaya:
     short_name: 'MedlinePlus: Papaya'
-    citation: MedlinePlus, US National Library of Medicine. Papaya (Spanish edition)
-    url: https://medlineplus.gov/spanish/druginfo/natural/488.html
+    citation: MedlinePlus, US National Library of Medicine. Papaya
+    url: https://medlineplus.gov/druginfo/natural/488.html
   lechosa:
     short_name: Health Encyclopedia
     citation: Health Encyclopedia. Lechosa (Carica papaya), Dominican medicinal plants
     url: https://healthencyclopedia.net/lechosa
+  norwood2015:
+    short_name: Norwood 2015
+    citation: Norwood DA, Parke CK, Rappa LR. A comprehensive review of potential warfarin-fruit interactions.
+      J Pharm Pract 2015;28(6):561-571
+    url: https://doi.org/10.1177/0897190014544823
+  drugs_papaya:
+    short_name: 'Drugs.com: Papaya'
+    citation: 'Drugs.com. Papaya: clinical overview'
+    url: https://www.drugs.com/npp/papaya.html
 review:
   status: model_written

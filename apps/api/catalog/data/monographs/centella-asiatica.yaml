@@ -111,18 +111,6 @@ preparations:
       pt: A planta, fresca ou seca, aplica-se na pele.
     sources:
       pfaf: LatinName=Centella+asiatica
-doses:
-  - conditions: []
-    part: aerial_parts
-    route: internal
-    text:
-      en: By mouth, 0.33 to 0.68 g of the dried herb, as it is or as a tea, 3 times a day.
-      fr: Par la bouche, 0,33 à 0,68 g de plante séchée, telle quelle ou en tisane, 3 fois par jour.
-      sw: Kwa kumeza, gramu 0.33 hadi 0.68 za mmea uliokaushwa, kama ulivyo au kama chai, mara 3 kwa
-        siku.
-      pt: Por via oral, 0,33 a 0,68 g da planta seca, tal qual ou em chá, 3 vezes por dia.
-    sources:
-      who_v1: 'Herba Centellae: Posology'
 contraindications:
   - topic: allergy
     level: contraindicated
@@ -143,6 +131,19 @@ contraindications:
     sources:
       livertox_centella: Overview
       jorge2005: Abstract
+  - topic: pregnancy
+    level: contraindicated
+    note:
+      en: One reference warns that it may bring on periods.
+      fr: Un ouvrage avertit qu'elle pourrait déclencher les règles.
+      sw: Chanzo kimoja kinaonya kuwa unaweza kuleta hedhi.
+      pt: Uma obra de referência avisa que pode provocar a menstruação.
+    sources:
+      gotu_kola_overview: Pregnancy/Lactation
+  - topic: breastfeeding
+    level: contraindicated
+    sources:
+      gotu_kola_overview: Pregnancy/Lactation
 literature:
   livertox_centella:
     short_name: 'LiverTox: Centella'
@@ -153,5 +154,9 @@ literature:
     short_name: Jorge 2005
     citation: Jorge O, Jorge AD. Hepatotoxicity associated with the ingestion of Centella asiatica.
       Rev Esp Enferm Dig 2005;97(2)
+  gotu_kola_overview:
+    short_name: Gotu kola overview
+    citation: 'Gotu Kola: clinical overview. Unattributed reference monograph at forevernow.net'
+    url: http://www.forevernow.net/iAnswers/rnp/fandc-np5148.html
 review:
   status: model_written

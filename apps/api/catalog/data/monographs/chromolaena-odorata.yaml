@@ -57,10 +57,12 @@ similar_species:
 toxicity: caution
 hazards:
   - text:
-      en: The plant contains pyrrolizidine alkaloids, poisons that can cause cancer.
-      fr: La plante contient des alcaloïdes pyrrolizidiniques, des poisons qui peuvent causer le cancer.
-      sw: Mmea huu una sumu ya pyrrolizidine, inayoweza kusababisha saratani.
-      pt: A planta contém alcaloides pirrolizidínicos, venenos que podem causar cancro.
+      en: The plant is reported to contain pyrrolizidine alkaloids, poisons that can cause cancer.
+      fr: La plante contiendrait des alcaloïdes pyrrolizidiniques, des poisons qui peuvent causer
+        un cancer.
+      sw: Mmea huu unaripotiwa kuwa na alkaloidi za pyrrolizidine, sumu zinazoweza kusababisha saratani.
+      pt: Há relatos de que a planta contém alcaloides pirrolizidínicos, venenos que podem causar
+        cancro.
     sources:
       wikipedia2012: Introduction; Toxicity
 uses:

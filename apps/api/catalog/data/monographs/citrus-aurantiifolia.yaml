@@ -68,8 +68,8 @@ hazards:
       pt: O sumo ou a casca na pele podem causar erupção e, ao sol, queimaduras e bolhas dolorosas.
         Lave a pele antes de ir para o sol.
     sources:
-      startribune: Whole article
       cpcs: toxic plant table
+      abugroun2019: Abstract
 uses:
   - conditions: [common_cold, headache]
     parts: [leaf, fruit]
@@ -118,10 +118,10 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: This applies to the leaves, which are part of a mixture reported to cause miscarriage.
-      fr: Cela concerne les feuilles, qui entrent dans un mélange signalé comme abortif.
-      sw: Hii inahusu majani, ambayo yamo katika mchanganyiko ulioripotiwa kuharibu mimba.
-      pt: Aplica-se às folhas, que entram numa mistura referida como abortiva.
+      en: This applies to remedies of the leaves or roots, which have been used to end pregnancies.
+      fr: Cela concerne les remèdes de feuilles ou de racines, qui ont servi à interrompre des grossesses.
+      sw: Hii inahusu dawa za majani au mizizi, ambazo zimetumiwa kutoa mimba.
+      pt: Aplica-se aos remédios de folhas ou raízes, já usados para interromper a gravidez.
     sources:
       pfaf: LatinName=Citrus+aurantiifolia
 interactions:
@@ -138,12 +138,20 @@ interactions:
     sources:
       cmha: Whole page
       bailey: Introduction
+  - drug_class: antimalarials
+    effect: possible_interaction
+    text:
+      en: A drink of a close relative, Citrus limetta, cut the chloroquine in the blood of healthy
+        men by about two thirds. As a precaution, do not take this juice with chloroquine.
+      fr: Une boisson d'un proche parent, Citrus limetta, a réduit d'environ deux tiers la chloroquine
+        dans le sang d'hommes en bonne santé. Par précaution, ne prenez pas ce jus avec la chloroquine.
+      sw: Kinywaji cha tunda la jamii hii, Citrus limetta, kilipunguza klorokwini kwenye damu ya wanaume
+        wenye afya kwa karibu theluthi mbili. Kwa tahadhari, usinywe juisi hii pamoja na klorokwini.
+      pt: Uma bebida de um parente próximo, Citrus limetta, reduziu em cerca de dois terços a cloroquina
+        no sangue de homens saudáveis. Por precaução, não tome este sumo com cloroquina.
+    sources:
+      chloroquine_beverages: Abstract
 literature:
-  startribune:
-    short_name: Star Tribune
-    citation: 'Star Tribune. Margarita dermatitis: limes plus sunshine can lead to painful burn (interviews
-      with dermatologists)'
-    url: https://www.startribune.com/margarita-dermatitis-limes-plus-sunshine-can-lead-to-painful-burn/315390381/
   cmha:
     short_name: CMHA Ontario
     citation: Canadian Mental Health Association, Ontario. Grapefruit associated with serious drug
@@ -154,5 +162,13 @@ literature:
     citation: 'Bailey D et al. Grapefruit-medication interactions: forbidden fruit or avoidable consequences?
       Canadian Medical Association Journal'
     url: https://pmc.ncbi.nlm.nih.gov/articles/PMC3589309
+  chloroquine_beverages:
+    short_name: Chloroquine study, Sudan
+    citation: Significant reduction in chloroquine bioavailability following coadministration with
+      the Sudanese beverages Aradaib, Karkadi and Lemon
+  abugroun2019:
+    short_name: Abugroun 2019
+    citation: Abugroun A, Gaznabi S, Natarajan A, Daoud H. Lime-induced phytophotodermatitis. Oxf
+      Med Case Reports 2019(11). PMC6902619
 review:
   status: model_written

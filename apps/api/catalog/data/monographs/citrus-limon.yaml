@@ -77,8 +77,8 @@ hazards:
       pt: O sumo ou a casca na pele podem causar erupção e, ao sol, queimaduras e bolhas dolorosas.
         Lave a pele antes de ir para o sol.
     sources:
-      startribune: Whole article
       cpcs: toxic plant table
+      wounds2017: Abstract
   - text:
       en: The oil of the peel occasionally causes a skin allergy.
       fr: L'huile du zeste cause parfois une allergie de la peau.
@@ -141,11 +141,29 @@ preparations:
       pt: O sumo usa-se para gargarejar.
     sources:
       pfaf: LatinName=Citrus+limon
+interactions:
+  - drug_class: antimalarials
+    effect: possible_interaction
+    text:
+      en: A drink of a close relative, Citrus limetta, cut the chloroquine in the blood of healthy
+        men by about two thirds. As a precaution, do not take this juice with chloroquine.
+      fr: Une boisson d'un proche parent, Citrus limetta, a réduit d'environ deux tiers la chloroquine
+        dans le sang d'hommes en bonne santé. Par précaution, ne prenez pas ce jus avec la chloroquine.
+      sw: Kinywaji cha tunda la jamii hii, Citrus limetta, kilipunguza klorokwini kwenye damu ya wanaume
+        wenye afya kwa karibu theluthi mbili. Kwa tahadhari, usinywe juisi hii pamoja na klorokwini.
+      pt: Uma bebida de um parente próximo, Citrus limetta, reduziu em cerca de dois terços a cloroquina
+        no sangue de homens saudáveis. Por precaução, não tome este sumo com cloroquina.
+    sources:
+      chloroquine_beverages: Abstract
 literature:
-  startribune:
-    short_name: Star Tribune
-    citation: 'Star Tribune. Margarita dermatitis: limes plus sunshine can lead to painful burn (interviews
-      with dermatologists)'
-    url: https://www.startribune.com/margarita-dermatitis-limes-plus-sunshine-can-lead-to-painful-burn/315390381/
+  chloroquine_beverages:
+    short_name: Chloroquine study, Sudan
+    citation: Significant reduction in chloroquine bioavailability following coadministration with
+      the Sudanese beverages Aradaib, Karkadi and Lemon
+  wounds2017:
+    short_name: Wounds 2017
+    citation: 'Lemons in the Arizona sunshine: the effects of furocoumarins leading to phytophotodermatitis
+      and burn-like injuries. Wounds 2017;29(12):E118-E124'
+    url: https://hmpgloballearningnetwork.com/site/wounds/case-report/lemons-arizona-sunshine-effects-furocoumarins-leading-phytophotodermatitis
 review:
   status: model_written

@@ -48,8 +48,9 @@ hazards:
       pt: O sumo ou a casca na pele podem causar erupção e, ao sol, queimaduras e bolhas dolorosas.
         Lave a pele antes de ir para o sol.
     sources:
-      startribune: Whole article
       cpcs: toxic plant table
+      wounds2017: Abstract
+      abugroun2019: Abstract
 uses:
   - conditions: [common_cold, sore_throat]
     parts: [fruit, leaf]
@@ -67,12 +68,13 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: 'This applies to leaf remedies: lime leaves are part of a mixture reported to cause miscarriage.'
-      fr: 'Cela concerne les remèdes de feuilles : celles du limettier entrent dans un mélange signalé
-        comme abortif.'
-      sw: 'Hii inahusu dawa za majani: majani ya mdimu yamo katika mchanganyiko ulioripotiwa kuharibu
-        mimba.'
-      pt: 'Aplica-se aos remédios de folhas: as da limeira entram numa mistura referida como abortiva.'
+      en: 'This applies to remedies of the leaves or roots: those of the lime have been used to end
+        pregnancies.'
+      fr: 'Cela concerne les remèdes de feuilles ou de racines : celles du limettier ont servi à interrompre
+        des grossesses.'
+      sw: 'Hii inahusu dawa za majani au mizizi: za mdimu zimetumiwa kutoa mimba.'
+      pt: 'Aplica-se aos remédios de folhas ou raízes: as da limeira já foram usadas para interromper
+        a gravidez.'
     sources:
       pfaf: LatinName=Citrus+aurantiifolia
 interactions:
@@ -90,12 +92,20 @@ interactions:
     sources:
       bailey: Introduction
       cmha: Whole page
+  - drug_class: antimalarials
+    effect: interaction
+    text:
+      en: In healthy men, a drink of sweet lemon (Citrus limetta) cut the chloroquine in the blood
+        by about two thirds. Do not take them together.
+      fr: Chez des hommes en bonne santé, une boisson au citron doux (Citrus limetta) a réduit d'environ
+        deux tiers la chloroquine dans le sang. Ne les prenez pas ensemble.
+      sw: Kwa wanaume wenye afya, kinywaji cha limau tamu (Citrus limetta) kilipunguza klorokwini
+        kwenye damu kwa karibu theluthi mbili. Usivitumie pamoja.
+      pt: Em homens saudáveis, uma bebida de limão-doce (Citrus limetta) reduziu em cerca de dois
+        terços a cloroquina no sangue. Não os tome juntos.
+    sources:
+      chloroquine_beverages: Abstract
 literature:
-  startribune:
-    short_name: Star Tribune
-    citation: 'Star Tribune. Margarita dermatitis: limes plus sunshine can lead to painful burn (interviews
-      with dermatologists)'
-    url: https://www.startribune.com/margarita-dermatitis-limes-plus-sunshine-can-lead-to-painful-burn/315390381/
   bailey:
     short_name: Bailey, CMAJ
     citation: 'Bailey D et al. Grapefruit-medication interactions: forbidden fruit or avoidable consequences?
@@ -106,5 +116,18 @@ literature:
     citation: Canadian Mental Health Association, Ontario. Grapefruit associated with serious drug
       reactions
     url: https://ontario.cmha.ca/news/grapefruit-associated-with-serious-drug-reactions/
+  chloroquine_beverages:
+    short_name: Chloroquine study, Sudan
+    citation: Significant reduction in chloroquine bioavailability following coadministration with
+      the Sudanese beverages Aradaib, Karkadi and Lemon
+  wounds2017:
+    short_name: Wounds 2017
+    citation: 'Lemons in the Arizona sunshine: the effects of furocoumarins leading to phytophotodermatitis
+      and burn-like injuries. Wounds 2017;29(12):E118-E124'
+    url: https://hmpgloballearningnetwork.com/site/wounds/case-report/lemons-arizona-sunshine-effects-furocoumarins-leading-phytophotodermatitis
+  abugroun2019:
+    short_name: Abugroun 2019
+    citation: Abugroun A, Gaznabi S, Natarajan A, Daoud H. Lime-induced phytophotodermatitis. Oxf
+      Med Case Reports 2019(11). PMC6902619
 review:
   status: model_written

@@ -75,6 +75,7 @@ uses:
       pt: No Senegal bebe-se o chá das folhas para problemas digestivos.
     sources:
       sarr2022: Combretum micranthum
+      prota_kinkeliba: Usages
   - conditions: [urinary_complaints]
     parts: [leaf]
     evidence: traditional
@@ -86,6 +87,7 @@ uses:
     sources:
       sarr2022: Combretum micranthum
       rsoa: Usage médicinal et traditionnel
+      prota_kinkeliba: Usages
   - conditions: [hypertension]
     evidence: small_studies
     text:
@@ -109,26 +111,21 @@ uses:
       pt: As folhas estão também registadas para a malária e para males do fígado e da bílis.
     sources:
       rsoa: Usage médicinal et traditionnel
+      prota_kinkeliba: Usages
 preparations:
   - conditions: [indigestion, urinary_complaints]
     part: leaf
     method: decoction
     route: internal
     text:
-      en: The leaves are boiled and the tea is usually drunk in the morning. One recipe boils 20 g
-        of green leaves in a litre of water for half an hour. Reddened leaves are thought weaker.
-      fr: On fait bouillir les feuilles, et la tisane se boit surtout le matin. Une recette fait bouillir
-        20 g de feuilles vertes dans un litre d'eau pendant une demi-heure. Les feuilles rougies passent
-        pour moins actives.
-      sw: Majani huchemshwa na chai kwa kawaida hunywewa asubuhi. Njia moja ni kuchemsha gramu 20
-        za majani ya kijani katika lita moja ya maji kwa nusu saa. Majani yaliyogeuka mekundu huaminika
-        kuwa dhaifu.
-      pt: Fervem-se as folhas, e o chá bebe-se sobretudo de manhã. Uma receita ferve 20 g de folhas
-        verdes num litro de água durante meia hora. As folhas avermelhadas são tidas por mais fracas.
+      en: The leaves are boiled or steeped, and the tea is usually drunk in the morning.
+      fr: Les feuilles sont bouillies ou infusées, et la tisane se boit surtout le matin.
+      sw: Majani huchemshwa au kulowekwa katika maji ya moto, na chai hunywewa hasa asubuhi.
+      pt: As folhas fervem-se ou põem-se em infusão, e o chá bebe-se sobretudo de manhã.
     sources:
       sarr2022: Combretum micranthum
       rsoa: Usage médicinal et traditionnel
-      wikiphyto: Dosages usuels; Histoire et tradition
+      prota_kinkeliba: Usages
 interactions:
   - drug_class: antihypertensives
     effect: possible_interaction
@@ -143,6 +140,15 @@ interactions:
         medicamentos.
     sources:
       seck2017: Abstract
+  - drug_class: antidiabetics
+    effect: possible_interaction
+    text:
+      en: It is reported to lower blood sugar, so it may add to the effect of these medicines.
+      fr: Il ferait baisser le sucre du sang et pourrait donc s'ajouter à l'effet de ces médicaments.
+      sw: Inaripotiwa kushusha sukari ya damu, hivyo inaweza kuongeza athari ya dawa hizi.
+      pt: Há relatos de que baixa o açúcar no sangue, pelo que pode somar-se ao efeito destes medicamentos.
+    sources:
+      rsoa: Phytothérapie et évaluation clinique
 literature:
   sarr2022:
     short_name: Sarr 2022
@@ -159,9 +165,9 @@ literature:
       a randomized controlled trial with Combretum micranthum and Hibiscus sabdariffa. J Hum Hypertens
       2017'
     url: https://www.nature.com/articles/s41371-017-0001-6
-  wikiphyto:
-    short_name: WikiPhyto
-    citation: WikiPhyto. Combretum micranthum
-    url: http://www.wikiphyto.org/wiki/Combretum_micranthum
+  prota_kinkeliba:
+    short_name: PROTA
+    citation: Plant Resources of Tropical Africa (PROTA). Combretum micranthum G.Don
+    url: https://uses.plantnet-project.org/fr/Combretum_micranthum_(PROTA)
 review:
   status: model_written

@@ -103,9 +103,9 @@ doses:
       en: Rinse the mouth 3 times a day with 0.5 to 5 ml of tincture in 150 ml of water, and spit
         it out. See a health worker if it is no better after 1 week.
       fr: Rincez la bouche 3 fois par jour avec 0,5 à 5 ml de teinture dans 150 ml d'eau, puis recrachez.
-        Consultez sans amélioration après 1 semaine.
-      sw: Sukutua mara 3 kwa siku kwa ml 0.5 hadi 5 za dawa hiyo katika ml 150 za maji, kisha tema.
-        Mwone mhudumu wa afya usipopata nafuu baada ya wiki 1.
+        Consultez si cela ne va pas mieux après 1 semaine.
+      sw: Sukutua mara 3 kwa siku kwa ml 0.5 hadi 5 za dawa ya manemane ya kileo (tincture) katika
+        ml 150 za maji, kisha tema. Mwone mhudumu wa afya usipopata nafuu baada ya wiki 1.
       pt: Bocheche 3 vezes por dia com 0,5 a 5 ml de tintura em 150 ml de água, e cuspa. Procure um
         profissional de saúde se não melhorar em 1 semana.
     sources:
@@ -114,14 +114,17 @@ doses:
     part: resin
     route: external
     text:
-      en: Dab the tincture on a small wound or boil 2 to 3 times a day. See a health worker if it
-        is no better after 1 week.
-      fr: Tamponnez la teinture sur une petite plaie ou un furoncle 2 à 3 fois par jour. Consultez
-        sans amélioration après 1 semaine.
-      sw: Paka dawa hiyo kwenye jeraha dogo au jipu mara 2 hadi 3 kwa siku. Mwone mhudumu wa afya
-        usipopata nafuu baada ya wiki 1.
-      pt: Aplique a tintura numa pequena ferida ou furúnculo 2 a 3 vezes por dia. Procure um profissional
-        de saúde se não melhorar em 1 semana.
+      en: Dab the tincture on a small wound or boil 2 to 3 times a day, away from the eyes. See a
+        health worker for a boil on the face, for fever, or if it is no better after 1 week.
+      fr: Tamponnez la teinture sur une petite plaie ou un furoncle 2 à 3 fois par jour, loin des
+        yeux. Consultez pour un furoncle du visage, en cas de fièvre, ou si cela ne va pas mieux après
+        1 semaine.
+      sw: Paka dawa ya manemane ya kileo (tincture) kwenye jeraha dogo au jipu mara 2 hadi 3 kwa siku,
+        mbali na macho. Mwone mhudumu wa afya jipu likiwa usoni, ukiwa na homa, au usipopata nafuu
+        baada ya wiki 1.
+      pt: Aplique a tintura numa pequena ferida ou furúnculo 2 a 3 vezes por dia, longe dos olhos.
+        Procure um profissional de saúde se o furúnculo for na cara, se tiver febre ou se não melhorar
+        em 1 semana.
     sources:
       ema: https://www.ema.europa.eu/en/documents/herbal-monograph/final-community-herbal-monograph-commiphora-molmol-engler-gummi-resina_en.pdf
 contraindications:

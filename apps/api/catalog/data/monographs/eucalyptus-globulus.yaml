@@ -5,6 +5,7 @@ local_names:
   en:
     blue gum: pfaf
     Tasmanian blue gum: pfaf
+    gum tree: who_v2
   fr:
     gommier bleu: moreau_fr
     eucalyptus globuleux: unverified
@@ -41,16 +42,17 @@ features:
 toxicity: caution
 hazards:
   - text:
-      en: Never swallow eucalyptus oil. As little as 4 ml, less than a teaspoon, has killed. It causes
-        vomiting, fits, unconsciousness and failure of breathing.
-      fr: N'avalez jamais l'huile d'eucalyptus. Il a suffi de 4 ml, moins d'une cuillère à café, pour
-        tuer. Elle provoque vomissements, convulsions, perte de connaissance et arrêt de la respiration.
-      sw: Usimeze kamwe mafuta ya mkaratusi. Hata mililita 4, chini ya kijiko cha chai, zimewahi kuua.
-        Husababisha kutapika, degedege, kupoteza fahamu na kushindwa kupumua.
-      pt: Nunca engula óleo de eucalipto. Bastaram 4 ml, menos de uma colher de chá, para matar. Causa
-        vómitos, convulsões, perda de consciência e paragem da respiração.
+      en: Never swallow eucalyptus oil. As little as 3.5 ml, less than a teaspoon, has killed. It
+        causes vomiting, fits, unconsciousness and failure of breathing.
+      fr: N'avalez jamais l'huile d'eucalyptus. Il a suffi de 3,5 ml, moins d'une cuillère à café,
+        pour tuer. Elle provoque vomissements, convulsions, perte de connaissance et arrêt de la respiration.
+      sw: Usimeze kamwe mafuta ya mkaratusi. Hata mililita 3.5, chini ya kijiko cha chai, zimewahi
+        kuua. Husababisha kutapika, degedege, kupoteza fahamu na kushindwa kupumua.
+      pt: Nunca engula óleo de eucalipto. Bastaram 3,5 ml, menos de uma colher de chá, para matar.
+        Causa vómitos, convulsões, perda de consciência e paragem da respiração.
     sources:
       pfaf: LatinName=Eucalyptus+globulus; known hazards
+      who_v2: 'Aetheroleum Eucalypti: Adverse reactions'
   - text:
       en: Never put the oil or a leaf remedy on the face or nose of a baby or young child. The throat
         can close up.
@@ -143,9 +145,9 @@ doses:
     part: leaf
     route: internal
     text:
-      en: Drink a tea of 1.5 g of dried leaf in 150 ml of water, up to 4 times a day. Do not pass
-        6 g of leaf a day. See a health worker after 1 week, or at once for fever, short breath or
-        pus in the phlegm.
+      en: Drink a tea of 1.5 g of dried leaf in 150 ml of water, up to 4 times a day. Never take more
+        than 6 g of leaf a day. See a health worker after 1 week, or at once for fever, short breath
+        or pus in the phlegm.
       fr: Buvez une tisane de 1,5 g de feuilles sèches dans 150 ml d'eau, jusqu'à 4 fois par jour,
         sans dépasser 6 g de feuilles par jour. Consultez après 1 semaine, ou aussitôt en cas de fièvre,
         d'essoufflement ou de crachats purulents.

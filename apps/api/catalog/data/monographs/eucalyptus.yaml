@@ -50,16 +50,17 @@ features:
 toxicity: caution
 hazards:
   - text:
-      en: Never swallow eucalyptus oil. As little as 4 ml, less than a teaspoon, has killed. It causes
-        vomiting, fits, unconsciousness and failure of breathing.
-      fr: N'avalez jamais l'huile d'eucalyptus. Il a suffi de 4 ml, moins d'une cuillère à café, pour
-        tuer. Elle provoque vomissements, convulsions, perte de connaissance et arrêt de la respiration.
-      sw: Usimeze kamwe mafuta ya mkaratusi. Hata mililita 4, chini ya kijiko cha chai, zimewahi kuua.
-        Husababisha kutapika, degedege, kupoteza fahamu na kushindwa kupumua.
-      pt: Nunca engula óleo de eucalipto. Bastaram 4 ml, menos de uma colher de chá, para matar. Causa
-        vómitos, convulsões, perda de consciência e paragem da respiração.
+      en: Never swallow eucalyptus oil. As little as 3.5 ml, less than a teaspoon, has killed. It
+        causes vomiting, fits, unconsciousness and failure of breathing.
+      fr: N'avalez jamais l'huile d'eucalyptus. Il a suffi de 3,5 ml, moins d'une cuillère à café,
+        pour tuer. Elle provoque vomissements, convulsions, perte de connaissance et arrêt de la respiration.
+      sw: Usimeze kamwe mafuta ya mkaratusi. Hata mililita 3.5, chini ya kijiko cha chai, zimewahi
+        kuua. Husababisha kutapika, degedege, kupoteza fahamu na kushindwa kupumua.
+      pt: Nunca engula óleo de eucalipto. Bastaram 3,5 ml, menos de uma colher de chá, para matar.
+        Causa vómitos, convulsões, perda de consciência e paragem da respiração.
     sources:
       pfaf: LatinName=Eucalyptus+globulus; known hazards
+      who_v2: 'Aetheroleum Eucalypti: Adverse reactions'
   - text:
       en: Never put the oil or a leaf remedy on the face or nose of a baby or young child. The throat
         can close up.

@@ -100,18 +100,6 @@ uses:
     sources:
       pfaf: LatinName=Euphorbia+hirta; medicinal uses
       duke: ETHNO=65027, 19562, 69406, 31115
-preparations:
-  - conditions: [wart]
-    part: latex
-    method: applied
-    route: external
-    text:
-      en: The sap is dabbed on the wart itself.
-      fr: On dépose la sève sur la verrue elle-même.
-      sw: Utomvu hupakwa kwenye chunjua yenyewe.
-      pt: Põe-se a seiva só na própria verruga.
-    sources:
-      pfaf: LatinName=Euphorbia+hirta; medicinal uses
 contraindications:
   - topic: pregnancy
     level: contraindicated

@@ -78,6 +78,13 @@ hazards:
       pfaf: LatinName=Foeniculum+vulgare; known hazards
       anvisa: Foeniculum vulgare Miller, pp. 88-93
       who_v3: 'Fructus Foeniculi: Adverse reactions'
+  - text:
+      en: Avoid fennel remedies if you have heavy periods or too much of the hormone oestrogen.
+      fr: Évitez les remèdes au fenouil en cas de règles abondantes ou d'excès d'œstrogènes.
+      sw: Epuka dawa za mmea huu ukiwa na hedhi nyingi au homoni ya estrojeni iliyozidi.
+      pt: Evite os remédios de funcho se tiver menstruação abundante ou excesso de estrogénio.
+    sources:
+      anvisa: Foeniculum vulgare Miller, pp. 88-93
 uses:
   - conditions: [flatulence, indigestion, stomach_pain]
     parts: [seed]
@@ -119,14 +126,14 @@ doses:
     part: seed
     route: internal
     text:
-      en: Drink a tea of 1.5 to 2.5 g of dried seed in 250 ml of water, 3 times a day. Do not pass
-        7 g a day or 2 weeks of use.
-      fr: Buvez une tisane de 1,5 à 2,5 g de graines sèches dans 250 ml d'eau, 3 fois par jour. Ne
-        dépassez pas 7 g par jour ni 2 semaines.
-      sw: Kunywa chai ya gramu 1.5 hadi 2.5 za mbegu kavu katika mililita 250 za maji, mara 3 kwa
-        siku. Usizidishe gramu 7 kwa siku wala wiki 2.
-      pt: Beba um chá de 1,5 a 2,5 g de semente seca em 250 ml de água, 3 vezes por dia. Não passe
-        de 7 g por dia nem de 2 semanas.
+      en: Drink a tea of 1.5 g of dried seed in 250 ml of water, 3 times a day. Never take more than
+        7 g in a day, and stop after 2 weeks.
+      fr: Buvez une tisane de 1,5 g de graines sèches dans 250 ml d'eau, 3 fois par jour. Ne dépassez
+        jamais 7 g par jour et arrêtez après 2 semaines.
+      sw: Kunywa chai ya gramu 1.5 za mbegu kavu katika mililita 250 za maji, mara 3 kwa siku. Usizidishe
+        kamwe gramu 7 kwa siku, na uache baada ya wiki 2.
+      pt: Beba um chá de 1,5 g de semente seca em 250 ml de água, 3 vezes por dia. Nunca passe de
+        7 g por dia e pare ao fim de 2 semanas.
     sources:
       anvisa: Foeniculum vulgare Miller, pp. 88-93, Fórmula 1 (p. 91)
       who_v3: 'Fructus Foeniculi: Posology'

@@ -146,10 +146,10 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: The bark has been used to make the womb empty.
-      fr: L'écorce a été utilisée pour vider l'utérus.
-      sw: Gome limetumiwa kutoa kilicho ndani ya mji wa mimba.
-      pt: A casca tem sido usada para esvaziar o útero.
+      en: The tree has been used to expel a dead unborn baby, so it may act on the womb.
+      fr: 'L''arbre a servi à expulser un fœtus mort : il pourrait donc agir sur l''utérus.'
+      sw: Mti huu umetumiwa kutoa mtoto aliyefia tumboni, kwa hiyo unaweza kuathiri mji wa mimba.
+      pt: A árvore já foi usada para expulsar um feto morto, por isso pode atuar no útero.
     sources:
       pfaf: LatinName=Garcinia+kola; medicinal uses
 interactions:
@@ -184,6 +184,19 @@ interactions:
       pt: Em coelhos, as sementes reduziram a absorção do paracetamol.
     sources:
       ezekwesili2011: Abstract
+  - drug_class: tuberculosis_medicines
+    effect: possible_interaction
+    text:
+      en: In rats, an extract lowered the level of rifampicin in the blood and lungs. Ask your clinic
+        before chewing it during tuberculosis treatment.
+      fr: Chez le rat, un extrait a fait baisser la rifampicine dans le sang et les poumons. Demandez
+        à votre centre de santé avant d'en mâcher pendant un traitement de la tuberculose.
+      sw: Kwa panya, dondoo lake lilipunguza rifampicin kwenye damu na mapafu. Uliza kliniki yako
+        kabla ya kuitafuna ukiwa kwenye matibabu ya kifua kikuu.
+      pt: Em ratos, um extrato baixou a rifampicina no sangue e nos pulmões. Pergunte no centro de
+        saúde antes de a mastigar durante o tratamento da tuberculose.
+    sources:
+      rifampicin_study: Abstract
 literature:
   adegbehingbe2008:
     short_name: Adegbehingbe 2008
@@ -205,5 +218,10 @@ literature:
     citation: Ezekwesili-Ofili JO et al. Effect of Garcinia kola Heckel seeds on bioavailability of
       two commonly used drugs in Nigeria. Planta Med 2011;77:PF80
     url: https://doi.org/10.1055/s-0031-1282468
+  rifampicin_study:
+    short_name: Rifampicin study
+    citation: '[Study of Garcinia kola extract and rifampicin in rats]. African Journal of Biomedical
+      Research'
+    url: https://africanjournalofbiomedicalresearch.com/index.php/AJBR/article/view/255
 review:
   status: model_written

@@ -39,7 +39,7 @@ features:
   sw: Kichaka cha rangi ya vumbi, cha mita 1 hadi 3, cha ardhi kavu ya mchanga. Majani madogo laini
     ya kijivu-kijani huota kwa jozi na yana vitone vyeusi chini. Vipira vya maua ya manjano hugeuka
     kuwa matunda marefu ya manyoya, yaliyokaa kama buibui.
-  pt: Arbusto de aspecto poeirento, de 1 a 3 m, de terras secas e arenosas. As folhas pequenas, macias
+  pt: Arbusto de aspeto poeirento, de 1 a 3 m, de terras secas e arenosas. As folhas pequenas, macias
     e acinzentadas nascem aos pares e têm pontinhos pretos por baixo. As bolas de flores amareladas
     dão frutos compridos e sedosos, dispostos como uma aranha.
 toxicity: caution

@@ -52,12 +52,18 @@ features:
 toxicity: caution
 hazards:
   - text:
-      en: Ethiopian records list this tree as a poison. Do not take it on your own.
-      fr: Des sources éthiopiennes citent cet arbre comme poison. N'en prenez pas de vous-même.
+      en: Ethiopian records list this tree as a poison. Do not take it on your own. The flower medicine
+        is harmful in large amounts, which is one reason why young people are giving it up.
+      fr: Des sources éthiopiennes citent cet arbre comme poison. N'en prenez pas de vous-même. Le
+        remède de fleurs est nocif en grande quantité, et c'est une des raisons pour lesquelles les
+        jeunes l'abandonnent.
       sw: Kumbukumbu za Ethiopia zinautaja mti huu kama sumu. Usiutumie kwa uamuzi wako mwenyewe.
-      pt: Registos etíopes indicam esta árvore como veneno. Não a tome por conta própria.
+        Dawa ya maua hudhuru ikitumiwa kwa wingi, na hiyo ni sababu moja ya vijana kuiacha.
+      pt: Registos etíopes indicam esta árvore como veneno. Não a tome por conta própria. O remédio
+        das flores faz mal em grande quantidade, e essa é uma das razões por que os jovens o vão deixando.
     sources:
       duke: ETHNO=37952
+      assefa: Abstract
 uses:
   - conditions: [malaria, sexually_transmitted_infection]
     evidence: traditional
@@ -88,5 +94,10 @@ literature:
     short_name: PROTA
     citation: Plant Resources of Tropical Africa. Hagenia abyssinica (Bruce) J.F.Gmel.
     url: https://prota.prota4u.org/protav8.asp?g=pe&p=Hagenia+abyssinica
+  assefa:
+    short_name: Assefa et al.
+    citation: Assefa B, Glatzel G, Buchmann C. Ethnomedicinal uses of Hagenia abyssinica (Bruce) J.F.
+      Gmel. among rural communities of Ethiopia. PMC2928183
+    url: https://pmc.ncbi.nlm.nih.gov/articles/PMC2928183
 review:
   status: model_written

@@ -187,7 +187,7 @@ contraindications:
       en: This applies to extracts made with alcohol.
       fr: Cela concerne les extraits à base d'alcool.
       sw: Onyo hili linahusu dawa iliyotengenezwa kwa kileo.
-      pt: Isto aplica-se aos extractos feitos com álcool.
+      pt: Isto aplica-se aos extratos feitos com álcool.
     sources:
       anvisa: Harpagophytum procumbens DC. ex Meissn., p. 102
 interactions:

@@ -91,10 +91,14 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: The root and bark are used to change periods, and the fruit is used around abortion.
-      fr: La racine et l'écorce servent à agir sur les règles, et le fruit est employé lors d'avortements.
-      sw: Mzizi na gome hutumiwa kubadilisha hedhi, na tunda hutumiwa wakati wa kutoka mimba.
-      pt: A raiz e a casca usam-se para alterar a menstruação, e o fruto usa-se em casos de aborto.
+      en: 'This is a precaution: the root and bark are drunk to interrupt periods, so they may act
+        on the womb.'
+      fr: 'C''est une précaution : la racine et l''écorce se boivent pour interrompre les règles,
+        et pourraient donc agir sur l''utérus.'
+      sw: 'Hii ni tahadhari: mzizi na gome hunywewa kukatiza hedhi, kwa hiyo vinaweza kuathiri mji
+        wa mimba.'
+      pt: 'É uma precaução: a raiz e a casca bebem-se para interromper a menstruação, por isso podem
+        atuar no útero.'
     sources:
       ecocrop_harungana: Notes
 literature:

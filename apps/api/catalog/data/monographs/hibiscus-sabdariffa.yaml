@@ -77,14 +77,10 @@ similar_species:
 toxicity: caution
 hazards:
   - text:
-      en: The tea sometimes causes stomach upset, wind or constipation. Its known safe use goes up
-        to 720 ml a day for 6 weeks.
-      fr: La tisane cause parfois maux d'estomac, gaz ou constipation. Son usage sans danger n'est
-        connu que jusqu'à 720 ml par jour pendant 6 semaines.
-      sw: Mara chache chai hii huvuruga tumbo, huleta gesi au kufunga choo. Matumizi salama yanayojulikana
-        hayazidi mililita 720 kwa siku kwa wiki 6.
-      pt: O chá causa por vezes mal-estar no estômago, gases ou prisão de ventre. O uso seguro conhecido
-        vai até 720 ml por dia durante 6 semanas.
+      en: The tea sometimes causes stomach upset, wind or constipation.
+      fr: La tisane cause parfois des maux d'estomac, des gaz ou de la constipation.
+      sw: Chai hii wakati mwingine huvuruga tumbo, huleta gesi au kufunga choo.
+      pt: O chá causa por vezes mal-estar no estômago, gases ou prisão de ventre.
     sources:
       webmd_hibiscus: Side effects; Special precautions
 uses:
@@ -156,10 +152,30 @@ contraindications:
       pt: Pode provocar a menstruação ou interromper a gravidez.
     sources:
       webmd_hibiscus: Side effects; Special precautions
+      enwerem2016: Abstract
   - topic: breastfeeding
     level: contraindicated
     sources:
       webmd_hibiscus: Side effects; Special precautions
+      enwerem2016: Abstract
+  - topic: low_blood_pressure
+    level: caution
+    note:
+      en: In theory, it could make your blood pressure fall too low.
+      fr: En théorie, elle pourrait trop faire baisser la tension.
+      sw: Kinadharia, inaweza kushusha presha kupita kiasi.
+      pt: Em teoria, pode baixar demais a tensão.
+    sources:
+      hibiscus_precautions: Low blood pressure
+  - topic: surgery
+    level: contraindicated
+    note:
+      en: Stop at least 2 weeks before an operation, because it may change blood sugar.
+      fr: Arrêtez au moins 2 semaines avant une opération, car elle peut modifier le sucre du sang.
+      sw: Acha angalau wiki 2 kabla ya upasuaji, kwa kuwa inaweza kubadili sukari ya damu.
+      pt: Pare pelo menos 2 semanas antes de uma operação, porque pode alterar o açúcar no sangue.
+    sources:
+      hibiscus_precautions: Surgery
 interactions:
   - drug_class: antimalarials
     effect: interaction
@@ -251,5 +267,14 @@ literature:
       Hibiscus sabdariffa calyces aqueous extract and captopril in rats. Evid Based Complement Alternat
       Med 2020:5013898
     url: https://www.hindawi.com/journals/ecam/2020/5013898/
+  enwerem2016:
+    short_name: Enwerem 2016
+    citation: 'Enwerem N, Samson A, Azuine M. Hibiscus sabdariffa L: safety and efficacy during pregnancy
+      and lactation. Nurse Care Open Acces J 2016;1(4):00019'
+    url: https://doi.org/10.15406/ncoaj.2016.01.00019
+  hibiscus_precautions:
+    short_name: WebMD, quoted
+    citation: 'WebMD. Hibiscus: special precautions and warnings, as quoted by herbalgreece.com'
+    url: https://www.herbalgreece.com/side-effects-of-roselle-hibiscus/
 review:
   status: model_written

@@ -71,7 +71,7 @@ hazards:
       sw: Jaribio kwa watu wenye VVU lilisitishwa mapema kwa sababu uboho wa baadhi yao, unaotengeneza
         damu, ulidhoofika. Utafiti mmoja pia uligundua kuwa maji ya kiazi hiki huenda yakadhuru figo.
       pt: Um ensaio em pessoas com VIH foi interrompido porque, em algumas, a medula óssea, que produz
-        o sangue, enfraqueceu. Um estudo indicou ainda que o extracto em água pode prejudicar os rins.
+        o sangue, enfraqueceu. Um estudo indicou ainda que o extrato em água pode prejudicar os rins.
     sources:
       sahp2023: chapter 13, section 8.3
   - text:
@@ -116,42 +116,37 @@ uses:
         para cancro, diabetes e tensão alta.
     sources:
       sahp2023: chapter 13, section 6
-preparations:
-  - conditions: [prostate_complaints, eczema, acne]
-    part: tuber
-    method: decoction
-    route: not_recorded
-    text:
-      en: Traditionally the corm is boiled in water and the liquid is used.
-      fr: Par tradition, on fait bouillir le tubercule dans l'eau et on utilise le liquide.
-      sw: Kwa desturi, kiazi huchemshwa katika maji na maji hayo hutumiwa.
-      pt: Por tradição, ferve-se o tubérculo em água e usa-se o líquido.
-    sources:
-      sahp2023: chapter 13, section 6
 contraindications:
   - topic: kidney_disease
     level: caution
+    note:
+      en: 'This is a precaution: one study found that a water extract may harm the kidneys.'
+      fr: 'C''est une précaution : selon une étude, un extrait à l''eau pourrait abîmer les reins.'
+      sw: 'Hii ni tahadhari: utafiti mmoja uliona kuwa maji ya kiazi hiki yanaweza kudhuru figo.'
+      pt: 'É uma precaução: um estudo indicou que um extrato em água pode prejudicar os rins.'
     sources:
       sahp2023: chapter 13, section 8.3
 interactions:
   - drug_class: antiretrovirals
     effect: possible_interaction
     text:
-      en: In the laboratory it affected the enzyme that clears many HIV medicines. It did not clearly
-        change efavirenz levels in 10 healthy people, but that study tested no other medicine. Ask
-        your HIV clinic first.
-      fr: En laboratoire, elle a agi sur l'enzyme qui élimine de nombreux médicaments du VIH. Elle
-        n'a pas nettement modifié le taux d'éfavirenz chez 10 personnes en bonne santé, mais cette
-        étude n'a testé aucun autre médicament. Parlez-en d'abord à votre centre de suivi.
-      sw: Katika maabara kiliathiri kimeng'enya kinachoondoa dawa nyingi za VVU. Hakikubadilisha wazi
-        kiwango cha efavirenz kwa watu 10 wenye afya, lakini utafiti huo haukupima dawa nyingine.
-        Uliza kliniki yako ya VVU kwanza.
-      pt: Em laboratório, afectou a enzima que elimina muitos medicamentos do VIH. Não alterou claramente
-        os níveis de efavirenz em 10 pessoas saudáveis, mas esse estudo não testou outros medicamentos.
-        Pergunte primeiro na sua consulta de VIH.
+      en: In the laboratory it affected the enzyme that clears many HIV medicines. Studies found no
+        clear change in efavirenz or in lopinavir with ritonavir, but that says nothing about other
+        HIV medicines. Ask your HIV clinic first.
+      fr: En laboratoire, elle a agi sur l'enzyme qui élimine de nombreux médicaments du VIH. Des
+        études n'ont pas trouvé de changement net pour l'éfavirenz ni pour le lopinavir avec ritonavir,
+        mais cela ne vaut pas pour les autres médicaments du VIH. Parlez-en d'abord à votre centre
+        de suivi.
+      sw: Katika maabara kiliathiri kimeng'enya kinachoondoa dawa nyingi za VVU. Tafiti hazikuona
+        badiliko la wazi la efavirenz wala lopinavir pamoja na ritonavir, lakini hilo halihusu dawa
+        nyingine za VVU. Uliza kliniki yako ya VVU kwanza.
+      pt: Em laboratório, afetou a enzima que elimina muitos medicamentos do VIH. Os estudos não encontraram
+        alteração clara no efavirenz nem no lopinavir com ritonavir, mas isso não vale para outros
+        medicamentos do VIH. Pergunte primeiro na sua consulta de VIH.
     sources:
       mills2005: Abstract
       mogatle2008: Abstract
+      hypoxis2020: Abstract
   - drug_class: liver_metabolised_medicines
     effect: possible_interaction
     text:
@@ -179,9 +174,10 @@ interactions:
       hypoxis2020: Abstract
 literature:
   hypoxis2020:
-    short_name: Systematic review 2020
-    citation: 'African potato (Hypoxis hemerocallidea): a systematic review of its chemistry, pharmacology
-      and ethno medicinal properties. BMC Complement Med Ther 2020;20:182'
+    short_name: Matyanga 2020
+    citation: 'Matyanga CMJ, Morse GD, Gundidza M, Nhachi CFB. African potato (Hypoxis hemerocallidea):
+      a systematic review of its chemistry, pharmacology and ethno medicinal properties. BMC Complement
+      Med Ther 2020;20:182'
     url: https://doi.org/10.1186/s12906-020-02956-x
   mills2005:
     short_name: Mills 2005

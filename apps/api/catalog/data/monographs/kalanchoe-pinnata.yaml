@@ -32,7 +32,7 @@ summary:
   sw: Kalanchoe ni mmea wenye majani manene yanayotumiwa kwa maumivu ya kichwa, vidonda na mafua.
     Una kemikali zinazoathiri moyo, ambazo zimewadhuru ng'ombe.
   pt: A folha-da-fortuna é uma planta carnuda cujas folhas se usam para dor de cabeça, feridas e constipação.
-    Tem substâncias que actuam no coração e já envenenaram gado.
+    Tem substâncias que atuam no coração e já envenenaram gado.
 features:
   en: A hairless herb up to 1.5 m tall, with thick, juicy leaves that have scalloped, often purple
     edges. Tiny new plants sprout from the notches. The green and reddish flowers hang like little

@@ -144,21 +144,26 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: It has been used to end pregnancies.
-      fr: La plante a été utilisée pour interrompre des grossesses.
-      sw: Mmea huu umetumiwa kutoa mimba.
-      pt: A planta tem sido usada para interromper a gravidez.
+      en: It has been used to end pregnancies. One study in rats found no harm, but that does not
+        show that it is safe for women.
+      fr: La plante a servi à interrompre des grossesses. Une étude chez le rat n'a pas trouvé de
+        danger, mais cela ne prouve rien pour les femmes.
+      sw: Mti huu umetumiwa kutoa mimba. Utafiti mmoja kwa panya haukuona madhara, lakini hilo halithibitishi
+        usalama kwa wanawake.
+      pt: Já foi usada para interromper a gravidez. Um estudo em ratos não encontrou danos, mas isso
+        não prova que seja segura para as mulheres.
     sources:
-      kigelia_uses: Digestive and respiratory issues
+      gbotolorun: Abstract
 literature:
   prosea_kigelia:
     short_name: PROSEA
     citation: 'Plant Resources of South-East Asia 12(3): Medicinal and poisonous plants 3. Kigelia
       africana'
     url: https://prosea.prota4u.org/view.aspx?id=2706
-  kigelia_uses:
-    short_name: uses.co.za
-    citation: Kigelia africana medicinal uses. uses.co.za
-    url: https://uses.co.za/kigelia-africana-medicinal-uses/
+  gbotolorun:
+    short_name: Gbotolorun et al.
+    citation: Gbotolorun SC, Suleiman IA, Sogbesan ZA, Adebajo AO. The safety of Kigelia africana
+      on pregnancy and pregnancy outcomes in Sprague-Dawley rats
+    url: http://journals.uonbi.ac.ke/ajpt/article/view/1531/0
 review:
   status: model_written

@@ -104,12 +104,14 @@ preparations:
     method: applied
     route: external
     text:
-      en: For lice, the hair is dyed with henna made from the dried leaves.
-      fr: Contre les poux, on teint les cheveux avec le henné tiré des feuilles séchées.
-      sw: Kwa chawa, nywele hupakwa hina ya majani makavu.
-      pt: Para os piolhos, tinge-se o cabelo com hena feita das folhas secas.
+      en: For lice, the hair is dyed with henna made from the dried leaves. Never do this to a child.
+      fr: Contre les poux, on teint les cheveux avec le henné tiré des feuilles séchées. Ne le faites
+        jamais à un enfant.
+      sw: Kwa chawa, nywele hupakwa hina ya majani makavu. Usimfanyie mtoto hivi kamwe.
+      pt: Para os piolhos, tinge-se o cabelo com hena feita das folhas secas. Nunca o faça a uma criança.
     sources:
       pfaf: LatinName=Lawsonia+inermis; medicinal uses
+      raupp2001: Abstract
 contraindications:
   - topic: g6pd_deficiency
     level: contraindicated

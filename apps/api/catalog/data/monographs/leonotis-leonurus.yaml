@@ -60,7 +60,7 @@ hazards:
         Ikinywewa huharisha sana. Panya waliopewa maji yake walipata degedege, kupooza na kushindwa
         kupumua.
       pt: Fumá-lo pode causar enjoo, tonturas, alterações da vista e alucinações. Bebido, é um purgante
-        forte. Ratos que receberam um extracto tiveram convulsões, paralisia e falha da respiração.
+        forte. Ratos que receberam um extrato tiveram convulsões, paralisia e falha da respiração.
     sources:
       sahp2023: chapter 14, section 6 and 8.3
 uses:

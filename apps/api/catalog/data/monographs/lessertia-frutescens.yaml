@@ -56,9 +56,18 @@ hazards:
         watu wenye VVU, walioitumia walilemewa zaidi na maambukizi, vikiwemo visa viwili vya kifua
         kikuu.
       pt: Um ensaio em adultos saudáveis não encontrou efeitos tóxicos. Mas num ensaio em adultos
-        com VIH, quem a tomou teve mais infecções, incluindo dois casos de tuberculose.
+        com VIH, quem a tomou teve mais infeções, incluindo dois casos de tuberculose.
     sources:
       sahp2023: chapter 15, section 8.3
+  - text:
+      en: It can cause diarrhoea, a dry mouth and dizziness. High doses may bring sweating and vomiting.
+      fr: Il peut causer diarrhée, bouche sèche et vertiges. À forte dose, il peut faire transpirer
+        et vomir.
+      sw: Inaweza kusababisha kuhara, kinywa kukauka na kizunguzungu. Kiasi kikubwa kinaweza kuleta
+        jasho na kutapika.
+      pt: Pode causar diarreia, boca seca e tonturas. Doses altas podem provocar suores e vómitos.
+    sources:
+      mskcc_sutherlandia: Side effects
 uses:
   - conditions: [loss_of_appetite, indigestion, stomach_pain]
     evidence: traditional
@@ -116,6 +125,11 @@ preparations:
       pt: Ferve-se a planta em água e o líquido serve para lavar feridas.
     sources:
       sahp2023: chapter 15, section 6
+contraindications:
+  - topic: pregnancy
+    level: contraindicated
+    sources:
+      mskcc_sutherlandia: Do not take if
 interactions:
   - drug_class: antiretrovirals
     effect: interaction
@@ -165,6 +179,7 @@ interactions:
         o efeito deles pode mudar.
     sources:
       mills2005: Abstract
+      mskcc_sutherlandia: Do not take if
 literature:
   muller2013:
     short_name: Müller 2013
@@ -177,5 +192,9 @@ literature:
     citation: Mills E et al. Impact of African herbal medicines on antiretroviral metabolism. AIDS
       2005;19(1)
     url: https://www.semanticscholar.org/paper/451e6b5b70889de408c0abca6f7fc97b69ce7701
+  mskcc_sutherlandia:
+    short_name: Memorial Sloan Kettering
+    citation: Memorial Sloan Kettering Cancer Center. Sutherlandia frutescens
+    url: https://www.mskcc.org/cancer-care/integrative-medicine/herbs/sutherlandia-frutescens
 review:
   status: model_written

@@ -68,8 +68,8 @@ hazards:
         toxiques. Des extraits forts ont tué des souris, et la plante a abîmé le foie du bétail.
       sw: Hakuna madhara ya chai yake yaliyoripotiwa, lakini kiasi kikubwa huenda kikawa sumu. Maji
         yake makali yaliua panya, na mmea umeharibu ini la mifugo.
-      pt: Não há relatos de danos com o chá, mas grandes quantidades podem ser tóxicas. Extractos
-        fortes mataram ratinhos, e a planta já danificou o fígado de gado.
+      pt: Não há relatos de danos com o chá, mas grandes quantidades podem ser tóxicas. Extratos fortes
+        mataram ratinhos, e a planta já danificou o fígado de gado.
     sources:
       sahp2023: chapter 16, section 8.3
 uses:

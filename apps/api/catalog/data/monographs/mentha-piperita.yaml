@@ -163,7 +163,7 @@ contraindications:
         avant 18 ans.
       sw: Watoto wakubwa zaidi wanahitaji ushauri wa daktari kwanza. Dawa yenye kileo haifai chini
         ya miaka 18.
-      pt: As crianças mais velhas precisam primeiro de conselho médico. Os extractos com álcool não
+      pt: As crianças mais velhas precisam primeiro de conselho médico. Os extratos com álcool não
         são para menores de 18 anos.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
@@ -210,7 +210,7 @@ contraindications:
       en: This applies to extracts made with alcohol.
       fr: Cela concerne les extraits à base d'alcool.
       sw: Onyo hili linahusu dawa iliyotengenezwa kwa kileo.
-      pt: Isto aplica-se aos extractos feitos com álcool.
+      pt: Isto aplica-se aos extratos feitos com álcool.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
   - topic: asthma
@@ -251,6 +251,19 @@ interactions:
       fr: La menthe poivrée peut réduire l'absorption du fer.
       sw: Pepamenti inaweza kupunguza madini ya chuma yanayoingia mwilini.
       pt: A hortelã-pimenta pode reduzir a absorção do ferro.
+    sources:
+      anvisa: Mentha x piperita L. (folha), p. 131
+  - drug_class: liver_metabolised_medicines
+    effect: possible_interaction
+    text:
+      en: Peppermint may slow the breakdown of some medicines, and may strengthen oestrogen taken
+        as hormone treatment.
+      fr: La menthe poivrée peut ralentir l'élimination de certains médicaments et renforcer les œstrogènes
+        pris en traitement hormonal.
+      sw: Pepamenti inaweza kuchelewesha mwili kuvunja baadhi ya dawa, na kuongeza nguvu ya estrojeni
+        inayotumiwa kama tiba ya homoni.
+      pt: A hortelã-pimenta pode atrasar a eliminação de alguns medicamentos e reforçar o estrogénio
+        tomado como tratamento hormonal.
     sources:
       anvisa: Mentha x piperita L. (folha), p. 131
 review:

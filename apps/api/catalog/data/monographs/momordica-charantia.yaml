@@ -151,7 +151,12 @@ contraindications:
     sources:
       nlm_bitter_melon: Danger of bitter melon
   - topic: surgery
-    level: caution
+    level: contraindicated
+    note:
+      en: It may upset blood sugar during and after an operation, so stop it beforehand.
+      fr: 'Elle peut dérégler le sucre du sang pendant et après une opération : arrêtez-la avant.'
+      sw: Inaweza kuvuruga sukari ya damu wakati wa upasuaji na baadaye, kwa hiyo iache mapema.
+      pt: Pode desregular o açúcar no sangue durante e depois de uma operação, por isso pare antes.
     sources:
       nlm_bitter_melon: Danger of bitter melon
 interactions:

@@ -165,13 +165,48 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: The gum and other moringa remedies have been used to end pregnancies.
-      fr: La gomme et d'autres remèdes au moringa ont servi à interrompre des grossesses.
-      sw: Gundi na dawa nyingine za mlonge zimetumiwa kutoa mimba.
-      pt: A goma e outros remédios de moringa têm sido usados para interromper a gravidez.
+      en: The root, bark, flowers and gum may make the womb contract or end a pregnancy. The leaves
+        are rated possibly safe only after the third month, so ask a midwife.
+      fr: 'La racine, l''écorce, les fleurs et la gomme peuvent contracter l''utérus ou interrompre
+        la grossesse. Les feuilles ne sont jugées peut-être sans danger qu''après le troisième mois
+        : demandez à une sage-femme.'
+      sw: Mizizi, gome, maua na gundi vinaweza kukaza mji wa mimba au kuharibu mimba. Majani huenda
+        yakawa salama baada ya mwezi wa tatu tu, kwa hiyo muulize mkunga.
+      pt: 'A raiz, a casca, as flores e a goma podem contrair o útero ou interromper a gravidez. As
+        folhas só são tidas como possivelmente seguras depois do terceiro mês: pergunte a uma parteira.'
     sources:
       duke: ETHNO=238, 63572, 313, 20775, 70073, 21458
       pfaf: LatinName=Moringa+oleifera; medicinal uses
+      natmed_moringa: Pregnancy
+      trc_moringa: Pregnancy
+  - topic: breastfeeding
+    level: caution
+    note:
+      en: The leaves are rated possibly safe for up to 4 months. Avoid the other parts.
+      fr: Les feuilles sont jugées peut-être sans danger jusqu'à 4 mois d'usage. Évitez les autres
+        parties.
+      sw: Majani huenda yakawa salama kwa matumizi ya hadi miezi 4. Epuka sehemu nyingine.
+      pt: As folhas são tidas como possivelmente seguras até 4 meses de uso. Evite as outras partes.
+    sources:
+      trc_moringa: Breast-feeding
+  - topic: children
+    level: caution
+    note:
+      en: Only the leaves are rated possibly safe, and only for a short time.
+      fr: Seules les feuilles sont jugées peut-être sans danger, et pour peu de temps.
+      sw: Majani pekee ndiyo huenda yakawa salama, na kwa muda mfupi tu.
+      pt: Só as folhas são tidas como possivelmente seguras, e por pouco tempo.
+    sources:
+      natmed_moringa: Children
+  - topic: thyroid_disease
+    level: caution
+    note:
+      en: It might worsen an underactive thyroid.
+      fr: Il pourrait aggraver une thyroïde trop peu active.
+      sw: Huenda ukazidisha tatizo la tezi ya shingo isiyofanya kazi vya kutosha.
+      pt: Pode agravar uma tiroide pouco ativa.
+    sources:
+      trc_moringa: Hypothyroidism
 interactions:
   - drug_class: antimalarials
     effect: interaction
@@ -235,6 +270,7 @@ interactions:
       pt: A moringa pode tornar a levotiroxina menos eficaz.
     sources:
       askdis2016: Interactions
+      trc_moringa: Interactions
   - drug_class: liver_metabolised_medicines
     effect: possible_interaction
     text:
@@ -270,5 +306,9 @@ literature:
     short_name: Ask DIS 2016
     citation: 'Moringa: drug interactions. Ask DIS drug information blog, 27 July 2016'
     url: https://askdis.blogspot.com/2016/07/moringa-drug-interactions.html
+  trc_moringa:
+    short_name: Moringa monograph
+    citation: 'Moringa: special precautions and warnings. Consumer monograph at vital.ly'
+    url: https://vital.ly/trc/Moringa/monograph=921
 review:
   status: model_written

@@ -169,13 +169,27 @@ contraindications:
     sources:
       nigella_warnings: Special precautions and warnings
   - topic: surgery
-    level: caution
+    level: contraindicated
+    note:
+      en: In theory, remedy amounts may increase bleeding and disturb the anaesthetic.
+      fr: En théorie, à dose de remède, elle peut augmenter les saignements et perturber l'anesthésie.
+      sw: Kinadharia, kiasi cha dawa kinaweza kuongeza kuvuja damu na kuvuruga dawa ya usingizi.
+      pt: Em teoria, em quantidade de remédio pode aumentar a hemorragia e perturbar a anestesia.
     sources:
       nigella_warnings: Special precautions and warnings
   - topic: low_blood_pressure
     level: caution
     sources:
       nigella_warnings: Special precautions and warnings
+  - topic: seizure_history
+    level: caution
+    note:
+      en: One source warns that it might make fits more likely.
+      fr: Une source avertit qu'elle pourrait favoriser les convulsions.
+      sw: Chanzo kimoja kinaonya kuwa huenda ikaongeza hatari ya degedege.
+      pt: Uma fonte avisa que pode tornar as convulsões mais prováveis.
+    sources:
+      nigella_warnings: Side effects
 interactions:
   - drug_class: antidiabetics
     effect: possible_interaction

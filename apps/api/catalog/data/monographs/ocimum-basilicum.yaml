@@ -85,26 +85,29 @@ uses:
     parts: [leaf]
     evidence: traditional
     text:
-      en: In Kenya it is used for colds and to keep mosquitoes away.
-      fr: Au Kenya, on l'emploie contre le rhume et pour éloigner les moustiques.
-      sw: Nchini Kenya hutumiwa kwa mafua na kufukuza mbu.
-      pt: No Quénia, usa-se para a constipação e para afastar mosquitos.
+      en: It is also taken for colds and used to keep insects away.
+      fr: On le prend aussi contre le rhume, et il sert à éloigner les insectes.
+      sw: Pia hutumiwa kwa mafua na kufukuza wadudu.
+      pt: Também se toma para a constipação e usa-se para afastar insetos.
     sources:
-      basil_bioactivity: Traditional uses
       pfaf: LatinName=Ocimum+basilicum; medicinal uses
       duke: ETHNO=40692
 preparations:
-  - conditions: [common_cold]
+  - conditions: [stomach_pain, nausea]
     part: leaf
-    method: crushed
-    route: inhaled
+    method: infusion
+    route: internal
     text:
-      en: The leaves are rubbed between the palms and sniffed.
-      fr: On frotte les feuilles entre les paumes et on les respire.
-      sw: Majani hufikichwa viganjani na kunuswa.
-      pt: Esfregam-se as folhas entre as mãos e cheiram-se.
+      en: Pour boiling water over fresh leaves, cover for 5 to 10 minutes and strain. See a health
+        worker if vomiting lasts more than 2 days or pain more than 3.
+      fr: Versez de l'eau bouillante sur des feuilles fraîches, couvrez 5 à 10 minutes et filtrez.
+        Consultez si les vomissements durent plus de 2 jours ou la douleur plus de 3.
+      sw: Mimina maji yanayochemka juu ya majani mabichi, funika kwa dakika 5 hadi 10, kisha chuja.
+        Mwone mhudumu wa afya kutapika kukizidi siku 2 au maumivu yakizidi siku 3.
+      pt: Deite água a ferver sobre folhas frescas, tape 5 a 10 minutos e coe. Procure um profissional
+        de saúde se os vómitos durarem mais de 2 dias ou a dor mais de 3.
     sources:
-      basil_bioactivity: Traditional uses
+      tramil: Preparation and dosage
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -126,9 +129,9 @@ contraindications:
     sources:
       pfaf: LatinName=Ocimum+basilicum; known hazards
 literature:
-  basil_bioactivity:
-    short_name: Bioactivity of basil
-    citation: Bioactivity of basil. medicinalplants.us
-    url: http://medicinalplants.us/bioactivity-of-basil
+  tramil:
+    short_name: TRAMIL
+    citation: TRAMIL, Caribbean herbal pharmacopoeia. Ocimum basilicum
+    url: http://www.tramil.net/en/plant/ocimum-basilicum
 review:
   status: model_written

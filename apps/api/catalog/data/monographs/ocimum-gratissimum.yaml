@@ -82,6 +82,20 @@ hazards:
     sources:
       duke: ETHNO=21267, 39899, 30323
 uses:
+  - conditions: [stomach_pain, flatulence]
+    parts: [leaf]
+    evidence: official_monograph
+    text:
+      en: The Caribbean herbal pharmacopoeia accepts the leaf tea for belly pain and wind, on the
+        strength of long use.
+      fr: La pharmacopée des Caraïbes admet la tisane de feuilles contre le mal de ventre et les gaz,
+        en raison d'un long usage.
+      sw: Kitabu rasmi cha dawa za mimea cha Karibi kinakubali chai ya majani kwa maumivu ya tumbo
+        na gesi, kwa sababu imetumiwa kwa muda mrefu.
+      pt: A farmacopeia das Caraíbas aceita o chá das folhas para a dor de barriga e os gases, pelo
+        seu longo uso.
+    sources:
+      tramil: Recommendations
   - conditions: [stomach_pain, diarrhoea]
     evidence: traditional
     text:
@@ -112,7 +126,7 @@ uses:
       en: It is also used for itching and scabies, and to keep insects away.
       fr: Il sert aussi contre les démangeaisons et la gale, et pour éloigner les insectes.
       sw: Pia hutumiwa kwa muwasho na upele, na kufukuza wadudu.
-      pt: Também se usa para a comichão e a sarna, e para afastar insectos.
+      pt: Também se usa para a comichão e a sarna, e para afastar insetos.
     sources:
       duke: ETHNO=72770, 42292, 29993
   - conditions: [dysentery, snakebite]
@@ -125,17 +139,37 @@ uses:
     sources:
       duke: ETHNO=19793, 7182
 preparations:
-  - conditions: [fever, stomach_pain]
+  - conditions: [stomach_pain, flatulence]
     part: leaf
     method: decoction
     route: internal
     text:
-      en: In Nigeria the leaves are boiled in water for fever and for the stomach.
-      fr: Au Nigeria, on fait bouillir les feuilles dans l'eau contre la fièvre et pour l'estomac.
-      sw: Nchini Nigeria majani huchemshwa katika maji kwa homa na kwa tumbo.
-      pt: Na Nigéria, fervem-se as folhas em água para a febre e para o estômago.
+      en: Boil the leaves for at least 10 minutes in a covered pot and strain. Keep the drink cold
+        and use it within 24 hours.
+      fr: Faites bouillir les feuilles au moins 10 minutes dans une marmite couverte, puis filtrez.
+        Gardez la boisson au froid et buvez-la dans les 24 heures.
+      sw: Chemsha majani kwa angalau dakika 10 katika sufuria iliyofunikwa, kisha chuja. Hifadhi mahali
+        pa baridi na utumie ndani ya saa 24.
+      pt: Ferva as folhas pelo menos 10 minutos numa panela tapada e coe. Guarde a bebida no frio
+        e use-a em 24 horas.
     sources:
-      basil_bioactivity: Traditional uses
+      tramil: Preparation and dosage
+doses:
+  - conditions: [stomach_pain, flatulence]
+    part: leaf
+    route: internal
+    text:
+      en: Make the tea with 5 to 7 g of leaves (1 to 2 spoonfuls) in 500 ml of water. Drink 1 cup
+        (250 ml) 3 times a day. See a health worker if the pain gets worse or lasts more than 3 days.
+      fr: Préparez la tisane avec 5 à 7 g de feuilles (1 à 2 cuillerées) dans 500 ml d'eau. Buvez
+        1 tasse (250 ml) 3 fois par jour. Consultez si la douleur s'aggrave ou dure plus de 3 jours.
+      sw: Tengeneza chai kwa gramu 5 hadi 7 za majani (kijiko 1 hadi 2) katika ml 500 za maji. Kunywa
+        kikombe 1 (ml 250) mara 3 kwa siku. Mwone mhudumu wa afya maumivu yakizidi au yakidumu zaidi
+        ya siku 3.
+      pt: Faça o chá com 5 a 7 g de folhas (1 a 2 colheres) em 500 ml de água. Beba 1 chávena (250
+        ml) 3 vezes por dia. Procure um profissional de saúde se a dor piorar ou durar mais de 3 dias.
+    sources:
+      tramil: Preparation and dosage
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -151,9 +185,9 @@ literature:
     short_name: University of Jos
     citation: 'ACEPRD, University of Jos. Plant information: Ocimum gratissimum L.'
     url: http://aceprd.unijos.edu.ng/plant-info/db7518ed-8350-46c2-b9ec-2550076c2f4d/
-  basil_bioactivity:
-    short_name: Bioactivity of basil
-    citation: Bioactivity of basil. medicinalplants.us
-    url: http://medicinalplants.us/bioactivity-of-basil
+  tramil:
+    short_name: TRAMIL
+    citation: TRAMIL, Caribbean herbal pharmacopoeia. Ocimum gratissimum
+    url: http://tramil.aegirprod.martinique.univ-antilles.fr/en/plant/ocimum-gratissimum
 review:
   status: model_written

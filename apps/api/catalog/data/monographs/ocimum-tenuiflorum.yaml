@@ -56,7 +56,7 @@ hazards:
         n'a rien trouvé.
       sw: Katika utafiti mmoja, maji ya majani yaliwadhuru watoto wa panya tumboni, ingawa utafiti
         mwingine haukuona madhara.
-      pt: Num estudo, extractos das folhas prejudicaram embriões de ratos, embora outro estudo não
+      pt: Num estudo, extratos das folhas prejudicaram embriões de ratos, embora outro estudo não
         tenha encontrado danos.
     sources:
       who_v2: 'Folium Ocimi Sancti: Precautions'

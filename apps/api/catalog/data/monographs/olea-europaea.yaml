@@ -144,7 +144,7 @@ doses:
         if you are no better in 1 week.
       fr: Pour une légère rétention d'eau vue par un médecin, faites réduire 5 g de feuilles sèches
         dans 150 ml d'eau jusqu'à 100 ml. Buvez cette quantité matin et soir, pendant 2 à 4 semaines.
-        Revoyez le médecin sans amélioration après 1 semaine.
+        Revoyez le médecin si cela ne va pas mieux après 1 semaine.
       sw: Kwa maji kidogo ya ziada mwilini yaliyochunguzwa na daktari, chemsha gramu 5 za majani makavu
         katika mililita 150 za maji hadi zibaki 100. Kunywa kiasi hicho asubuhi na jioni, kwa wiki
         2 hadi 4. Rudi kwa daktari usipopata nafuu katika wiki 1.

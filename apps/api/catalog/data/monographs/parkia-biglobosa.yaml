@@ -83,7 +83,7 @@ uses:
       en: The bark is used for toothache, skin infections, sores and diarrhoea.
       fr: L'écorce s'emploie contre le mal de dents, les infections de la peau, les plaies et la diarrhée.
       sw: Gome hutumiwa kwa maumivu ya jino, maambukizi ya ngozi, vidonda na kuhara.
-      pt: A casca usa-se para dor de dentes, infecções da pele, chagas e diarreia.
+      pt: A casca usa-se para dor de dentes, infeções da pele, chagas e diarreia.
     sources:
       pfaf: LatinName=Parkia+biglobosa; medicinal uses
   - conditions: [hypertension, malaria]
@@ -127,7 +127,7 @@ contraindications:
       en: In tests, an alcohol extract of raw seeds made the womb more active.
       fr: Lors de tests, un extrait alcoolique de graines crues a stimulé l'utérus.
       sw: Katika majaribio, dawa ya mbegu mbichi iliyotengenezwa kwa kileo ilichochea mji wa mimba.
-      pt: Em testes, um extracto alcoólico de sementes cruas estimulou o útero.
+      pt: Em testes, um extrato alcoólico de sementes cruas estimulou o útero.
     sources:
       pfaf: LatinName=Parkia+biglobosa; medicinal uses
 review:

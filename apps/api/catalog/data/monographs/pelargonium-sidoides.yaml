@@ -28,7 +28,7 @@ summary:
     Des atteintes du foie ont été signalées chez des personnes qui en prenaient.
   sw: Jeraniamu hii ndogo ya Afrika Kusini ina mzizi mwekundu ambao dawa yake huuzwa kwa mafua. Madhara
     ya ini yameripotiwa kwa watu walioitumia.
-  pt: Este pequeno gerânio da África do Sul tem uma raiz vermelha cujo extracto se vende para a constipação.
+  pt: Este pequeno gerânio da África do Sul tem uma raiz vermelha cujo extrato se vende para a constipação.
     Há relatos de danos no fígado em pessoas que o tomaram.
 features:
   en: A low clump of velvety, grey-green, heart-shaped leaves on long stalks. Thin stems carry small
@@ -81,7 +81,7 @@ uses:
         les preuves sont de faible qualité. Consultez si le rhume dure plus d'une semaine.
       sw: Katika majaribio, dawa ya mzizi iliyotengenezwa kiwandani ilipunguza mafua na mkamba, lakini
         ushahidi ni dhaifu. Mwone mhudumu wa afya mafua yakizidi wiki moja.
-      pt: Em ensaios, um extracto industrial da raiz aliviou constipações e bronquite, mas as provas
+      pt: Em ensaios, um extrato industrial da raiz aliviou constipações e bronquite, mas as provas
         são de baixa qualidade. Procure um profissional de saúde se a constipação durar mais de uma
         semana.
     sources:
@@ -139,7 +139,7 @@ interactions:
         et la pénicilline V. Il n'a pas testé d'autres antibiotiques.
       sw: Jaribio kwa watu 28 wenye afya halikuona mwingiliano kati ya dawa hii na penicillin V. Halikupima
         antibiotiki nyingine.
-      pt: Um ensaio com 28 pessoas saudáveis não encontrou interacção entre o extracto e a penicilina
+      pt: Um ensaio com 28 pessoas saudáveis não encontrou interação entre o extrato e a penicilina
         V. Não testou outros antibióticos.
     sources:
       sahp2023: chapter 19, section 8.3

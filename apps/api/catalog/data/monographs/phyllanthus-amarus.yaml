@@ -7,6 +7,7 @@ local_names:
     black catnip: prota_amarus
     gale of wind: prota_amarus
     child pick-a-back: prota_amarus
+    stonebreaker: prota_amarus
   fr:
     herbe au chagrin: prota_amarus
     petit tamarin blanc: prota_amarus
@@ -18,29 +19,48 @@ local_names:
   ak:
     bommaguwakyi: unverified
 summary:
-  en: This small weed, which carries its seeds under its leaves, is a common remedy for stomach troubles and fever. A month of daily doses damaged the kidneys of rats.
-  fr: Cette petite herbe, qui porte ses graines sous ses feuilles, est un remède courant contre les maux de ventre et la fièvre. Un mois de prises quotidiennes a abîmé les reins de rats.
-  sw: Gugu hili dogo, linalobeba mbegu chini ya majani yake, ni dawa ya kawaida ya tumbo na homa. Dozi za kila siku kwa mwezi mmoja ziliharibu figo za panya.
-  pt: Esta pequena erva, que leva as sementes debaixo das folhas, é remédio comum para a barriga e a febre. Um mês de doses diárias lesou os rins de ratos.
+  en: This small weed, which carries its seeds under its leaves, is a common remedy for stomach troubles
+    and fever. A month of daily doses damaged the kidneys of rats.
+  fr: Cette petite herbe, qui porte ses graines sous ses feuilles, est un remède courant contre les
+    maux de ventre et la fièvre. Un mois de prises quotidiennes a abîmé les reins de rats.
+  sw: Gugu hili dogo, linalobeba mbegu chini ya majani yake, ni dawa ya kawaida ya tumbo na homa.
+    Dozi za kila siku kwa mwezi mmoja ziliharibu figo za panya.
+  pt: Esta pequena erva, que leva as sementes debaixo das folhas, é remédio comum para a barriga e
+    a febre. Um mês de doses diárias lesou os rins de ratos.
 features:
-  en: A smooth, upright herb up to 60 cm tall. Tiny oblong leaves with rounded ends lie close together in two rows on thin twigs. A line of smooth green fruits, about 2 mm wide, hangs under each twig.
-  fr: Herbe lisse et dressée atteignant 60 cm. De minuscules feuilles à bout arrondi se serrent sur deux rangs le long de fins rameaux. Une rangée de fruits verts et lisses, d’environ 2 mm, pend sous chaque rameau.
-  sw: Mmea laini unaosimama hadi sm 60. Majani madogo sana yenye ncha za mviringo yamebanana katika safu mbili kwenye vitawi vyembamba. Mstari wa vitunda laini vya kijani, vya karibu mm 2, huning'inia chini ya kila kitawi.
-  pt: Erva lisa e direita com até 60 cm. Folhas minúsculas de ponta redonda juntam-se em duas filas em raminhos finos. Por baixo de cada raminho pende uma fila de frutos verdes e lisos, com cerca de 2 mm.
+  en: A smooth, upright herb up to 60 cm tall. Tiny oblong leaves with rounded ends lie close together
+    in two rows on thin twigs. A line of smooth green fruits, about 2 mm wide, hangs under each twig.
+  fr: Herbe lisse et dressée atteignant 60 cm. De minuscules feuilles à bout arrondi se serrent sur
+    deux rangs le long de fins rameaux. Une rangée de fruits verts et lisses, d’environ 2 mm, pend
+    sous chaque rameau.
+  sw: Mmea laini unaosimama hadi sm 60. Majani madogo sana yenye ncha za mviringo yamebanana katika
+    safu mbili kwenye vitawi vyembamba. Mstari wa vitunda laini vya kijani, vya karibu mm 2, huning'inia
+    chini ya kila kitawi.
+  pt: Erva lisa e direita com até 60 cm. Folhas minúsculas de ponta redonda juntam-se em duas filas
+    em raminhos finos. Por baixo de cada raminho pende uma fila de frutos verdes e lisos, com cerca
+    de 2 mm.
 similar_species:
   - scientific_name: Phyllanthus niruri
     difference:
-      en: The two share names and are very hard to separate. True Phyllanthus niruri has a lopsided leaf base and is mainly American.
-      fr: Les deux partagent leurs noms et sont très difficiles à séparer. Le vrai Phyllanthus niruri a des feuilles asymétriques à la base et vit surtout en Amérique.
-      sw: Mimea hii miwili hushiriki majina na ni vigumu sana kuitofautisha. Phyllanthus niruri halisi una kitako cha jani kisicho sawa na hupatikana zaidi Amerika.
-      pt: As duas partilham nomes e são muito difíceis de separar. A verdadeira Phyllanthus niruri tem a base da folha assimétrica e é sobretudo americana.
+      en: The two share names and are very hard to separate. True Phyllanthus niruri has a lopsided
+        leaf base and is mainly American.
+      fr: Les deux partagent leurs noms et sont très difficiles à séparer. Le vrai Phyllanthus niruri
+        a des feuilles asymétriques à la base et vit surtout en Amérique.
+      sw: Mimea hii miwili hushiriki majina na ni vigumu sana kuitofautisha. Phyllanthus niruri halisi
+        una kitako cha jani kisicho sawa na hupatikana zaidi Amerika.
+      pt: As duas partilham nomes e são muito difíceis de separar. A verdadeira Phyllanthus niruri
+        tem a base da folha assimétrica e é sobretudo americana.
 toxicity: caution
 hazards:
   - text:
-      en: Rats given a water extract for 30 days had kidney damage. The plant has also been used as a fish poison.
-      fr: Des rats ayant reçu un extrait à l’eau pendant 30 jours ont eu les reins abîmés. La plante a aussi servi à empoisonner les poissons.
-      sw: Panya waliopewa dondoo la maji kwa siku 30 walipata madhara ya figo. Mmea umetumiwa pia kama sumu ya samaki.
-      pt: Ratos que tomaram um extrato aquoso durante 30 dias ficaram com lesões nos rins. A planta também já serviu de veneno para peixes.
+      en: Rats given a water extract for 30 days had kidney damage. The plant has also been used as
+        a fish poison.
+      fr: Des rats ayant reçu un extrait à l’eau pendant 30 jours ont eu les reins abîmés. La plante
+        a aussi servi à empoisonner les poissons.
+      sw: Panya waliopewa dondoo la maji kwa siku 30 walipata madhara ya figo. Mmea umetumiwa pia
+        kama sumu ya samaki.
+      pt: Ratos que tomaram um extrato aquoso durante 30 dias ficaram com lesões nos rins. A planta
+        também já serviu de veneno para peixes.
     sources:
       amarus_kidney_study: Abstract
       duke: ETHNO=60212
@@ -75,26 +95,14 @@ uses:
     sources:
       duke: ETHNO=33028, 16066
       prota_amarus: Uses
-preparations:
-  - conditions: [stomach_pain, diarrhoea, haemorrhoids]
-    part: aerial_parts
-    method: decoction
-    route: internal
-    text:
-      en: The stems and leaves, or the leaves alone, are boiled and the water is drunk.
-      fr: On fait bouillir les tiges et les feuilles, ou les feuilles seules, et on boit l’eau.
-      sw: Mashina na majani, au majani pekee, huchemshwa na maji hunywewa.
-      pt: Fervem-se os caules e as folhas, ou só as folhas, e bebe-se a água.
-    sources:
-      prota_amarus: Uses
 contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: It is used to bring on a missed period.
-      fr: Elle sert à faire venir des règles absentes.
-      sw: Hutumiwa kuleta hedhi iliyokosekana.
-      pt: É usada para fazer vir a menstruação em falta.
+      en: It is used to bring on a missed period, so it may harm a pregnancy.
+      fr: Elle sert à faire venir des règles absentes et peut donc nuire à une grossesse.
+      sw: Hutumiwa kuleta hedhi iliyokosekana, kwa hiyo unaweza kudhuru mimba.
+      pt: É usada para fazer vir a menstruação em falta, por isso pode prejudicar a gravidez.
     sources:
       prota_amarus: Uses
   - topic: kidney_disease
@@ -113,7 +121,7 @@ literature:
     url: https://uses.plantnet-project.org/en/Phyllanthus_amarus_(PROTA)
   amarus_kidney_study:
     short_name: Phyllanthus kidney study
-    citation: Study of the histological effects of chronic administration of Phyllanthus amarus on the kidney of adult Wistar rats. PMCID PMC3354409
+    citation: '[Study of Phyllanthus amarus and the kidneys of adult Wistar rats]. PMC3354409'
     url: https://pmc.ncbi.nlm.nih.gov/articles/PMC3354409/
 review:
   status: model_written

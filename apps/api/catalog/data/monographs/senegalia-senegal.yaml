@@ -7,6 +7,8 @@ local_names:
     gum arabic: usda_plants
     gum arabic tree: pfaf
     gum acacia: pfaf
+    gum tree: pfaf
+    thorny acacia: pfaf
   fr:
     gommier blanc: pfaf
     gomme arabique: pfaf
@@ -28,15 +30,27 @@ local_names:
   af:
     driehaakdoring: wikidata2016
 summary:
-  en: This thorn tree of the Sahel gives gum arabic, which coats and soothes a sore throat. The gum can reduce how much of an antibiotic the body takes in.
-  fr: Cet épineux du Sahel donne la gomme arabique, qui tapisse et apaise la gorge irritée. La gomme peut réduire l’absorption d’un antibiotique.
-  sw: Mti huu wa miiba wa Sahel hutoa gundi ya Arabu, inayofunika na kutuliza koo. Gundi inaweza kupunguza kiasi cha antibiotiki kinachofyonzwa mwilini.
-  pt: Esta árvore espinhosa do Sahel dá a goma-arábica, que reveste e acalma a garganta. A goma pode reduzir a absorção de um antibiótico.
+  en: This thorn tree of the Sahel gives gum arabic, which coats and soothes a sore throat. The gum
+    can reduce how much of an antibiotic the body takes in.
+  fr: Cet épineux du Sahel donne la gomme arabique, qui tapisse et apaise la gorge irritée. La gomme
+    peut réduire l’absorption d’un antibiotique.
+  sw: Mti huu wa miiba wa Sahel hutoa gundi ya Arabu, inayofunika na kutuliza koo. Gundi inaweza kupunguza
+    kiasi cha antibiotiki kinachofyonzwa mwilini.
+  pt: Esta árvore espinhosa do Sahel dá a goma-arábica, que reveste e acalma a garganta. A goma pode
+    reduzir a absorção de um antibiótico.
 features:
-  en: A small tree with tiny grey-green leaflets and short hooked thorns in threes, the middle one curving down. Cream flowers grow in spikes, and the pods are flat and papery. Pale amber gum forms lumps on cut bark.
-  fr: Petit arbre aux minuscules folioles gris-vert et aux courtes épines crochues par trois, celle du milieu tournée vers le bas. Les fleurs crème sont en épis, les gousses plates et fines. Une gomme ambrée forme des boules sur l’écorce entaillée.
-  sw: Mti mdogo wenye vijani vidogo vya kijani-kijivu na miiba mifupi ya ndoana mitatu mitatu, wa kati ukipinda chini. Maua ya rangi ya maziwa huota kwa masuke, na maganda ni bapa na membamba. Gundi hujikusanya kwenye gome lililokatwa.
-  pt: Pequena árvore de folíolos minúsculos verde-acinzentados e espinhos curtos em gancho, aos três, o do meio virado para baixo. As flores creme nascem em espigas e as vagens são achatadas e finas. Na casca cortada formam-se bolas de goma cor de âmbar.
+  en: A small tree with tiny grey-green leaflets and short hooked thorns in threes, the middle one
+    curving down. Cream flowers grow in spikes, and the pods are flat and papery. Pale amber gum forms
+    lumps on cut bark.
+  fr: Petit arbre aux minuscules folioles gris-vert et aux courtes épines crochues par trois, celle
+    du milieu tournée vers le bas. Les fleurs crème sont en épis, les gousses plates et fines. Une
+    gomme ambrée forme des boules sur l’écorce entaillée.
+  sw: Mti mdogo wenye vijani vidogo vya kijani-kijivu na miiba mifupi ya ndoana mitatu mitatu, wa
+    kati ukipinda chini. Maua ya rangi ya maziwa huota kwa masuke, na maganda ni bapa na membamba.
+    Gundi hujikusanya kwenye gome lililokatwa.
+  pt: Pequena árvore de folíolos minúsculos verde-acinzentados e espinhos curtos em gancho, aos três,
+    o do meio virado para baixo. As flores creme nascem em espigas e as vagens são achatadas e finas.
+    Na casca cortada formam-se bolas de goma cor de âmbar.
 similar_species:
   - scientific_name: Vachellia nilotica
     difference:
@@ -47,10 +61,14 @@ similar_species:
 toxicity: caution
 hazards:
   - text:
-      en: The tree appears on a world list of plants used as poisons or pesticides. The list does not say which part.
-      fr: L’arbre figure sur une liste mondiale de plantes servant de poison ou de pesticide. La liste ne précise pas la partie.
-      sw: Mti huu umo katika orodha ya dunia ya mimea inayotumiwa kama sumu au kiuatilifu. Orodha haitaji sehemu gani.
-      pt: A árvore consta de uma lista mundial de plantas usadas como veneno ou pesticida. A lista não diz qual a parte.
+      en: The tree appears on a world list of plants used as poisons or pesticides. The list does
+        not say which part.
+      fr: L’arbre figure sur une liste mondiale de plantes servant de poison ou de pesticide. La liste
+        ne précise pas la partie.
+      sw: Mti huu umo katika orodha ya dunia ya mimea inayotumiwa kama sumu au kiuatilifu. Orodha
+        haitaji sehemu gani.
+      pt: A árvore consta de uma lista mundial de plantas usadas como veneno ou pesticida. A lista
+        não diz qual a parte.
     sources:
       wcups: Senegalia senegal (L.) Britton
 uses:
@@ -101,17 +119,22 @@ interactions:
   - drug_class: antibiotics
     effect: interaction
     text:
-      en: In volunteers, the gum slightly reduced the uptake of ciprofloxacin. It can also affect amoxicillin, so take the two at least 4 hours apart.
-      fr: 'Chez des volontaires, la gomme a un peu réduit l’absorption de la ciprofloxacine. Elle peut aussi gêner l’amoxicilline : espacez les deux d’au moins 4 heures.'
-      sw: Kwa watu waliojitolea, gundi ilipunguza kidogo ufyonzwaji wa ciprofloxacin. Inaweza pia kuathiri amoxicillin, hivyo acha angalau saa 4 kati yake.
-      pt: Em voluntários, a goma reduziu um pouco a absorção da ciprofloxacina. Também pode afetar a amoxicilina, por isso separe-as pelo menos 4 horas.
+      en: In volunteers, the gum slightly reduced the uptake of ciprofloxacin. It can also affect
+        amoxicillin, so take the two at least 4 hours apart.
+      fr: 'Chez des volontaires, la gomme a un peu réduit l’absorption de la ciprofloxacine. Elle
+        peut aussi gêner l’amoxicilline : espacez les deux d’au moins 4 heures.'
+      sw: Kwa watu waliojitolea, gundi ilipunguza kidogo ufyonzwaji wa ciprofloxacin. Inaweza pia
+        kuathiri amoxicillin, hivyo acha angalau saa 4 kati yake.
+      pt: Em voluntários, a goma reduziu um pouco a absorção da ciprofloxacina. Também pode afetar
+        a amoxicilina, por isso separe-as pelo menos 4 horas.
     sources:
       elderbi2010: Abstract
       gum_arabic_interactions: Amoxicillin
 literature:
   elderbi2010:
     short_name: Elderbi and Salam 2010
-    citation: Elderbi MA, Salam AA. Effect of gum arabic on urinary excretion of ciprofloxacin in healthy volunteers. JMJ 2010;10(2):118-122
+    citation: Elderbi MA, Salam AA. Effect of gum arabic on urinary excretion of ciprofloxacin in
+      healthy volunteers. JMJ 2010;10(2):118-122
     url: https://lml.com.ly/2021/10/15/effect-of-gum-arabic-on-urinary-excretion-of-ciprofloxacin-in-healthy-volunteers/
   gum_arabic_interactions:
     short_name: Nutrition House library

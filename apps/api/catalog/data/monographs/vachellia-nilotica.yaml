@@ -8,10 +8,13 @@ local_names:
     scented-pod thorn: unverified
     babul: pfaf
     gum arabic tree: pfaf
+    gum acacia: pfaf
+    thorny acacia: pfaf
   fr:
     gommier rouge: pfaf
     acacia du Nil: unverified
     acacia à gomme: pfaf
+    gomme arabique: pfaf
   sw:
     mgunga: pfaf
   pt:
@@ -36,29 +39,45 @@ local_names:
   zu:
     umnqawe: pfaf
 summary:
-  en: The bark and pods of this thorn tree are rich in tannin, which dries and tightens. They are a traditional remedy for diarrhoea and coughs.
-  fr: L’écorce et les gousses de cet épineux sont riches en tanin, qui assèche et resserre. C’est un remède traditionnel contre la diarrhée et la toux.
-  sw: Gome na maganda ya mti huu wa miiba vina tanini nyingi, inayokausha na kukaza. Ni dawa ya jadi ya kuhara na kikohozi.
-  pt: A casca e as vagens desta árvore espinhosa são ricas em tanino, que seca e aperta. São um remédio tradicional para a diarreia e a tosse.
+  en: The bark and pods of this thorn tree are rich in tannin, which dries and tightens. They are
+    a traditional remedy for diarrhoea and coughs.
+  fr: L’écorce et les gousses de cet épineux sont riches en tanin, qui assèche et resserre. C’est
+    un remède traditionnel contre la diarrhée et la toux.
+  sw: Gome na maganda ya mti huu wa miiba vina tanini nyingi, inayokausha na kukaza. Ni dawa ya jadi
+    ya kuhara na kikohozi.
+  pt: A casca e as vagens desta árvore espinhosa são ricas em tanino, que seca e aperta. São um remédio
+    tradicional para a diarreia e a tosse.
 features:
-  en: A tree with dark, cracked bark, feathery leaves and long, straight, pale thorns in pairs. The flowers are bright yellow balls. The grey pods are often pinched between the seeds like a string of beads.
-  fr: Arbre à écorce sombre et fissurée, aux feuilles finement découpées et aux longues épines droites et claires, par paires. Les fleurs sont des boules jaune vif. Les gousses grises sont souvent resserrées entre les graines, comme un collier.
-  sw: Mti wenye gome jeusi lililopasuka, majani kama manyoya na miiba mirefu myeupe iliyonyooka, miwili miwili. Maua ni vitufe vya njano. Maganda ya kijivu mara nyingi yamebanwa kati ya mbegu kama ushanga.
-  pt: Árvore de casca escura e gretada, folhas finamente divididas e espinhos compridos, direitos e claros, aos pares. As flores são bolas amarelo-vivas. As vagens cinzentas são muitas vezes apertadas entre as sementes, como um colar.
+  en: A tree with dark, cracked bark, feathery leaves and long, straight, pale thorns in pairs. The
+    flowers are bright yellow balls. The grey pods are often pinched between the seeds like a string
+    of beads.
+  fr: Arbre à écorce sombre et fissurée, aux feuilles finement découpées et aux longues épines droites
+    et claires, par paires. Les fleurs sont des boules jaune vif. Les gousses grises sont souvent
+    resserrées entre les graines, comme un collier.
+  sw: Mti wenye gome jeusi lililopasuka, majani kama manyoya na miiba mirefu myeupe iliyonyooka, miwili
+    miwili. Maua ni vitufe vya njano. Maganda ya kijivu mara nyingi yamebanwa kati ya mbegu kama ushanga.
+  pt: Árvore de casca escura e gretada, folhas finamente divididas e espinhos compridos, direitos
+    e claros, aos pares. As flores são bolas amarelo-vivas. As vagens cinzentas são muitas vezes apertadas
+    entre as sementes, como um colar.
 similar_species:
   - scientific_name: Senegalia senegal
     difference:
       en: The true gum arabic tree has short hooked thorns in threes and cream flowers in spikes.
       fr: Le gommier blanc a de courtes épines crochues par trois et des fleurs crème en épis.
       sw: Mti halisi wa gundi una miiba mifupi ya ndoana mitatu mitatu na maua meupe ya masuke.
-      pt: A verdadeira árvore da goma-arábica tem espinhos curtos em gancho, aos três, e flores creme em espigas.
+      pt: A verdadeira árvore da goma-arábica tem espinhos curtos em gancho, aos três, e flores creme
+        em espigas.
 toxicity: caution
 hazards:
   - text:
-      en: A world list of useful plants notes that this tree has served as a poison or pesticide, without giving the part or amount.
-      fr: Une liste mondiale des plantes utiles note que cet arbre a servi de poison ou de pesticide, sans préciser la partie ni la quantité.
-      sw: Orodha ya dunia ya mimea yenye manufaa inasema mti huu umetumiwa kama sumu au kiuatilifu, bila kutaja sehemu wala kiasi.
-      pt: Uma lista mundial de plantas úteis refere que esta árvore já serviu de veneno ou pesticida, sem indicar a parte nem a quantidade.
+      en: A world list of useful plants notes that this tree has served as a poison or pesticide,
+        without giving the part or amount.
+      fr: Une liste mondiale des plantes utiles note que cet arbre a servi de poison ou de pesticide,
+        sans préciser la partie ni la quantité.
+      sw: Orodha ya dunia ya mimea yenye manufaa inasema mti huu umetumiwa kama sumu au kiuatilifu,
+        bila kutaja sehemu wala kiasi.
+      pt: Uma lista mundial de plantas úteis refere que esta árvore já serviu de veneno ou pesticida,
+        sem indicar a parte nem a quantidade.
     sources:
       wcups: Vachellia nilotica (L.) P.J.H.Hurter & Mabb.
 uses:
@@ -78,7 +97,8 @@ uses:
     text:
       en: The bark and gum are taken for coughs and colds. In Egypt the tree is used to clear congestion.
       fr: L’écorce et la gomme se prennent contre la toux et le rhume. En Égypte, l’arbre sert à décongestionner.
-      sw: Gome na gundi hutumiwa kwa kikohozi na mafua. Nchini Misri mti hutumiwa kuzibua njia ya hewa.
+      sw: Gome na gundi hutumiwa kwa kikohozi na mafua. Nchini Misri mti hutumiwa kuzibua njia ya
+        hewa.
       pt: A casca e a goma tomam-se para a tosse e a constipação. No Egito a árvore usa-se para descongestionar.
     sources:
       pfaf: LatinName=Vachellia+nilotica; Medicinal uses
