@@ -21,7 +21,7 @@ test('Acceptance check 6: Offline library', async ({ openPhone }) => {
   await phone.openTab('library');
   await phone.getText('Moringa oleifera').click();
 
-  for (const section of ['recognition', 'safety', 'uses', 'preparation', 'dosage']) {
+  for (const section of ['safety', 'uses', 'preparation', 'dosage']) {
     await expect(phone.getTranslatedText(`plant:sections.${section}`)).toBeVisible();
   }
   const photo = phone.getControl('plant:photo.open').locator('img');

@@ -7,26 +7,20 @@ import concurrently from 'concurrently';
 import {
   API_DIRECTORY,
   buildProcess,
+  importAssets,
   listServerProcesses,
   ROOT_DIRECTORY,
   runManageCommand,
-  type Variables,
 } from './server';
 
 // The dev entry expects the API on this port of the bundler's host.
 const API_PORT = 8000;
-// The exit code of `import_assets` when the backbone is missing.
-const MISSING_BACKBONE_EXIT_CODE = 3;
 
 if (runManageCommand(['prepare_development']) !== 0) {
   process.exit(1);
 }
 
-const variables: Variables = {};
-if (runManageCommand(['import_assets']) === MISSING_BACKBONE_EXIT_CODE) {
-  console.warn('Starting with the fake classifier: every scan result is a labelled demo.');
-  variables.USE_FAKE_CLASSIFIER = 'true';
-}
+const variables = importAssets();
 
 mkdirSync(path.join(API_DIRECTORY, 'var'), { recursive: true });
 

@@ -9,6 +9,8 @@ export const API_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/api');
 // npm runs a script in the package's directory and reports the caller's in INIT_CWD.
 const CALLER_DIRECTORY = process.env.INIT_CWD ?? process.cwd();
 
+const MISSING_BACKBONE_EXIT_CODE = 3;
+
 export type Variables = Record<string, string>;
 
 export interface ServerProcess {
@@ -45,6 +47,13 @@ export function runManageCommand(commandArguments: string[], variables: Variable
     { cwd: CALLER_DIRECTORY, env: buildServerEnvironment(variables), stdio: 'inherit' },
   );
   return status ?? 1;
+}
+
+/** Imports the assets. Without the backbone, returns the variable that selects the fake classifier. */
+export function importAssets(variables: Variables = {}): Variables {
+  if (runManageCommand(['import_assets'], variables) !== MISSING_BACKBONE_EXIT_CODE) return {};
+  console.warn('Starting with the fake classifier: every scan result is a labelled demo.');
+  return { USE_FAKE_CLASSIFIER: 'true' };
 }
 
 /** Lists the API process and the Celery workers, for `concurrently`. */

@@ -1,19 +1,18 @@
 // `openPhone` opens the app in a browser of its own, with empty storage.
 import { execFileSync } from 'node:child_process';
-import { copyFileSync } from 'node:fs';
 
 import { test as base, type Browser, chromium, expect } from '@playwright/test';
 
 import type { Language } from '../../apps/mobile/src/i18n/languages';
 import { Phone } from './Phone';
-import { createPlainPhoto } from './photos';
+import { createPlainPhoto, writeCameraFeed } from './photos';
 import { API_PORTS, APP_URL, type Classifier } from './stack';
 
 export interface PhoneOptions {
   classifier?: Classifier;
   language?: Language;
   viewport?: { width: number; height: number };
-  /** The JPEG that the camera shows. */
+  /** The photo that the camera shows. */
   cameraPhoto?: string;
   cameraPermission?: 'granted' | 'denied' | 'undetermined';
 }
@@ -51,9 +50,8 @@ export const test = base.extend<{ openPhone: OpenPhone }>({
 
     await provide(async (options = {}) => {
       const { classifier = 'fake', language = 'en', cameraPermission = 'granted' } = options;
-      // Chromium reads a JPEG with this extension as a video of one frame.
       const cameraFeedPath = testInfo.outputPath(`camera-${browsers.length}.mjpeg`);
-      copyFileSync(options.cameraPhoto ?? createPlainPhoto('identified'), cameraFeedPath);
+      writeCameraFeed(options.cameraPhoto ?? createPlainPhoto('identified'), cameraFeedPath);
       await waitForApi(classifier);
 
       const browser = await launchBrowser(classifier, cameraFeedPath);

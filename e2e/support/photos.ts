@@ -14,11 +14,19 @@ const COLOURS = { identified: '#3c7a2e', uncertain: '#9a5a34', blankWall: '#e6e4
 const CREATE_JPEG_SCRIPT =
   'import sys; from PIL import Image; Image.new("RGB", (960, 1280), sys.argv[1]).save(sys.argv[2])';
 
+const CONVERT_TO_JPEG_SCRIPT =
+  'import sys; from PIL import Image; Image.open(sys.argv[1]).convert("RGB").save(sys.argv[2], "JPEG")';
+
 /** Writes a JPEG of one colour and returns its path. */
 export function createPlainPhoto(kind: keyof typeof COLOURS): string {
   const photoPath = path.join(STATE_DIRECTORY, `${kind}-${process.pid}.jpg`);
   execFileSync(getPythonPath(), ['-c', CREATE_JPEG_SCRIPT, COLOURS[kind], photoPath]);
   return photoPath;
+}
+
+/** Writes `photoPath` as a video of one frame. Chromium reads only baseline JPEG there. */
+export function writeCameraFeed(photoPath: string, feedPath: string): void {
+  execFileSync(getPythonPath(), ['-c', CONVERT_TO_JPEG_SCRIPT, photoPath, feedPath]);
 }
 
 /** Returns the path of a reference photo. Without the assets the test skips, or fails in CI. */

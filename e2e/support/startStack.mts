@@ -4,7 +4,12 @@ import path from 'node:path';
 
 import concurrently from 'concurrently';
 
-import { listServerProcesses, ROOT_DIRECTORY, runManageCommand } from '../../scripts/server';
+import {
+  importAssets,
+  listServerProcesses,
+  ROOT_DIRECTORY,
+  runManageCommand,
+} from '../../scripts/server';
 import { API_PORTS, APP_PORT, getServerVariables, STATE_DIRECTORY } from './stack';
 
 const devDirectory = path.join(ROOT_DIRECTORY, 'apps/mobile/dev');
@@ -14,13 +19,15 @@ rmSync(STATE_DIRECTORY, { recursive: true, force: true });
 if (runManageCommand(['prepare_development', '--reset'], getServerVariables()) !== 0) {
   process.exit(1);
 }
-// A failure is reported by the tests that need the assets.
-runManageCommand(['import_assets'], getServerVariables());
+const assetVariables = importAssets(getServerVariables());
 
 const { result } = concurrently(
   [
     ...listServerProcesses('127.0.0.1', API_PORTS.fake, getServerVariables('fake')),
-    ...listServerProcesses('127.0.0.1', API_PORTS.real, getServerVariables('real')),
+    ...listServerProcesses('127.0.0.1', API_PORTS.real, {
+      ...getServerVariables('real'),
+      ...assetVariables,
+    }),
     {
       name: 'app',
       command: `expo export --platform web --output-dir ${buildDirectory} && expo serve ${buildDirectory} --port ${APP_PORT}`,
