@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto';
 
 import type { Schemas } from '@/api';
 
+import type { ReplyKind } from './fixtures/messages';
 import { createPlanState } from './fixtures/plans';
 import type { ScanKind } from './fixtures/scans';
+import type { ServerThread } from './routes/advisor';
 import { HttpError } from './routing';
 
 export interface ServerAccount {
@@ -11,6 +13,8 @@ export interface ServerAccount {
   /** Newest first. */
   scans: Schemas['Scan'][];
   scansByIdempotencyKey: Map<string, Schemas['Scan']>;
+  /** Most recently used first. */
+  threads: ServerThread[];
 }
 
 /** The counters and lists of the in-memory server. Tests read and change them directly. */
@@ -19,6 +23,8 @@ export class ServerState {
   readonly accountsByToken = new Map<string, ServerAccount>();
   /** The results of the next scans. While it is empty, results rotate through the canned ones. */
   nextScanKinds: ScanKind[] = [];
+  /** The kinds of the next replies. While it is empty, every reply is the canned answer. */
+  nextReplyKinds: ReplyKind[] = [];
 
   getOrCreateAccount(email: string): ServerAccount {
     const account = this.accountsByEmail.get(email) ?? {
@@ -33,6 +39,7 @@ export class ServerState {
       },
       scans: [],
       scansByIdempotencyKey: new Map(),
+      threads: [],
     };
     this.accountsByEmail.set(email, account);
     return account;

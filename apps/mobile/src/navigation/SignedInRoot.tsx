@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { useLiveEvents } from '@/events';
+import { useThreadSync } from '@/features/advisor';
 import { useCatalogDownload } from '@/features/guide';
 import { useScanSync } from '@/scans';
 import { useProfileRefresh } from '@/session';
 
 import { AccountRoot } from './routes/accountRoutes';
-import { AdvisorRoot } from './routes/advisorRoutes';
 import { CommunityRoot } from './routes/communityRoutes';
 import { PlansRoot } from './routes/plansRoutes';
 
@@ -14,12 +14,12 @@ import { PlansRoot } from './routes/plansRoutes';
 export function SignedInRoot(): ReactElement {
   useProfileRefresh();
   useScanSync();
+  useThreadSync();
   useLiveEvents();
   useCatalogDownload();
   return (
     <>
       <AccountRoot />
-      <AdvisorRoot />
       <CommunityRoot />
       <PlansRoot />
     </>

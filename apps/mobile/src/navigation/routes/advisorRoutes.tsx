@@ -1,30 +1,12 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components';
+import { ThreadScreen } from '@/features/advisor';
 
 import { RootStack } from '../rootStack';
 
+export { AdvisorScreen as AdvisorTab } from '@/features/advisor';
+
 export type AdvisorParamList = {
-  Thread: { threadId?: string; plantName?: string; draft?: string };
+  /** Without `threadId` the thread is new: `draft` fills its input, `question` is sent at once. */
+  Thread: { threadId?: string; plantName?: string; draft?: string; question?: string };
 };
 
-export function AdvisorTab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen isTab title={t('tabs.advisor')}>
-      {null}
-    </Screen>
-  );
-}
-
-export const advisorScreens = (
-  <RootStack.Group>
-    <RootStack.Screen name="Thread" component={AdvisorTab} />
-  </RootStack.Group>
-);
-
-/** Mounted once while signed in, whichever screen is open. */
-export function AdvisorRoot(): ReactElement | null {
-  return null;
-}
+export const advisorScreens = <RootStack.Screen name="Thread" component={ThreadScreen} />;

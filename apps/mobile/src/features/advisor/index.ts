@@ -1,0 +1,3 @@
+export { AdvisorScreen } from './AdvisorScreen';
+export { useThreadSync } from './data/threadHooks';
+export { ThreadScreen } from './thread/ThreadScreen';

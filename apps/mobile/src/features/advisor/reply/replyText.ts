@@ -1,0 +1,24 @@
+import type { Message } from '../data/types';
+
+export interface ReplyParts {
+  /** The first line of an emergency reply, without Markdown. */
+  urgentTitle: string | null;
+  body: string;
+  warnings: string[];
+  disclaimer: string | null;
+}
+
+/** The server leads an emergency with one bold line, and ends the notes with the disclaimer. */
+export function splitReply({ replyType, text, safetyNotes }: Message): ReplyParts {
+  const notes = { warnings: safetyNotes.slice(0, -1), disclaimer: safetyNotes.at(-1) ?? null };
+  if (replyType !== 'emergency') return { urgentTitle: null, body: text, ...notes };
+  const [firstLine = '', ...otherLines] = text.split('\n');
+  const urgentTitle = firstLine.replaceAll('*', '');
+  return { urgentTitle, body: otherLines.join('\n').trim(), ...notes };
+}
+
+/** Warnings precede an answer. In an emergency, what to do now precedes them. */
+export function buildSpokenText({ urgentTitle, body, warnings, disclaimer }: ReplyParts): string {
+  const sections = urgentTitle ? [urgentTitle, body, ...warnings] : [...warnings, body];
+  return [...sections, disclaimer].filter(Boolean).join('\n');
+}
