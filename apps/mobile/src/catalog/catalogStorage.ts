@@ -8,6 +8,8 @@ export type Catalog = Schemas['Catalog'];
 
 export interface StoredCatalog {
   etag: string | null;
+  /** Milliseconds since the epoch, by the server's clock when the response states it. */
+  downloadedAt: number;
   catalog: Catalog;
 }
 
@@ -22,6 +24,7 @@ const CATALOG_FORMAT = {
   version: 1,
   schema: z.object({
     etag: z.string().nullable(),
+    downloadedAt: z.number(),
     catalog: createShapeSchema<Catalog>(catalogShape),
   }),
 };
@@ -42,6 +45,13 @@ export async function readCatalog(
   return null;
 }
 
-export function writeCatalog(storage: AccountStorage, stored: StoredCatalog): Promise<void> {
-  return storage.writeFile(getFileName(stored.catalog.language), CATALOG_FORMAT, stored);
+export function writeCatalog(
+  storage: AccountStorage,
+  { etag, downloadedAt, catalog }: StoredCatalog,
+): Promise<void> {
+  return storage.writeFile(getFileName(catalog.language), CATALOG_FORMAT, {
+    etag,
+    downloadedAt,
+    catalog,
+  });
 }

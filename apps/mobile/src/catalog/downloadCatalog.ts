@@ -22,5 +22,9 @@ export async function downloadCatalog(
       status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
   });
   if (response.status === HttpStatusCode.NotModified) return null;
-  return { etag: response.headers.etag ?? null, catalog: response.data };
+  return {
+    etag: response.headers.etag ?? null,
+    downloadedAt: Date.parse(response.headers.date ?? '') || Date.now(),
+    catalog: response.data,
+  };
 }

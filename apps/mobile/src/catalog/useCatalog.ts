@@ -14,6 +14,7 @@ type CachedCatalog = StoredCatalog & { isUnsaved?: boolean };
 export interface CatalogState {
   /** In another language while the active one has not been downloaded. */
   catalog: Catalog | undefined;
+  downloadedAt: number | undefined;
   /** Why the last download failed, or why none can start. */
   error: Error | null;
   isDownloading: boolean;
@@ -46,19 +47,20 @@ export function useCatalog(): CatalogState {
       const unsaved = update ?? (cached?.isUnsaved ? cached : null);
       if (!unsaved) return null;
       queryClient.setQueryData<CachedCatalog>(storedKey, { ...unsaved, isUnsaved: true });
-      await writeCatalog(storage, { etag: unsaved.etag, catalog: unsaved.catalog });
+      await writeCatalog(storage, unsaved);
       queryClient.setQueryData<CachedCatalog>(storedKey, { ...unsaved, isUnsaved: false });
       return null;
     },
   });
 
-  const catalog = stored.data?.catalog;
+  const { catalog, downloadedAt } = stored.data ?? {};
   if (!isSignedIn) {
     const error = catalog || stored.isPending ? null : new ApiError('not_authenticated');
-    return { catalog, error, isDownloading: false };
+    return { catalog, downloadedAt, error, isDownloading: false };
   }
   return {
     catalog,
+    downloadedAt,
     error: download.error,
     isDownloading: download.isFetching,
     retryDownload: () => void download.refetch(),

@@ -1,18 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, spacing } from '@/theme';
+import { type ColorName, fonts, spacing } from '@/theme';
 
-import { CitedText } from './CitedText';
+import { CitedText, styleCitations } from './CitedText';
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface BulletListProps {
   items: readonly string[];
   icon?: IconName;
   color?: ColorName;
+  /** Sets the first sentence of each item in bold. */
+  hasBoldLead?: boolean;
 }
 
-export function BulletList({ items, icon, color = 'brand' }: BulletListProps): ReactElement {
+export function BulletList({
+  items,
+  icon,
+  color = 'brand',
+  hasBoldLead = false,
+}: BulletListProps): ReactElement {
   return (
     <View style={styles.list}>
       {items.map((item, index) => (
@@ -20,10 +28,24 @@ export function BulletList({ items, icon, color = 'brand' }: BulletListProps): R
           <View style={styles.marker}>
             <Icon name={icon ?? 'ellipse'} size={icon ? 20 : 7} color={color} />
           </View>
-          <CitedText style={styles.text}>{item}</CitedText>
+          {hasBoldLead ? (
+            <LeadText text={item} />
+          ) : (
+            <CitedText style={styles.text}>{item}</CitedText>
+          )}
         </View>
       ))}
     </View>
+  );
+}
+
+function LeadText({ text }: { text: string }): ReactElement {
+  const leadLength = text.indexOf('.') + 1;
+  return (
+    <Text style={styles.text}>
+      <Text style={styles.lead}>{text.slice(0, leadLength)}</Text>
+      {styleCitations(text.slice(leadLength))}
+    </Text>
   );
 }
 
@@ -32,4 +54,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   marker: { height: 24, justifyContent: 'center' },
   text: { flex: 1 },
+  lead: { fontFamily: fonts.extraBold },
 });

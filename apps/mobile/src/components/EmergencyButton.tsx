@@ -17,6 +17,6 @@ export function EmergencyButton({ hasLabel = false }: { hasLabel?: boolean }): R
   return hasLabel ? (
     <Button variant="dangerOutlined" isCompact {...props} />
   ) : (
-    <IconButton tone="danger" {...props} />
+    <IconButton color="danger" {...props} />
   );
 }

@@ -28,10 +28,16 @@ export function ScreenHeader({
   headerLeft,
   headerRight,
 }: ScreenHeaderProps): ReactElement {
+  // Balances the opposite button, which keeps the title centred.
+  const spacer = <View style={styles.spacer} />;
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {leading === 'none' ? headerLeft : <BackButton kind={leading} onPress={onBack} />}
+        {leading === 'none' ? (
+          (headerLeft ?? spacer)
+        ) : (
+          <BackButton kind={leading} onPress={onBack} />
+        )}
       </View>
       {title ? (
         <Text
@@ -45,7 +51,7 @@ export function ScreenHeader({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.rightSide]}>{headerRight}</View>
+      <View style={[styles.side, styles.rightSide]}>{headerRight ?? spacer}</View>
     </View>
   );
 }
@@ -80,10 +86,10 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 1,
     flexShrink: 0,
-    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },
+  spacer: { width: sizes.touchTarget },
   rightSide: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

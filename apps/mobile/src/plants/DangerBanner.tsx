@@ -1,17 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { EmergencyButton, Notice } from '@/components';
 
-interface DangerBannerProps {
-  title: string;
-  message: string;
-  children?: ReactNode;
-}
-
-export function DangerBanner({ title, message, children }: DangerBannerProps): ReactElement {
+export function DangerBanner(): ReactElement {
+  const { t } = useTranslation('plant');
   return (
-    <Notice severity="urgent" icon="skull" title={title} message={message}>
-      {children}
+    <Notice severity="urgent" icon="skull" title={t('danger.title')} message={t('danger.message')}>
       <EmergencyButton hasLabel />
     </Notice>
   );

@@ -46,9 +46,7 @@ export function PlantPage({
     <SectionedPage
       introduction={
         <>
-          {plant.toxicity === 'poisonous' && (
-            <DangerBanner title={t('danger.title')} message={t('danger.message')} />
-          )}
+          {plant.toxicity === 'poisonous' && <DangerBanner />}
           {notices}
           {photo}
           <PlantHeading plant={plant} language={language} badges={badges} />

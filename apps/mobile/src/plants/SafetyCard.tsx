@@ -18,7 +18,7 @@ export function SafetyCard({ plant }: { plant: Plant }): ReactElement {
           <Text role="heading" variant="label" color="danger">
             {t('contraindications')}
           </Text>
-          <BulletList items={plant.contraindications} icon="hand-left" color="danger" />
+          <BulletList items={plant.contraindications} hasBoldLead icon="hand-left" color="danger" />
         </>
       )}
       <SourceLine plant={plant} section="safety" />

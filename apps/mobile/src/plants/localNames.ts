@@ -2,14 +2,14 @@ import { type Language, LANGUAGE_NAMES } from '@/i18n';
 
 import type { Plant } from './types';
 
-/** Each language's own name for itself. Hermes has no Intl.DisplayNames. */
+/** Each language's own name for itself, in Latin letters. Hermes has no Intl.DisplayNames. */
 const LANGUAGE_AUTONYMS: Record<string, string> = {
   ...LANGUAGE_NAMES,
   af: 'Afrikaans',
   ach: 'Acholi',
   ak: 'Twi',
-  am: 'አማርኛ',
-  ar: 'العربية',
+  am: 'Amarinya',
+  ar: 'Arabiya',
   ary: 'Darija',
   bm: 'Bamanankan',
   ee: 'Ewe',

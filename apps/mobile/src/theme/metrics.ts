@@ -27,6 +27,8 @@ export const sizes = {
   header: 60,
   floatingButton: 60,
   thumbnail: 72,
+  /** The window height from which a screen has room for large artwork. */
+  tallScreen: 760,
   /** Bottom padding that keeps the last row of a list clear of a floating button. */
   floatingButtonClearance: 100,
 } as const;

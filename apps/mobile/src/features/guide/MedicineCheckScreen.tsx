@@ -15,7 +15,7 @@ import {
 } from '@/components';
 import { capitalizeText } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
-import type { Plant } from '@/plants';
+import { DangerBanner, type Plant } from '@/plants';
 
 import { filterTerms, type Term } from './filterTerms';
 import { InteractionVerdict } from './InteractionVerdict';
@@ -41,7 +41,7 @@ function MedicineCheck({
   plant: Plant;
   drugClasses: Term[];
 }): ReactElement {
-  const { t } = useTranslation(['guide', 'common', 'plant']);
+  const { t } = useTranslation(['guide', 'common']);
   const [query, setQuery] = useState('');
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
 
@@ -51,14 +51,7 @@ function MedicineCheck({
 
   return (
     <>
-      {plant.toxicity === 'poisonous' && (
-        <Notice
-          severity="urgent"
-          icon="skull"
-          title={t('plant:danger.title')}
-          message={t('plant:danger.message')}
-        />
-      )}
+      {plant.toxicity === 'poisonous' && <DangerBanner />}
       <View>
         <Text role="heading" variant="title">
           {plant.commonName}

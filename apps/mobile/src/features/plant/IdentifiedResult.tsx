@@ -21,11 +21,15 @@ export function IdentifiedResult({ scan, result }: IdentifiedResultProps): React
   const { t, i18n } = useTranslation('plant');
   const { formatPercent } = useFormatters();
   const openGuidePlant = useOpenGuidePlant();
-  const { catalog } = useCatalog();
+  const { catalog, downloadedAt = 0 } = useCatalog();
 
   const currentPlant = catalog?.plants.find(({ plantId }) => plantId === result.plantId);
+  // When the phone's guide is older than the result, the result holds the current safety data.
+  const isGuideNewer = downloadedAt >= Date.parse(result.cachedAt);
   const hasSafetyChanged =
-    currentPlant !== undefined && currentPlant.safetyVersion !== result.safetyVersion;
+    isGuideNewer &&
+    currentPlant !== undefined &&
+    currentPlant.safetyVersion !== result.safetyVersion;
   const hasTranslation = currentPlant !== undefined && catalog?.language !== result.language;
   const guideAction = {
     label: t('openCurrentPage'),

@@ -179,6 +179,15 @@ describe('a saved result', () => {
     expect(screen.getByText('Corrected safety text.')).toBeOnTheScreen();
   });
 
+  test('has no notice when it is newer than the guide on the phone', async () => {
+    const scan = createScan('identified', { ...MORINGA, safetyVersion: '2' });
+    scan.result!.cachedAt = new Date(Date.now() + 60_000).toISOString();
+
+    await openResult(scan);
+
+    expect(screen.queryByText('Safety information has changed')).toBeNull();
+  });
+
   test('is kept when the deletion is cancelled', async () => {
     const app = await openResult(createScan('identified'));
 

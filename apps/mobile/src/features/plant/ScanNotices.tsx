@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
-import { Button, Notice } from '@/components';
-import { DangerBanner, useOpenGuidePlant } from '@/plants';
+import { Notice } from '@/components';
+import { useOpenGuidePlant } from '@/plants';
 
 import { formatCandidateNames, listPoisonWarnings } from './poisonWarnings';
 
@@ -18,20 +18,21 @@ export function ScanNotices({ scan }: { scan: Schemas['Scan'] }): ReactElement {
   return (
     <>
       {poisonWarnings.length > 0 && (
-        <DangerBanner
+        <Notice
+          severity="urgent"
+          icon="skull"
           title={t('poisonWarning.title')}
           message={t('poisonWarning.message', { names: formatCandidateNames(poisonWarnings) })}
-        >
-          {comparedPlantId ? (
-            <Button
-              isCompact
-              variant="dangerOutlined"
-              icon="eye-outline"
-              label={t('poisonWarning.compare')}
-              onPress={() => openGuidePlant(comparedPlantId)}
-            />
-          ) : null}
-        </DangerBanner>
+          action={
+            comparedPlantId
+              ? {
+                  icon: 'eye-outline',
+                  label: t('poisonWarning.compare'),
+                  onPress: () => openGuidePlant(comparedPlantId),
+                }
+              : undefined
+          }
+        />
       )}
       {scan.isDemo && (
         <Notice
