@@ -13,9 +13,12 @@ django_application = get_asgi_application()
 from advisor.replies import load_advisor  # noqa: E402
 from core.body_limit import BodyLimitMiddleware  # noqa: E402
 from events.consumer import EventConsumer  # noqa: E402
+from scans.classifier import create_configured_classifier  # noqa: E402
 
 # Emergency detection runs in this process, and must not be slow for the first message.
 load_advisor()
+# Stops a deployment whose workers could not load the model before it takes any traffic.
+create_configured_classifier()
 
 application = ProtocolTypeRouter(
     {

@@ -10,10 +10,14 @@ from PIL import Image
 from scans.identification.types import Identification, PlantClassifier
 
 
-@cache
-def get_classifier() -> PlantClassifier:
+def create_configured_classifier() -> PlantClassifier:
     classifier: PlantClassifier = import_string(settings.PLANT_CLASSIFIER)()
     return classifier
+
+
+@cache
+def get_classifier() -> PlantClassifier:
+    return create_configured_classifier()
 
 
 def identify_stored_jpeg(content: bytes) -> Identification:

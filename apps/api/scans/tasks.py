@@ -18,8 +18,12 @@ UNLISTED_SCAN_LIFETIME = timedelta(days=1)
 @worker_process_init.connect
 def load_model(**signal_arguments: Any) -> None:
     """Load the catalog and the model before the first scan instead of during it."""
-    get_catalog()
-    get_classifier()
+    try:
+        get_catalog()
+        get_classifier()
+    except Exception as error:
+        # Celery logs a signal handler's exception and carries on; SystemExit stops the worker.
+        raise SystemExit(f"The worker cannot identify photos: {error}") from error
 
 
 @shared_task
