@@ -1,6 +1,6 @@
 """The schema of the shared vocabularies in `data/vocabulary`."""
 
-from catalog.schema import NonEmptyString, StrictModel, Text
+from catalog.schema import NonEmptyString, Statement, StrictModel, Text
 from core.languages import LANGUAGES, Language
 
 
@@ -38,8 +38,8 @@ class SearchableTerm(Term):
 class Condition(SearchableTerm):
     # True for a condition whose uses are recorded but for which no plant is ever offered.
     needs_treatment: bool = False
-    # Shown with every use for this condition.
-    notice: Text | None = None
+    # Shown with every use for this condition. It cites the shared sources.
+    notice: Statement | None = None
 
 
 class DrugClass(SearchableTerm):

@@ -110,7 +110,7 @@ topics_not_documented:
   pt: não documentado. Não a use como remédio.
 interactions_documented:
   en: "**Medicines:** this plant may interact with {drug_classes}. Other medicines are not documented. Ask a pharmacist before you combine them."
-  fr: "**Médicaments\u00a0:** interaction possible avec {drug_classes}. Le reste n'est pas documenté. Demandez à un pharmacien avant de les associer."
+  fr: "**Médicaments\u00a0:** interactions possibles ({drug_classes}). Le reste n'est pas documenté. Demandez à un pharmacien avant de les associer."
   sw: "**Dawa:** mmea huu unaweza kuingiliana na {drug_classes}. Hakuna taarifa za dawa nyingine. Muulize mfamasia kabla ya kuchanganya."
   pt: "**Medicamentos:** esta planta pode interagir com {drug_classes}. O resto não está documentado. Fale com um farmacêutico antes de os juntar."
 interactions_not_documented:

@@ -78,3 +78,10 @@ oklahoma_poison:
   short_name: Oklahoma Poison Center
   citation: First Aid. Oklahoma Poison Center.
   url: https://www.oklahomapoison.org/prevention/first-aid
+who_malaria_testing:
+  short_name: WHO malaria testing
+  citation: "Malaria: Overview of diagnostic testing. World Health Organization, 2017."
+  url: http://who.int/malaria/areas/diagnosis/overview/en/
+unesco_ors:
+  short_name: UNESCO, after WHO and UNICEF
+  citation: "ORS Solution: A Special Drink for Diarrhoea. FRESH Tools for Effective School Health, UNESCO, adapted from WHO and UNICEF."

@@ -4,7 +4,7 @@ from typing import Any
 
 from catalog.loader import Catalog
 from catalog.rendering.context import RenderContext, capitalize_first_letter, format_bullets
-from catalog.schema import Monograph, Use
+from catalog.schema import Monograph, Statement, Use
 
 
 def render_uses(context: RenderContext) -> str:
@@ -18,6 +18,8 @@ def render_use(context: RenderContext, use: Use) -> str:
     text = f"{context.render_statement(use)} ({detail['evidenceLabel']}.)"
     if detail["treatmentNotice"]:
         text = f"{text} **{detail['treatmentNotice']}**"
+    if source_ids := _list_notice_source_ids(context, use):
+        text = context.append_citations(text, source_ids)
     return context.format_labelled_text(detail["title"], text)
 
 
@@ -29,7 +31,9 @@ def render_use_detail(context: RenderContext, use: Use) -> dict[str, Any]:
         "evidence": use.evidence,
         "evidenceLabel": context.translate_text(context.phrases.evidence[use.evidence]),
         "treatmentNotice": render_use_notice(context, use),
-        "sourceNumbers": context.cite_sources(use.sources),
+        "sourceNumbers": context.cite_sources(
+            [*use.sources, *_list_notice_source_ids(context, use)]
+        ),
     }
 
 
@@ -40,8 +44,18 @@ def render_use_notice(context: RenderContext, use: Use) -> str | None:
         notices.append(context.phrases.record_not_advice)
     if any(condition.needs_treatment for condition in conditions):
         notices.append(context.phrases.needs_treatment)
-    notices.extend(condition.notice for condition in conditions if condition.notice)
+    notices.extend(notice.text for notice in _list_condition_notices(context, use))
     return " ".join(map(context.translate_text, notices)) or None
+
+
+def _list_condition_notices(context: RenderContext, use: Use) -> list[Statement]:
+    conditions = (context.catalog.vocabulary.conditions[key] for key in use.conditions)
+    return [condition.notice for condition in conditions if condition.notice]
+
+
+def _list_notice_source_ids(context: RenderContext, use: Use) -> list[str]:
+    notices = _list_condition_notices(context, use)
+    return [source_id for notice in notices for source_id in notice.sources]
 
 
 def list_offered_conditions(catalog: Catalog, monograph: Monograph) -> list[str]:

@@ -81,6 +81,13 @@ def test_use_for_fever_advises_a_malaria_test():
     assert "can be malaria" in render_fields(uses=[create_use(conditions=["fever"])])["uses"]
 
 
+def test_condition_notice_cites_its_own_source():
+    plant = render_fields(uses=[create_use(conditions=["diarrhoea"])])
+    assert plant["uses"].endswith("Drink oral rehydration solution (ORS).** [2]")
+    assert plant["useDetails"][0]["sourceNumbers"] == [1, 2]
+    assert plant["sources"][1]["shortName"] == "UNESCO, after WHO and UNICEF"
+
+
 def test_only_self_care_conditions_are_offered():
     plant = render_fields(uses=[create_use(conditions=["cough", "tuberculosis"])])
     assert plant["conditionIds"] == ["cough"]

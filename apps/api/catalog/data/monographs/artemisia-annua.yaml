@@ -31,8 +31,8 @@ features:
     green leaves are very finely cut and smell sweet, like camphor. Tiny yellow-green flower heads
     hang in loose sprays.
   fr: Plante annuelle dressée, souvent de 1 à 2 m, à tige principale unique et très ramifiée. Les
-    feuilles vert vif, très finement découpées, ont une odeur douce de camphre. De minuscules capitules
-    jaune-vert pendent en grappes lâches.
+    feuilles vert vif, très finement découpées, ont une odeur douce de camphre. De minuscules têtes
+    de fleurs jaune-vert pendent en grappes lâches.
   sw: Mmea wa msimu mmoja uliosimama, mara nyingi mita 1 hadi 2, wenye shina kuu moja na matawi mengi.
     Majani ya kijani kibichi yamegawanyika sana na hunukia kama kafuri. Maua madogo ya njano-kijani
     huning'inia katika mashada.

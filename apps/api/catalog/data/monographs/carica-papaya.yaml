@@ -56,7 +56,7 @@ features:
     black seeds. Green parts bleed white sap.
   fr: Un tronc tendre, en général sans branches et marqué de cicatrices, porte une couronne de très
     grandes feuilles découpées, à long pétiole creux. Les fruits pendent du tronc et deviennent orange,
-    avec de nombreuses graines noires. Les parties vertes saignent un lait blanc.
+    avec de nombreuses graines noires. Les parties vertes laissent couler un lait blanc.
   sw: Shina laini, kwa kawaida bila matawi na lenye makovu ya majani, hubeba majani makubwa yaliyogawanyika
     kwenye vikonyo virefu vyenye uwazi. Matunda huning'inia shinani na huiva kuwa rangi ya chungwa,
     yenye mbegu nyingi nyeusi. Sehemu mbichi hutoa utomvu mweupe.

@@ -129,15 +129,21 @@ interactions:
     effect: possible_interaction
     text:
       en: Like grapefruit, lime may raise the blood level of some heart, cancer and pain medicines.
+        In one study, lime juice did not change a blood pressure medicine on average, but more than
+        doubled its level in 2 people.
       fr: Comme le pamplemousse, le citron vert peut élever le taux sanguin de certains médicaments
-        du cœur, du cancer et de la douleur.
+        du cœur, du cancer et de la douleur. Dans une étude, le jus de citron vert n’a pas modifié
+        en moyenne le taux d’un médicament de la tension, mais l’a plus que doublé chez 2 personnes.
       sw: Kama balungi, ndimu inaweza kuongeza kiwango cha baadhi ya dawa za moyo, saratani na maumivu
-        kwenye damu.
+        kwenye damu. Katika utafiti mmoja, maji ya ndimu hayakubadili kiwango cha dawa ya presha kwa
+        wastani, lakini kwa watu 2 kiliongezeka zaidi ya maradufu.
       pt: Como a toranja, a lima pode aumentar o nível no sangue de alguns medicamentos do coração,
-        do cancro e da dor.
+        do cancro e da dor. Num estudo, o sumo de lima não alterou em média o nível de um medicamento
+        para a tensão, mas fê-lo mais do que duplicar em 2 pessoas.
     sources:
       cmha: Whole page
       bailey: Introduction
+      lime_felodipine: Abstract
   - drug_class: antimalarials
     effect: possible_interaction
     text:
@@ -170,5 +176,10 @@ literature:
     short_name: Abugroun 2019
     citation: Abugroun A, Gaznabi S, Natarajan A, Daoud H. Lime-induced phytophotodermatitis. Oxf
       Med Case Reports 2019(11). PMC6902619
+  lime_felodipine:
+    short_name: Lime juice study 2003
+    citation: 'Bergamottin, lime juice, and red wine as inhibitors of cytochrome P450 3A4 activity:
+      comparison with grapefruit juice. Clin Pharmacol Ther 2003;73(6):529-537'
+    url: https://pubmed.ncbi.nlm.nih.gov/12811362/
 review:
   status: model_written

@@ -82,16 +82,24 @@ interactions:
     effect: interaction
     text:
       en: Grapefruit can raise the blood level of more than 85 medicines, sometimes dangerously. Bitter
-        orange, pomelo and lime can do the same. Ask a pharmacist.
+        orange, pomelo and lime can do the same. Ask a pharmacist. In one study, lime juice did not
+        change a blood pressure medicine on average, but more than doubled its level in 2 people.
       fr: Le pamplemousse peut élever le taux sanguin de plus de 85 médicaments, parfois dangereusement.
         L'orange amère, le pomélo et le citron vert peuvent faire de même. Demandez à un pharmacien.
+        Dans une étude, le jus de citron vert n’a pas modifié en moyenne le taux d’un médicament de
+        la tension, mais l’a plus que doublé chez 2 personnes.
       sw: Balungi linaweza kuongeza kiwango cha zaidi ya dawa 85 kwenye damu, wakati mwingine kwa
-        hatari. Danzi, pomelo na ndimu vinaweza kufanya hivyo pia. Muulize mfamasia.
+        hatari. Danzi, pomelo na ndimu vinaweza kufanya hivyo pia. Muulize mfamasia. Katika utafiti
+        mmoja, maji ya ndimu hayakubadili kiwango cha dawa ya presha kwa wastani, lakini kwa watu
+        2 kiliongezeka zaidi ya maradufu.
       pt: A toranja pode aumentar o nível no sangue de mais de 85 medicamentos, por vezes de forma
         perigosa. A laranja-azeda, o pomelo e a lima podem fazer o mesmo. Pergunte a um farmacêutico.
+        Num estudo, o sumo de lima não alterou em média o nível de um medicamento para a tensão, mas
+        fê-lo mais do que duplicar em 2 pessoas.
     sources:
       bailey: Introduction
       cmha: Whole page
+      lime_felodipine: Abstract
   - drug_class: antimalarials
     effect: interaction
     text:
@@ -129,5 +137,10 @@ literature:
     short_name: Abugroun 2019
     citation: Abugroun A, Gaznabi S, Natarajan A, Daoud H. Lime-induced phytophotodermatitis. Oxf
       Med Case Reports 2019(11). PMC6902619
+  lime_felodipine:
+    short_name: Lime juice study 2003
+    citation: 'Bergamottin, lime juice, and red wine as inhibitors of cytochrome P450 3A4 activity:
+      comparison with grapefruit juice. Clin Pharmacol Ther 2003;73(6):529-537'
+    url: https://pubmed.ncbi.nlm.nih.gov/12811362/
 review:
   status: model_written

@@ -43,7 +43,7 @@ features:
   en: A bushy shrub of dry, stony ground, 2 to 5 m tall, with reddish twigs that may twine. The oval,
     pointed leaves grow in pairs and turn rusty as they dry. Spikes of tiny white flowers give small
     brown fruits with four papery wings.
-  fr: Arbuste touffu des sols secs et pierreux, de 2 à 5 m, aux rameaux rougeâtres parfois volubiles.
+  fr: Arbuste touffu des sols secs et pierreux, de 2 à 5 m, aux rameaux rougeâtres parfois enroulés.
     Les feuilles ovales et pointues, opposées, deviennent rouille en séchant. Des épis de minuscules
     fleurs blanches donnent de petits fruits bruns à quatre ailes.
   sw: Kichaka cha ardhi kavu yenye mawe, mita 2 hadi 5, chenye vitawi vyekundu vinavyoweza kujizungusha.

@@ -25,14 +25,14 @@ local_names:
   bm:
     daba dablé: unverified
 summary:
-  en: Asthma weed is a small roadside plant used for coughs and skin problems. Its milky sap is toxic
-    to swallow and can badly hurt the eyes.
-  fr: La malnommée est une petite herbe des chemins, employée contre la toux et les problèmes de peau.
-    Sa sève laiteuse est toxique si on l'avale et peut gravement blesser les yeux.
-  sw: Mziwaziwa ni gugu dogo la kando ya njia linalotumiwa kwa kikohozi na matatizo ya ngozi. Utomvu
-    wake mweupe ni sumu ukimezwa na unaweza kuumiza macho vibaya.
-  pt: A erva-de-santa-luzia é uma pequena planta dos caminhos, usada para a tosse e problemas de pele.
-    A seiva leitosa é tóxica se engolida e pode ferir gravemente os olhos.
+  en: Asthma weed is a small roadside plant used for asthma and warts. Its milky sap is toxic to swallow
+    and can badly hurt the eyes.
+  fr: La malnommée est une petite herbe des chemins, employée contre l'asthme et les verrues. Sa sève
+    laiteuse est toxique si on l'avale et peut gravement blesser les yeux.
+  sw: Mziwaziwa ni gugu dogo la kando ya njia linalotumiwa kwa pumu na sugu za ngozi. Utomvu wake mweupe
+    ni sumu ukimezwa na unaweza kuumiza macho vibaya.
+  pt: A erva-de-santa-luzia é uma pequena planta dos caminhos, usada para a asma e as verrugas. A
+    seiva leitosa é tóxica se engolida e pode ferir gravemente os olhos.
 features:
   en: A low herb with hairy, reddish stems that leak white sap when broken. The small, finely toothed
     leaves grow in pairs, often with a purple patch. Tiny flowers are packed in little balls at the
@@ -81,7 +81,7 @@ uses:
     text:
       en: The sap is a folk remedy for warts, including in Africa.
       fr: La sève est un remède populaire contre les verrues, y compris en Afrique.
-      sw: Utomvu ni dawa ya jadi ya chunjua, hata barani Afrika.
+      sw: Utomvu ni dawa ya jadi ya sugu za ngozi, hata barani Afrika.
       pt: A seiva é um remédio popular para as verrugas, também em África.
     sources:
       pfaf: LatinName=Euphorbia+hirta; medicinal uses

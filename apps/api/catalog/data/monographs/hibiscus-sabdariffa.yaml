@@ -88,7 +88,7 @@ uses:
     parts: [calyx, leaf, flower]
     evidence: traditional
     text:
-      en: The calyces, leaves and flowers are drunk for a sick, heavy stomach and slow digestion.
+      en: The calyces, leaves and flowers are made into drinks for an upset stomach and slow digestion.
       fr: Calices, feuilles et fleurs se boivent contre l'estomac barbouillé et la digestion lente.
       sw: Vikombe, majani na maua hunywewa kwa tumbo zito na chakula kisichomeng'enyeka vizuri.
       pt: Os cálices, as folhas e as flores bebem-se para o estômago enjoado e a digestão lenta.

@@ -40,7 +40,7 @@ summary:
   fr: L'énorme fruit du saucissonnier est un remède très vendu contre les plaies et les problèmes
     de peau. Avalé, il est toxique et purgatif.
   sw: Tunda kubwa la mwegea huuzwa sana kama dawa ya vidonda na matatizo ya ngozi. Likiliwa lina sumu
-    na huharisha.
+    na husababisha kuharisha.
   pt: O enorme fruto da árvore-das-salsichas é um remédio muito vendido para chagas e problemas de
     pele. Engolido, é tóxico e purgante.
 features:

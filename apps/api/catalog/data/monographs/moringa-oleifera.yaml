@@ -165,15 +165,17 @@ contraindications:
   - topic: pregnancy
     level: contraindicated
     note:
-      en: The root, bark, flowers and gum may make the womb contract or end a pregnancy. The leaves
-        are rated possibly safe only after the third month, so ask a midwife.
-      fr: 'La racine, l''écorce, les fleurs et la gomme peuvent contracter l''utérus ou interrompre
-        la grossesse. Les feuilles ne sont jugées peut-être sans danger qu''après le troisième mois
-        : demandez à une sage-femme.'
-      sw: Mizizi, gome, maua na gundi vinaweza kukaza mji wa mimba au kuharibu mimba. Majani huenda
-        yakawa salama baada ya mwezi wa tatu tu, kwa hiyo muulize mkunga.
-      pt: 'A raiz, a casca, as flores e a goma podem contrair o útero ou interromper a gravidez. As
-        folhas só são tidas como possivelmente seguras depois do terceiro mês: pergunte a uma parteira.'
+      en: 'This covers the root, bark, flowers and gum, which may make the womb contract or end a
+        pregnancy. Ask a midwife about the leaves: they are rated possibly safe only after the third
+        month.'
+      fr: 'Cela concerne la racine, l’écorce, les fleurs et la gomme, qui peuvent faire contracter
+        l’utérus ou interrompre une grossesse. Pour les feuilles, demandez à une sage-femme : elles
+        sont jugées peut-être sans danger seulement après le troisième mois.'
+      sw: 'Hii inahusu mizizi, gome, maua na gundi, ambavyo vinaweza kukaza mji wa mimba au kuharibu
+        mimba. Muulize mkunga kuhusu majani: huenda yakawa salama baada ya mwezi wa tatu tu.'
+      pt: 'Isto aplica-se à raiz, à casca, às flores e à goma, que podem contrair o útero ou interromper
+        a gravidez. Sobre as folhas, fale com uma parteira: só são consideradas possivelmente seguras
+        após o terceiro mês.'
     sources:
       duke: ETHNO=238, 63572, 313, 20775, 70073, 21458
       pfaf: LatinName=Moringa+oleifera; medicinal uses

@@ -78,7 +78,7 @@ uses:
   - conditions: [fever, urinary_complaints]
     evidence: traditional
     text:
-      en: It has a name for bringing down fever and increasing urine.
+      en: It is said to bring down fever and increase urine.
       fr: Elle a la réputation de faire tomber la fièvre et de faire uriner.
       sw: Unasifika kwa kushusha homa na kuongeza mkojo.
       pt: Tem fama de baixar a febre e aumentar a urina.

@@ -16,22 +16,35 @@ local_names:
   af:
     wynruit: wiktionary2023
 summary:
-  en: A bitter garden herb with an old reputation as a medicine. It burns the skin in sunlight and has killed pregnant women.
-  fr: Une herbe amère des jardins, de vieille réputation médicinale. Elle brûle la peau au soleil et a tué des femmes enceintes.
+  en: A bitter garden herb with an old reputation as a medicine. It burns the skin in sunlight and
+    has killed pregnant women.
+  fr: Une herbe amère des jardins, de vieille réputation médicinale. Elle brûle la peau au soleil
+    et a tué des femmes enceintes.
   sw: Mmea mchungu wa bustani wenye sifa ya zamani kama dawa. Huunguza ngozi juani na umeua wajawazito.
   pt: Erva amarga de quintal, com velha fama de remédio. Queima a pele ao sol e já matou grávidas.
 features:
-  en: A knee-high shrub with a strong smell and blue-green leaves divided into small, rounded leaflets. Flat clusters of yellow flowers have spoon-shaped petals and a green centre. The fruit has four or five rounded lobes.
-  fr: Arbuste à hauteur de genou, à forte odeur, à feuilles vert bleuté divisées en petites folioles arrondies. Les fleurs jaunes ont des pétales en cuillère et un cœur vert. Le fruit a quatre ou cinq lobes arrondis.
-  sw: Kichaka cha urefu wa goti chenye harufu kali na majani ya kijani-buluu yaliyogawanyika kuwa vijani vidogo vya mviringo. Maua ya njano yana petali kama kijiko na kitovu cha kijani.
-  pt: Arbusto da altura do joelho, de cheiro forte, com folhas verde-azuladas divididas em pequenos folíolos arredondados. As flores amarelas têm pétalas em colher e centro verde. O fruto tem quatro ou cinco lobos arredondados.
+  en: A knee-high shrub with a strong smell and blue-green leaves divided into small, rounded leaflets.
+    Flat clusters of yellow flowers have spoon-shaped petals and a green centre. The fruit has four
+    or five rounded lobes.
+  fr: Arbuste à hauteur de genou, à forte odeur, à feuilles vert bleuté divisées en petites folioles
+    arrondies. Les fleurs jaunes ont des pétales en cuillère et un cœur vert. Le fruit a quatre ou
+    cinq lobes arrondis.
+  sw: Kichaka cha urefu wa goti chenye harufu kali na majani ya kijani-buluu yaliyogawanyika kuwa
+    vijani vidogo vya mviringo. Maua ya njano yana petali kama kijiko na kitovu cha kijani.
+  pt: Arbusto da altura do joelho, de cheiro forte, com folhas verde-azuladas divididas em pequenos
+    folíolos arredondados. As flores amarelas têm pétalas em colher e centro verde. O fruto tem quatro
+    ou cinco lobos arredondados.
 similar_species:
   - scientific_name: Ruta chalepensis
     difference:
-      en: Fringed rue has petals edged with long hairs and fruit with pointed lobes. Common rue has finely toothed petals and fruit with rounded lobes. Treat both as poisonous.
-      fr: La rue d'Alep a des pétales à longues franges et un fruit à lobes pointus. La rue odorante a des pétales à peine dentés et un fruit à lobes arrondis. Tenez les deux pour toxiques.
-      sw: Ruta chalepensis ina petali zenye nyuzi ndefu pembeni na tunda lenye ncha. Ruta graveolens ina petali zenye meno madogo na tunda lisilo na ncha. Ichukulie yote kuwa na sumu.
-      pt: A Ruta chalepensis tem pétalas com franjas compridas e fruto de lobos pontiagudos. A Ruta graveolens tem pétalas pouco dentadas e fruto de lobos arredondados. Trate ambas como venenosas.
+      en: Fringed rue has petals edged with long hairs and fruit with pointed lobes. Common rue has
+        finely toothed petals and fruit with rounded lobes. Treat both as poisonous.
+      fr: La rue d'Alep a des pétales à longues franges et un fruit à lobes pointus. La rue odorante
+        a des pétales à peine dentés et un fruit à lobes arrondis. Tenez les deux pour toxiques.
+      sw: Ruta chalepensis ina petali zenye nyuzi ndefu pembeni na tunda lenye ncha. Ruta graveolens
+        ina petali zenye meno madogo na tunda lisilo na ncha. Ichukulie yote kuwa na sumu.
+      pt: A Ruta chalepensis tem pétalas com franjas compridas e fruto de lobos pontiagudos. A Ruta
+        graveolens tem pétalas pouco dentadas e fruto de lobos arredondados. Trate ambas como venenosas.
 toxicity: poisonous
 hazards:
   - text:
@@ -44,10 +57,14 @@ hazards:
       pfaf: LatinName=Ruta+graveolens; known hazards
       tppt: P380
   - text:
-      en: Sap on the skin, followed by sunlight, can cause blisters and serious burns. Never bathe in it.
-      fr: La sève sur la peau, suivie de soleil, peut causer des cloques et de graves brûlures. N'en faites jamais de bain.
-      sw: Utomvu kwenye ngozi, ukifuatwa na jua, unaweza kuleta malengelenge na kuungua vibaya. Usiuogee kamwe.
-      pt: A seiva na pele, seguida de sol, pode causar bolhas e queimaduras graves. Nunca tome banho com ela.
+      en: Sap on the skin, followed by sunlight, can cause blisters and serious burns. Never bathe
+        in it.
+      fr: La sève sur la peau, suivie de soleil, peut causer des cloques et de graves brûlures. N'en
+        faites jamais de bain.
+      sw: Utomvu kwenye ngozi, ukifuatwa na jua, unaweza kuleta malengelenge na kuungua vibaya. Usiuogee
+        kamwe.
+      pt: A seiva na pele, seguida de sol, pode causar bolhas e queimaduras graves. Nunca tome banho
+        com ela.
     sources:
       pfaf: LatinName=Ruta+graveolens; known hazards
       perez2022: Abstract
@@ -78,11 +95,13 @@ contraindications:
 literature:
   hk_ruta:
     short_name: Hong Kong Hospital Authority
-    citation: Ruta graveolens. Atlas of Poisonous Plants in Hong Kong. Hospital Authority Toxicology Reference Laboratory.
+    citation: Ruta graveolens. Atlas of Poisonous Plants in Hong Kong. Hospital Authority Toxicology
+      Reference Laboratory.
     url: https://www3.ha.org.hk/toxicplant/en/ruta_graveolens.html
   perez2022:
     short_name: Pérez-Camelo 2022
-    citation: Pérez-Camelo JS, Barrios V, Gómez-Ortega V. Plast Reconstr Surg Glob Open 2022;10(2):e4106.
+    citation: 'Pérez-Camelo JS, Barrios V, Gómez-Ortega V. Tanning beds, rue, and major burns: an
+      alarming association. Plast Reconstr Surg Glob Open 2022;10(2):e4106.'
     url: https://doi.org/10.1097/GOX.0000000000004106
 review:
   status: model_written

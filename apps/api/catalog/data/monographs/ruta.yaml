@@ -10,15 +10,23 @@ local_names:
   pt:
     arruda: unverified
 summary:
-  en: 'The rues are hard to tell apart without their flowers. The warnings here are those of common rue: apply them to all.'
-  fr: 'Les rues se distinguent mal sans leurs fleurs. Ces mises en garde sont celles de la rue odorante : appliquez-les à toutes.'
-  sw: 'Spishi za Ruta ni vigumu kuzitofautisha bila maua. Maonyo haya ni ya Ruta graveolens: yatumie kwa zote.'
-  pt: 'As arrudas distinguem-se mal sem as flores. Estes avisos são os da arruda comum: aplique-os a todas.'
+  en: 'The rues are hard to tell apart without their flowers. The warnings here are those of common
+    rue: apply them to all.'
+  fr: 'Les rues se distinguent mal sans leurs fleurs. Ces mises en garde sont celles de la rue odorante
+    : appliquez-les à toutes.'
+  sw: 'Spishi za Ruta ni vigumu kuzitofautisha bila maua. Maonyo haya ni ya Ruta graveolens: yatumie
+    kwa zote.'
+  pt: 'As arrudas distinguem-se mal sem as flores. Estes avisos são os da arruda comum: aplique-os
+    a todas.'
 features:
-  en: Small, strong-smelling shrubs with blue-green leaves divided into many little leaflets. The yellow flowers have four or five petals around a green, lobed centre.
-  fr: Petits arbustes à forte odeur, à feuilles vert bleuté divisées en nombreuses folioles. Les fleurs jaunes ont quatre ou cinq pétales autour d'un cœur vert lobé.
-  sw: Vichaka vidogo vyenye harufu kali na majani ya kijani-buluu yaliyogawanyika kuwa vijani vingi. Maua ya njano yana petali nne au tano kuzunguka kitovu cha kijani.
-  pt: Pequenos arbustos de cheiro forte, com folhas verde-azuladas divididas em muitos folíolos. As flores amarelas têm quatro ou cinco pétalas à volta de um centro verde.
+  en: Small, strong-smelling shrubs with blue-green leaves divided into many little leaflets. The
+    yellow flowers have four or five petals around a green, lobed centre.
+  fr: Petits arbustes à forte odeur, à feuilles vert bleuté divisées en nombreuses folioles. Les fleurs
+    jaunes ont quatre ou cinq pétales autour d'un cœur vert lobé.
+  sw: Vichaka vidogo vyenye harufu kali na majani ya kijani-buluu yaliyogawanyika kuwa vijani vingi.
+    Maua ya njano yana petali nne au tano kuzunguka kitovu cha kijani.
+  pt: Pequenos arbustos de cheiro forte, com folhas verde-azuladas divididas em muitos folíolos. As
+    flores amarelas têm quatro ou cinco pétalas à volta de um centro verde.
 toxicity: poisonous
 hazards:
   - text:
@@ -30,10 +38,14 @@ hazards:
       hk_ruta: Ruta graveolens
       pfaf: LatinName=Ruta+graveolens; known hazards
   - text:
-      en: Sap on the skin, followed by sunlight, can cause blisters and serious burns. Never bathe in it.
-      fr: La sève sur la peau, suivie de soleil, peut causer des cloques et de graves brûlures. N'en faites jamais de bain.
-      sw: Utomvu kwenye ngozi, ukifuatwa na jua, unaweza kuleta malengelenge na kuungua vibaya. Usiuogee kamwe.
-      pt: A seiva na pele, seguida de sol, pode causar bolhas e queimaduras graves. Nunca tome banho com ela.
+      en: Sap on the skin, followed by sunlight, can cause blisters and serious burns. Never bathe
+        in it.
+      fr: La sève sur la peau, suivie de soleil, peut causer des cloques et de graves brûlures. N'en
+        faites jamais de bain.
+      sw: Utomvu kwenye ngozi, ukifuatwa na jua, unaweza kuleta malengelenge na kuungua vibaya. Usiuogee
+        kamwe.
+      pt: A seiva na pele, seguida de sol, pode causar bolhas e queimaduras graves. Nunca tome banho
+        com ela.
     sources:
       pfaf: LatinName=Ruta+graveolens; known hazards
       perez2022: Abstract
@@ -62,11 +74,13 @@ contraindications:
 literature:
   hk_ruta:
     short_name: Hong Kong Hospital Authority
-    citation: Ruta graveolens. Atlas of Poisonous Plants in Hong Kong. Hospital Authority Toxicology Reference Laboratory.
+    citation: Ruta graveolens. Atlas of Poisonous Plants in Hong Kong. Hospital Authority Toxicology
+      Reference Laboratory.
     url: https://www3.ha.org.hk/toxicplant/en/ruta_graveolens.html
   perez2022:
     short_name: Pérez-Camelo 2022
-    citation: Pérez-Camelo JS, Barrios V, Gómez-Ortega V. Plast Reconstr Surg Glob Open 2022;10(2):e4106.
+    citation: 'Pérez-Camelo JS, Barrios V, Gómez-Ortega V. Tanning beds, rue, and major burns: an
+      alarming association. Plast Reconstr Surg Glob Open 2022;10(2):e4106.'
     url: https://doi.org/10.1097/GOX.0000000000004106
   prota_ruta:
     short_name: PROTA

@@ -130,6 +130,15 @@ interactions:
     sources:
       elderbi2010: Abstract
       gum_arabic_interactions: Amoxicillin
+  - drug_class: oral_medicines
+    effect: possible_interaction
+    text:
+      en: In theory, the fibre in the gum can reduce the uptake of other medicines that are swallowed.
+      fr: En théorie, les fibres de la gomme peuvent réduire l’absorption d’autres médicaments avalés.
+      sw: Kinadharia, nyuzinyuzi za gundi zinaweza kupunguza ufyonzwaji wa dawa nyingine za kumeza.
+      pt: Em teoria, a fibra da goma pode reduzir a absorção de outros medicamentos tomados pela boca.
+    sources:
+      gum_arabic_interactions: Oral drugs
 literature:
   elderbi2010:
     short_name: Elderbi and Salam 2010

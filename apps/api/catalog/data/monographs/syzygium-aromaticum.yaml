@@ -168,9 +168,10 @@ contraindications:
       pfaf: LatinName=Syzygium+aromaticum; Medicinal uses
       who_v2: 'Flos Caryophylli: Other precautions'
   - topic: breastfeeding
-    level: caution
+    level: contraindicated
     sources:
       who_v2: 'Flos Caryophylli: Other precautions'
+      clove_oil_smpc: Pregnancy and lactation
     note:
       en: This concerns its use as a medicine.
       fr: Cela concerne son usage comme remède.
@@ -195,6 +196,16 @@ contraindications:
       pt: Inclui a alergia a outras plantas da família da murta, como a goiabeira ou o eucalipto.
     sources:
       who_v2: 'Flos Caryophylli: Contraindications'
+interactions:
+  - drug_class: anticoagulants
+    effect: possible_interaction
+    text:
+      en: Clove oil may add to the effect of blood thinners such as warfarin.
+      fr: L’huile de girofle peut renforcer l’effet des anticoagulants comme la warfarine.
+      sw: Mafuta ya karafuu yanaweza kuongeza nguvu ya dawa za kuzuia damu kuganda, kama warfarin.
+      pt: O óleo de cravinho pode reforçar o efeito de anticoagulantes como a varfarina.
+    sources:
+      clove_oil_smpc: Interactions
 literature:
   janes2005:
     short_name: Janes 2005

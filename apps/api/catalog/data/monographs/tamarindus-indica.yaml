@@ -41,22 +41,38 @@ local_names:
   af:
     tamarinde: wikidata2016
 summary:
-  en: The sour pulp of tamarind flavours drinks and porridge and gently loosens the bowels. Tamarind drink greatly weakens the malaria medicine chloroquine.
-  fr: La pulpe acide du tamarin parfume boissons et bouillies et relâche doucement l’intestin. Le jus de tamarin affaiblit beaucoup la chloroquine, un médicament contre le paludisme.
-  sw: Ukwaju hutia ladha vinywaji na uji, na hulainisha choo taratibu. Juisi ya ukwaju hupunguza sana nguvu ya chloroquine, dawa ya malaria.
-  pt: A polpa ácida do tamarindo dá sabor a bebidas e papas e solta suavemente o intestino. O sumo de tamarindo enfraquece muito a cloroquina, um medicamento da malária.
+  en: The sour pulp of tamarind flavours drinks and porridge and gently loosens the bowels. Tamarind
+    drink greatly weakens the malaria medicine chloroquine.
+  fr: La pulpe acide du tamarin parfume boissons et bouillies et relâche doucement l’intestin. Le
+    jus de tamarin affaiblit beaucoup la chloroquine, un médicament contre le paludisme.
+  sw: Ukwaju hutia ladha vinywaji na uji, na hulainisha choo taratibu. Juisi ya ukwaju hupunguza sana
+    nguvu ya chloroquine, dawa ya malaria.
+  pt: A polpa ácida do tamarindo dá sabor a bebidas e papas e solta suavemente o intestino. O sumo
+    de tamarindo enfraquece muito a cloroquina, um medicamento da malária.
 features:
-  en: A large, thornless tree with a dense crown and rough grey bark. Each leaf has 10 to 18 pairs of small, oblong leaflets, and the flowers are pale yellow with red veins. The thick brown pods have a brittle shell around sticky pulp and hard, shiny seeds.
-  fr: Grand arbre sans épines, à cime dense et à écorce grise rugueuse. Chaque feuille porte 10 à 18 paires de petites folioles allongées, et les fleurs sont jaune pâle veinées de rouge. Les grosses gousses brunes ont une coque cassante, une pulpe collante et des graines dures et luisantes.
-  sw: Mti mkubwa usio na miiba, wenye kivuli kizito na gome la kijivu linalokwaruza. Kila jani lina jozi 10 hadi 18 za vijani vidogo, na maua ni ya njano hafifu yenye mistari myekundu. Maganda manene ya kahawia huvunjika kwa urahisi na yana nyama inayonata na mbegu ngumu zinazong'aa.
-  pt: Árvore grande, sem espinhos, de copa densa e casca cinzenta áspera. Cada folha tem 10 a 18 pares de pequenos folíolos, e as flores são amarelo-claras com veios vermelhos. As vagens grossas e castanhas têm casca quebradiça, polpa pegajosa e sementes duras e brilhantes.
+  en: A large, thornless tree with a dense crown and rough grey bark. Each leaf has 10 to 18 pairs
+    of small, oblong leaflets, and the flowers are pale yellow with red veins. The thick brown pods
+    have a brittle shell around sticky pulp and hard, shiny seeds.
+  fr: Grand arbre sans épines, à cime dense et à écorce grise rugueuse. Chaque feuille porte 10 à
+    18 paires de petites folioles allongées, et les fleurs sont jaune pâle veinées de rouge. Les grosses
+    gousses brunes ont une coque cassante, une pulpe collante et des graines dures et luisantes.
+  sw: Mti mkubwa usio na miiba, wenye kivuli kizito na gome la kijivu linalokwaruza. Kila jani lina
+    jozi 10 hadi 18 za vijani vidogo, na maua ni ya njano hafifu yenye mistari myekundu. Maganda manene
+    ya kahawia huvunjika kwa urahisi na yana nyama inayonata na mbegu ngumu zinazong'aa.
+  pt: Árvore grande, sem espinhos, de copa densa e casca cinzenta áspera. Cada folha tem 10 a 18 pares
+    de pequenos folíolos, e as flores são amarelo-claras com veios vermelhos. As vagens grossas e
+    castanhas têm casca quebradiça, polpa pegajosa e sementes duras e brilhantes.
 similar_species:
   - scientific_name: Abrus precatorius
     difference:
-      en: The deadly rosary pea has similar leaves, but it is a thin climber, and its short pods hold bright red seeds with a black spot.
-      fr: Le pois rouge, mortel, a des feuilles semblables, mais c’est une liane fine dont les gousses courtes portent des graines rouge vif à tache noire.
-      sw: Abrus precatorius wenye sumu ya kuua una majani yanayofanana, lakini ni mtambaa mwembamba, na maganda yake mafupi yana mbegu nyekundu zenye doa jeusi.
-      pt: O jequiriti, que é mortal, tem folhas parecidas, mas é uma trepadeira fina, com vagens curtas e sementes vermelhas com uma pinta preta.
+      en: The deadly rosary pea has similar leaves, but it is a thin climber, and its short pods hold
+        bright red seeds with a black spot.
+      fr: Le pois rouge, mortel, a des feuilles semblables, mais c’est une liane fine dont les gousses
+        courtes portent des graines rouge vif à tache noire.
+      sw: Abrus precatorius wenye sumu ya kuua una majani yanayofanana, lakini ni mtambaa mwembamba,
+        na maganda yake mafupi yana mbegu nyekundu zenye doa jeusi.
+      pt: O jequiriti, que é mortal, tem folhas parecidas, mas é uma trepadeira fina, com vagens curtas
+        e sementes vermelhas com uma pinta preta.
 toxicity: caution
 hazards:
   - text:
@@ -72,10 +88,14 @@ uses:
     parts: [fruit]
     evidence: traditional
     text:
-      en: In Sudan and West Africa tamarind is taken for constipation. The ripe fruit is also used to help digestion.
-      fr: Au Soudan et en Afrique de l’Ouest, le tamarin se prend contre la constipation. Le fruit mûr sert aussi à aider la digestion.
-      sw: Nchini Sudan na Afrika Magharibi ukwaju hutumiwa kwa kufunga choo. Tunda bivu hutumiwa pia kusaidia usagaji wa chakula.
-      pt: No Sudão e na África Ocidental o tamarindo toma-se para a prisão de ventre. O fruto maduro também se usa para ajudar a digestão.
+      en: In Sudan and West Africa tamarind is taken for constipation. The ripe fruit is also used
+        to help digestion.
+      fr: Au Soudan et en Afrique de l’Ouest, le tamarin se prend contre la constipation. Le fruit
+        mûr sert aussi à aider la digestion.
+      sw: Nchini Sudan na Afrika Magharibi ukwaju hutumiwa kwa kufunga choo. Tunda bivu hutumiwa pia
+        kusaidia usagaji wa chakula.
+      pt: No Sudão e na África Ocidental o tamarindo toma-se para a prisão de ventre. O fruto maduro
+        também se usa para ajudar a digestão.
     sources:
       duke: ETHNO=31744, 73146, 17330
       pfaf: LatinName=Tamarindus+indica; Medicinal uses
@@ -83,10 +103,13 @@ uses:
     parts: [leaf, fruit]
     evidence: traditional
     text:
-      en: The leaves are a remedy for cough, sore throat and fever, and the pulp is eaten during a fever.
-      fr: Les feuilles servent contre la toux, le mal de gorge et la fièvre, et la pulpe se mange en cas de fièvre.
+      en: The leaves are a remedy for cough, sore throat and fever, and the pulp is eaten during a
+        fever.
+      fr: Les feuilles servent contre la toux, le mal de gorge et la fièvre, et la pulpe se mange
+        en cas de fièvre.
       sw: Majani ni dawa ya kikohozi, maumivu ya koo na homa, na ukwaju huliwa wakati wa homa.
-      pt: As folhas são remédio para a tosse, a dor de garganta e a febre, e a polpa come-se durante a febre.
+      pt: As folhas são remédio para a tosse, a dor de garganta e a febre, e a polpa come-se durante
+        a febre.
     sources:
       pfaf: LatinName=Tamarindus+indica; Medicinal uses
   - conditions: [boil, sprain, joint_pain]
@@ -94,8 +117,10 @@ uses:
     evidence: traditional
     text:
       en: In Sudan the tree is used for boils. The leaves are laid on sprains and swollen joints.
-      fr: Au Soudan, l’arbre sert contre les furoncles. Les feuilles se posent sur les entorses et les articulations enflées.
-      sw: Nchini Sudan mti huu hutumiwa kwa majipu. Majani huwekwa kwenye viungo vilivyoteguka au kuvimba.
+      fr: Au Soudan, l’arbre sert contre les furoncles. Les feuilles se posent sur les entorses et
+        les articulations enflées.
+      sw: Nchini Sudan mti huu hutumiwa kwa majipu. Majani huwekwa kwenye viungo vilivyoteguka au
+        kuvimba.
       pt: No Sudão a árvore usa-se para furúnculos. As folhas põem-se em entorses e articulações inchadas.
     sources:
       duke: ETHNO=7856
@@ -104,8 +129,10 @@ uses:
     evidence: traditional
     text:
       en: Records list it for diabetes in Sudan, and for malaria and jaundice in other countries.
-      fr: On le trouve cité contre le diabète au Soudan, et contre le paludisme et la jaunisse dans d’autres pays.
-      sw: Umerekodiwa kwa kisukari nchini Sudan, na kwa malaria na homa ya manjano katika nchi nyingine.
+      fr: On le trouve cité contre le diabète au Soudan, et contre le paludisme et la jaunisse dans
+        d’autres pays.
+      sw: Umerekodiwa kwa kisukari nchini Sudan, na kwa malaria na ugonjwa wa manjano katika nchi
+        nyingine.
       pt: Há registos do seu uso na diabetes no Sudão, e na malária e icterícia noutros países.
     sources:
       duke: ETHNO=15994, 61972
@@ -158,15 +185,20 @@ interactions:
   - drug_class: antimalarials
     effect: interaction
     text:
-      en: In healthy men, tamarind drink cut the amount of chloroquine in the blood by about two thirds. Do not take them together.
-      fr: Chez des hommes en bonne santé, le jus de tamarin a réduit d’environ deux tiers la chloroquine dans le sang. Ne les prenez pas ensemble.
-      sw: Kwa wanaume wenye afya, juisi ya ukwaju ilipunguza chloroquine kwenye damu kwa karibu theluthi mbili. Usivitumie pamoja.
-      pt: Em homens saudáveis, o sumo de tamarindo reduziu em cerca de dois terços a cloroquina no sangue. Não os tome juntos.
+      en: In healthy men, tamarind drink cut the amount of chloroquine in the blood by about two thirds.
+        Do not take them together.
+      fr: Chez des hommes en bonne santé, le jus de tamarin a réduit d’environ deux tiers la chloroquine
+        dans le sang. Ne les prenez pas ensemble.
+      sw: Kwa wanaume wenye afya, juisi ya ukwaju ilipunguza chloroquine kwenye damu kwa karibu theluthi
+        mbili. Usivitumie pamoja.
+      pt: Em homens saudáveis, o sumo de tamarindo reduziu em cerca de dois terços a cloroquina no
+        sangue. Não os tome juntos.
     sources:
       chloroquine_beverages: Abstract
 literature:
   chloroquine_beverages:
     short_name: Sudanese drinks and chloroquine study
-    citation: Significant reduction in chloroquine bioavailability following coadministration with the Sudanese beverages Aradaib, Karkadi and Lemon
+    citation: Significant reduction in chloroquine bioavailability following coadministration with
+      the Sudanese beverages Aradaib, Karkadi and Lemon
 review:
   status: model_written

@@ -37,10 +37,13 @@ sore_throat:
     pt: [garganta, garganta inflamada, dores de garganta, amigdalite, rouquidão]
 fever:
   notice:
-    en: A fever can be malaria. Get tested the same day.
-    fr: Une fièvre peut être le paludisme. Faites un test le jour même.
-    sw: Homa inaweza kuwa malaria. Pima siku hiyo hiyo.
-    pt: A febre pode ser malária. Faça o teste no mesmo dia.
+    text:
+      en: A fever can be malaria. Get tested without delay.
+      fr: Une fièvre peut être le paludisme. Faites un test sans attendre.
+      sw: Homa inaweza kuwa malaria. Pima bila kuchelewa.
+      pt: A febre pode ser malária. Faça o teste sem demora.
+    sources:
+      who_malaria_testing: Parasitological confirmation of diagnosis
   label:
     en: fever
     fr: fièvre
@@ -136,6 +139,14 @@ stomach_pain:
     pt: [dores de barriga, dor de estômago, dores de estômago, dor abdominal, barriga dói,
       cólicas intestinais]
 diarrhoea:
+  notice:
+    text:
+      en: Diarrhoea dries the body out. Drink oral rehydration solution (ORS).
+      fr: La diarrhée déshydrate. Buvez de la solution de réhydratation orale (SRO).
+      sw: Kuhara hupoteza maji mwilini. Kunywa maji ya ORS.
+      pt: A diarreia desidrata. Beba soro de reidratação oral (SRO).
+    sources:
+      unesco_ors: Description of tool
   label:
     en: diarrhoea
     fr: diarrhée
