@@ -39,6 +39,72 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+  /auth/passkey/login:
+    post:
+      operationId: logInWithPasskey
+      description: Exchanges a signed challenge for a session token, and sets the
+        profile's language.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyLoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+  /auth/passkey/login/options:
+    post:
+      operationId: createPasskeyLoginOptions
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOptions'
+          description: ''
+  /auth/passkey/register:
+    post:
+      operationId: registerPasskey
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasskeyRegistrationRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Passkey'
+          description: ''
+  /auth/passkey/register/options:
+    post:
+      operationId: createPasskeyRegistrationOptions
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PasskeyOptions'
+          description: ''
   /auth/signout:
     post:
       operationId: signOut
@@ -406,6 +472,39 @@ paths:
       responses:
         '204':
           description: No response body
+  /me/passkeys:
+    get:
+      operationId: listPasskeys
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Passkey'
+          description: ''
+  /me/passkeys/{id}:
+    delete:
+      operationId: deletePasskey
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
   /media:
     post:
       operationId: uploadImage
@@ -686,6 +785,28 @@ paths:
       responses:
         '204':
           description: No response body
+  /subscriptions/verify:
+    post:
+      operationId: verifyReceipt
+      description: Verifies a store receipt and applies its plan. Repeating the call
+        changes nothing.
+      tags:
+      - subscriptions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReceiptRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
   /threads:
     get:
       operationId: listThreads
@@ -1582,6 +1703,81 @@ components:
         nextCursor:
           type: string
           nullable: true
+    Passkey:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - createdAt
+      - id
+      - lastUsedAt
+      - name
+    PasskeyLoginRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        credential:
+          type: object
+          additionalProperties: {}
+          description: The credential, in WebAuthn's JSON form.
+        language:
+          enum:
+          - en
+          - fr
+          - sw
+          - pt
+          type: string
+          x-spec-enum-id: b028a8ffcf692d29
+      required:
+      - credential
+    PasskeyOptions:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        publicKey:
+          type: object
+          additionalProperties: {}
+          description: The options, in WebAuthn's JSON form.
+      required:
+      - publicKey
+    PasskeyRegistrationRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        credential:
+          type: object
+          additionalProperties: {}
+          description: The credential, in WebAuthn's JSON form.
+        name:
+          type: string
+          default: ''
+          maxLength: 60
+      required:
+      - credential
     PatchedProfileUpdateRequest:
       type: object
       description: |-
@@ -2047,6 +2243,10 @@ components:
           format: date-time
         planState:
           $ref: '#/components/schemas/PlanState'
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
       required:
       - createdAt
       - displayName
@@ -2055,6 +2255,7 @@ components:
       - language
       - planState
       - role
+      - subscription
     QuestionRequest:
       type: object
       description: |-
@@ -2173,6 +2374,28 @@ components:
       - limit
       - remaining
       - used
+    ReceiptRequest:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        store:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 9e14524ad698e4af
+        receipt:
+          type: string
+          minLength: 1
+          description: Apple's signed transaction, or Google's purchase token.
+          maxLength: 20000
+          pattern: ^[A-Za-z0-9_-][A-Za-z0-9_.-]*$
+      required:
+      - receipt
+      - store
     ReferencePhoto:
       type: object
       description: Describes `ReferencePhotoData`.
@@ -2460,6 +2683,39 @@ components:
       - number
       - shortName
       - url
+    Subscription:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        store:
+          enum:
+          - apple
+          - google
+          type: string
+          x-spec-enum-id: 9e14524ad698e4af
+        productId:
+          type: string
+        status:
+          enum:
+          - active
+          - grace
+          - expired
+          type: string
+          x-spec-enum-id: 61e1d0833d45ad83
+        expiresAt:
+          type: string
+          format: date-time
+        willRenew:
+          type: boolean
+      required:
+      - expiresAt
+      - productId
+      - status
+      - store
+      - willRenew
     Term:
       type: object
       description: |-

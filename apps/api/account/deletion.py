@@ -22,6 +22,9 @@ def close_account(profile: Profile) -> None:
     profile.deletion_requested_at = timezone.now()
     profile.save(update_fields=["deletion_requested_at"])
     profile.sessions.all().delete()
+    profile.passkeys.all().delete()
+    # The store still bills the subscription, so another account can restore it at once.
+    profile.subscriptions.all().delete()
     anonymise_entries(profile)
 
 
@@ -32,5 +35,10 @@ def erase_account(profile: Profile) -> None:
         # Covers an entry whose request was still running when the account closed.
         anonymise_entries(profile)
         # The admin's history names the accounts that operators have changed.
-        LogEntry.objects.filter(object_id__in=[str(profile.id), str(profile.user_id)]).delete()
+        object_ids = [
+            profile.id,
+            profile.user_id,
+            *profile.plan_grants.values_list("id", flat=True),
+        ]
+        LogEntry.objects.filter(object_id__in=map(str, object_ids)).delete()
         profile.user.delete()

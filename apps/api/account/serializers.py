@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from core.languages import LANGUAGES
 from core.serializers import CamelCaseSerializer, PlanStateSerializer
+from plans.serializers import SubscriptionSerializer
 from users.models import Role
 
 
@@ -15,6 +16,7 @@ class ProfileSerializer(CamelCaseSerializer):
     role = serializers.ChoiceField(Role.values, source="profile.role")
     created_at = serializers.DateTimeField(source="profile.created_at")
     plan_state = PlanStateSerializer()
+    subscription = SubscriptionSerializer(allow_null=True)
 
 
 class ProfileUpdateSerializer(CamelCaseSerializer):

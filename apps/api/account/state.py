@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+from plans.entitlements import find_current_subscription
+from plans.models import Subscription
 from plans.plan_state import PlanState, get_plan_state
 from users.models import Profile
 
@@ -10,7 +12,8 @@ from users.models import Profile
 class AccountState:
     profile: Profile
     plan_state: PlanState
+    subscription: Subscription | None
 
 
 def get_account_state(profile: Profile) -> AccountState:
-    return AccountState(profile, get_plan_state(profile))
+    return AccountState(profile, get_plan_state(profile), find_current_subscription(profile))

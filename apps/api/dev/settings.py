@@ -4,7 +4,7 @@ from dev.defaults import STATE_DIRECTORY
 
 # isort: split
 from config.settings.base import *
-from config.settings.base import INSTALLED_APPS, MIDDLEWARE
+from config.settings.base import INSTALLED_APPS, MIDDLEWARE, RECEIPT_VERIFIERS
 from config.settings.environment import env
 
 SECRET_KEY = "development-only-key-that-production-settings-never-use"
@@ -22,6 +22,10 @@ CORS_EXPOSE_HEADERS = ["etag"]
 EMAIL_BACKEND = "dev.mail.OutboxBackend"
 EMAIL_OUTBOX_DIRECTORY = env.str("OUTBOX_DIRECTORY", default=str(STATE_DIRECTORY / "outbox"))
 DEFAULT_FROM_EMAIL = "Mizizi <no-reply@mizizi.test>"
+
+RECEIPT_VERIFIERS = {**RECEIPT_VERIFIERS, "apple": "dev.fake_store.verify_receipt"}
+PASSKEY_RP_ID = env.str("PASSKEY_RP_ID", default="localhost")
+PASSKEY_BROWSER_ORIGINS = env.list("PASSKEY_BROWSER_ORIGINS", default=["http://localhost:8081"])
 
 if env.bool("USE_FAKE_CLASSIFIER", default=False):
     PLANT_CLASSIFIER = "dev.fake_classifier.FakeClassifier"

@@ -36,3 +36,7 @@ PLAN_OFFERS = {
         product_id="mizizi.institution.monthly",
     ),
 }
+
+PLANS_BY_PRODUCT_ID = {
+    offer.product_id: offer.plan for offer in PLAN_OFFERS.values() if offer.product_id is not None
+}

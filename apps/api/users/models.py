@@ -85,3 +85,20 @@ class SignInCode(models.Model):
 
     def __str__(self) -> str:
         return f"Sign-in code {self.pk}"
+
+
+class Passkey(models.Model):
+    """A WebAuthn credential. `credential_id` is in base64url, as in the protocol's JSON."""
+
+    id = models.UUIDField(primary_key=True, default=uuid4, editable=False)
+    profile = models.ForeignKey(Profile, on_delete=models.CASCADE, related_name="passkeys")
+    credential_id = models.TextField(unique=True)
+    public_key = models.BinaryField()
+    # Stays 0 for a passkey that is synced between devices.
+    sign_count = models.PositiveBigIntegerField(default=0)
+    name = models.CharField(max_length=60, blank=True)
+    created_at = models.DateTimeField(auto_now_add=True)
+    last_used_at = models.DateTimeField(null=True, blank=True)
+
+    def __str__(self) -> str:
+        return str(self.id)

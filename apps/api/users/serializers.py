@@ -28,3 +28,26 @@ class CodeSerializer(CamelCaseSerializer):
 
 class CodeVerificationSerializer(CodeSerializer):
     code = CodeField()
+
+
+class PasskeySerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    name = serializers.CharField()
+    created_at = serializers.DateTimeField()
+    last_used_at = serializers.DateTimeField(allow_null=True)
+
+
+class PasskeyOptionsSerializer(CamelCaseSerializer):
+    public_key = serializers.DictField(help_text="The options, in WebAuthn's JSON form.")
+
+
+class PasskeyCredentialSerializer(CamelCaseSerializer):
+    credential = serializers.DictField(help_text="The credential, in WebAuthn's JSON form.")
+
+
+class PasskeyRegistrationSerializer(PasskeyCredentialSerializer):
+    name = serializers.CharField(max_length=60, allow_blank=True, default="")
+
+
+class PasskeyLoginSerializer(PasskeyCredentialSerializer):
+    language = serializers.ChoiceField(LANGUAGES, required=False)

@@ -6,6 +6,8 @@ from django.core import serializers
 from kombu.exceptions import OperationalError
 
 from account.tasks import erase_deleted_account, erase_deleted_accounts
+from dev.authenticator import SoftwareAuthenticator, register_passkey
+from dev.fake_store import build_fake_receipt
 from dev.testing import (
     create_client,
     create_profile,
@@ -57,8 +59,15 @@ def test_nothing_of_the_member_remains(
     api_client.post(f"{other_entry_url}/hide-author")
     api_client.post("/auth/code/request", {"email": EMAIL})
     admin_client.post(f"/admin/users/user/{profile.user_id}/change/", {"is_active": "on"})
+    authenticator = SoftwareAuthenticator()
+    register_passkey(api_client, authenticator)
+    receipt = build_fake_receipt(profile, purchase_id="store-purchase")
+    api_client.post("/subscriptions/verify", {"store": "apple", "receipt": receipt})
+    grant = {"email": EMAIL, "plan": "institution", "last_day": "2099-01-01", "note": "Invoice 7"}
+    admin_client.post("/admin/plans/plangrant/add/", grant)
     traces = [EMAIL, DISPLAY_NAME, QUESTION, "Unpublished title", "Report details"]
-    traces += [str(profile.id), str(profile.user_id)]
+    traces += [str(profile.id), str(profile.user_id), authenticator.credential_id]
+    traces += ["store-purchase", "Invoice 7", "2099-01-01"]
     assert [trace for trace in traces if trace in dump_database()] == traces
 
     api_client.delete("/me")

@@ -8,6 +8,8 @@ from config.settings.api import *
 from config.settings.environment import BASE_DIR, env
 from config.settings.jobs import *
 from config.settings.jobs import REDIS_KEY_PREFIX, REDIS_URL
+from config.settings.passkeys import *
+from config.settings.stores import *
 
 # Lets annotated code subscript generic Django classes, such as `ModelAdmin[User]`.
 django_stubs_ext.monkeypatch()

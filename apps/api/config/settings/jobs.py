@@ -44,6 +44,18 @@ CELERY_BEAT_SCHEDULE = {
         "task": "account.tasks.erase_deleted_accounts",
         "schedule": timedelta(hours=1),
     },
+    "refresh-expired-plans": {
+        "task": "plans.tasks.refresh_expired_plans",
+        "schedule": timedelta(minutes=1),
+    },
+    "recheck-google-subscriptions": {
+        "task": "plans.tasks.recheck_google_subscriptions",
+        "schedule": timedelta(minutes=10),
+    },
+    "purge-store-records": {
+        "task": "plans.tasks.purge_store_records",
+        "schedule": timedelta(hours=1),
+    },
     "purge-unlisted-scans": {
         "task": "scans.tasks.purge_unlisted_scans",
         "schedule": timedelta(hours=1),
