@@ -27,8 +27,12 @@ function withoutDocumentScanner(config: ExpoConfig): ExpoConfig {
 }
 
 export default function createReleaseConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const apiUrl = readApiUrl();
+  const baseConfig = createBaseConfig(projectRoot);
   return withoutDocumentScanner({
-    ...createBaseConfig(projectRoot),
-    extra: { apiUrl: readApiUrl() },
+    ...baseConfig,
+    // Passkeys belong to the API's domain, which serves the association file.
+    ios: { ...baseConfig.ios, associatedDomains: [`webcredentials:${new URL(apiUrl).hostname}`] },
+    extra: { apiUrl },
   });
 }

@@ -8,9 +8,13 @@ import { App } from '@/App';
 import type { AppServices } from '@/services';
 import { createDeviceServices } from '@/services/native/createDeviceServices';
 
+import { browserPasskeys } from './browser/browserPasskeys';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
 import { InMemoryServer } from './server/InMemoryServer';
 import { SIGN_IN_CODE } from './server/routes/auth';
+import { FakeStore } from './store/FakeStore';
+import { FakeStoreSheet, promptForOutcome } from './store/FakeStoreSheet';
+import { unsupportedPasskeys } from './unsupportedPasskeys';
 
 const API_PORT = 8000;
 const isBrowser = Platform.OS === 'web';
@@ -23,11 +27,13 @@ function getBundlerHost(): string {
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || `http://${getBundlerHost()}:${API_PORT}`;
 
+const deviceServices = createDeviceServices(apiUrl);
+
 const services: AppServices = {
-  ...createDeviceServices(apiUrl),
+  ...deviceServices,
   ...(isBrowser && createBrowserAdapters()),
-  billing: null,
-  passkeys: null,
+  billing: new FakeStore(deviceServices.keyValueStorage, promptForOutcome),
+  passkeys: isBrowser ? browserPasskeys : unsupportedPasskeys,
 };
 
 if (process.env.EXPO_PUBLIC_IN_MEMORY_SERVER) {
@@ -36,4 +42,9 @@ if (process.env.EXPO_PUBLIC_IN_MEMORY_SERVER) {
   console.info(`Using the in-memory server. Any address signs in with the code ${SIGN_IN_CODE}.`);
 }
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    <FakeStoreSheet />
+  </>
+));

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import type { Schemas } from '@/api';
 
 import type { ReplyKind } from './fixtures/messages';
+import { createEntry, type ServerEntry } from './fixtures/entries';
 import { createPlanState } from './fixtures/plans';
 import type { ScanKind } from './fixtures/scans';
 import type { ServerThread } from './routes/advisor';
@@ -10,11 +11,13 @@ import { HttpError } from './routing';
 
 export interface ServerAccount {
   profile: Schemas['Profile'];
+  passkeys: Schemas['Passkey'][];
   /** Newest first. */
   scans: Schemas['Scan'][];
   scansByIdempotencyKey: Map<string, Schemas['Scan']>;
   /** Most recently used first. */
   threads: ServerThread[];
+  hiddenAuthors: Schemas['Author'][];
 }
 
 /** The counters and lists of the in-memory server. Tests read and change them directly. */
@@ -25,21 +28,26 @@ export class ServerState {
   nextScanKinds: ScanKind[] = [];
   /** The kinds of the next replies. While it is empty, every reply is the canned answer. */
   nextReplyKinds: ReplyKind[] = [];
+  /** Newest first. */
+  entries: ServerEntry[] = [createEntry()];
 
   getOrCreateAccount(email: string): ServerAccount {
     const account = this.accountsByEmail.get(email) ?? {
       profile: {
         id: randomUUID(),
         email,
-        displayName: email.split('@')[0] ?? email,
+        displayName: 'Test member',
         language: 'en',
         role: 'user',
         createdAt: new Date().toISOString(),
         planState: createPlanState('trial'),
+        subscription: null,
       },
+      passkeys: [],
       scans: [],
       scansByIdempotencyKey: new Map(),
       threads: [],
+      hiddenAuthors: [],
     };
     this.accountsByEmail.set(email, account);
     return account;

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { useLiveEvents } from '@/events';
 import { useThreadSync } from '@/features/advisor';
 import { useCatalogDownload } from '@/features/guide';
+import { PasskeyOffer } from '@/features/passkeys';
+import { usePurchaseSync } from '@/features/plans';
 import { useScanSync } from '@/scans';
 import { useProfileRefresh } from '@/session';
-
-import { AccountRoot } from './routes/accountRoutes';
-import { CommunityRoot } from './routes/communityRoutes';
-import { PlansRoot } from './routes/plansRoutes';
 
 /** The work that continues while signed in, whichever screen is open. */
 export function SignedInRoot(): ReactElement {
@@ -16,12 +14,11 @@ export function SignedInRoot(): ReactElement {
   useScanSync();
   useThreadSync();
   useLiveEvents();
+  usePurchaseSync();
   useCatalogDownload();
   return (
     <>
-      <AccountRoot />
-      <CommunityRoot />
-      <PlansRoot />
+      <PasskeyOffer />
     </>
   );
 }

@@ -69,6 +69,6 @@ export interface AppServices {
   photos: PhotoService;
   connectivity: ConnectivityService;
   openDeviceSettings(): Promise<void>;
-  billing: BillingService | null;
-  passkeys: PasskeyService | null;
+  billing: BillingService;
+  passkeys: PasskeyService;
 }

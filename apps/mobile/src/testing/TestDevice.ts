@@ -3,6 +3,8 @@ import { Session } from '@/session';
 
 import { InMemoryServer } from '../../dev/server/InMemoryServer';
 import type { ServerAccount } from '../../dev/server/ServerState';
+import { FakeStore } from '../../dev/store/FakeStore';
+import { unsupportedPasskeys } from '../../dev/unsupportedPasskeys';
 import { MemoryDisk } from './MemoryDisk';
 import { TestNetwork } from './TestNetwork';
 import { TestSockets } from './TestSockets';
@@ -39,8 +41,8 @@ export class TestDevice {
       },
     },
     openDeviceSettings: jest.fn(async () => {}),
-    billing: null,
-    passkeys: null,
+    billing: new FakeStore(new MemoryDisk().keyValueStorage, async () => 'success'),
+    passkeys: unsupportedPasskeys,
   } satisfies AppServices;
 
   /** The server's record of the default user. */

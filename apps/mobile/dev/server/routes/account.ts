@@ -1,10 +1,18 @@
 import type { Schemas } from '@/api';
 
-import { createResponse, type Routes, type ServerRequest } from '../routing';
+import { createResponse, NO_CONTENT, type Routes, type ServerRequest } from '../routing';
 
 export const accountRoutes: Routes = {
   'GET /me': ({ account }) => createResponse(account.profile),
 
   'PATCH /me': ({ account, body }: ServerRequest<Schemas['PatchedProfileUpdateRequest']>) =>
     createResponse(Object.assign(account.profile, body)),
+
+  'DELETE /me': ({ state, account }) => {
+    state.accountsByEmail.delete(account.profile.email);
+    for (const [token, owner] of state.accountsByToken) {
+      if (owner === account) state.accountsByToken.delete(token);
+    }
+    return NO_CONTENT;
+  },
 };

@@ -6,6 +6,7 @@ import { catalogRoutes } from './catalog';
 import { communityRoutes } from './community';
 import { healthRoutes } from './health';
 import { mediaRoutes } from './media';
+import { passkeyRoutes } from './passkeys';
 import { planRoutes } from './plans';
 import { scanRoutes } from './scans';
 
@@ -17,6 +18,7 @@ export const ROUTES: Routes = {
   ...communityRoutes,
   ...healthRoutes,
   ...mediaRoutes,
+  ...passkeyRoutes,
   ...planRoutes,
   ...scanRoutes,
 };

@@ -1,29 +1,21 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components';
+import { DeleteAccountScreen, YourDataScreen } from '@/features/account';
+import { PasskeysScreen } from '@/features/passkeys';
 
 import { RootStack } from '../rootStack';
 
-export type AccountParamList = Record<never, never>;
+export { AccountScreen as AccountTab } from '@/features/account';
+export { PasskeySignInButton as PasskeySignInSlot } from '@/features/passkeys';
 
-export function AccountTab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen isTab title={t('tabs.account')}>
-      {null}
-    </Screen>
-  );
-}
+export type AccountParamList = {
+  Passkeys: undefined;
+  YourData: undefined;
+  DeleteAccount: undefined;
+};
 
-export const accountScreens = <RootStack.Group>{null}</RootStack.Group>;
-
-/** Mounted once while signed in, whichever screen is open. */
-export function AccountRoot(): ReactElement | null {
-  return null;
-}
-
-/** Shown on Sign-in, above the e-mail field. */
-export function PasskeySignInSlot(): ReactElement | null {
-  return null;
-}
+export const accountScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
+    <RootStack.Screen name="YourData" component={YourDataScreen} />
+    <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </RootStack.Group>
+);

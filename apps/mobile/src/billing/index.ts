@@ -1,0 +1,3 @@
+export { ManageSubscriptionButton } from './ManageSubscriptionButton';
+export { STORE_NAMES } from './stores';
+export { usePlanTerm } from './usePlanTerm';

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ManageSubscriptionButton, usePlanTerm } from '@/billing';
+import { Button, Card, Notice, Text } from '@/components';
+import { useFormatters } from '@/i18n';
+import { useProfile } from '@/session';
+
+import { UsageMeter } from './UsageMeter';
+
+export function PlanSummaryCard(): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const { planState, subscription } = useProfile();
+  const term = usePlanTerm();
+
+  const { plan, scans, queries, periodResetsAt } = planState;
+  const isFairUse = plan === 'institution';
+  const hasVisibleLimit = !isFairUse || scans.remaining === 0 || queries.remaining === 0;
+  const isInGrace = subscription?.status === 'grace';
+
+  return (
+    <Card>
+      <View>
+        <Text variant="labelSmall" color="brand">
+          {t('plan.title')}
+        </Text>
+        <Text role="heading" variant="title">
+          {t(`common:plans.${plan}`)}
+        </Text>
+        {term && !isInGrace && (
+          <Text variant="bodySmall" color="textSecondary">
+            {term}
+          </Text>
+        )}
+      </View>
+      {term && isInGrace && (
+        <Notice severity="warning" message={term}>
+          <ManageSubscriptionButton store={subscription.store} />
+        </Notice>
+      )}
+      <UsageMeter label={t('plan.scans')} quota={scans} isFairUse={isFairUse} />
+      <UsageMeter label={t('plan.queries')} quota={queries} isFairUse={isFairUse} />
+      {periodResetsAt && hasVisibleLimit && (
+        <Text variant="caption" color="textSecondary">
+          {t('plan.resets', { date: formatDate(periodResetsAt) })}
+        </Text>
+      )}
+      <Button
+        variant={plan === 'trial' ? 'filled' : 'tinted'}
+        label={t('plan.open')}
+        onPress={() => navigation.navigate('Plans')}
+      />
+    </Card>
+  );
+}

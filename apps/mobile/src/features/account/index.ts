@@ -1,0 +1,3 @@
+export { AccountScreen } from './AccountScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { YourDataScreen } from './YourDataScreen';

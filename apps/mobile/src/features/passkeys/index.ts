@@ -1,0 +1,3 @@
+export { PasskeyOffer } from './PasskeyOffer';
+export { PasskeySignInButton } from './PasskeySignInButton';
+export { PasskeysScreen } from './PasskeysScreen';

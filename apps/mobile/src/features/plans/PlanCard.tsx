@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, BulletList, Card, Text } from '@/components';
+import { colors, spacing } from '@/theme';
+
+import type { PlanOffer } from './planQueries';
+
+interface PlanCardProps {
+  offer: PlanOffer;
+  isCurrent: boolean;
+  price: ReactNode;
+  children: ReactNode;
+}
+
+export function PlanCard({ offer, isCurrent, price, children }: PlanCardProps): ReactElement {
+  const { t } = useTranslation(['plans', 'common']);
+  const { plan, scanLimit, queryLimit, periodDays, isFairUse } = offer;
+
+  const limits = isFairUse
+    ? [t('features.unlimited')]
+    : [t('features.scans', { limit: scanLimit }), t('features.queries', { limit: queryLimit })];
+  const features = [...limits, t(plan === 'trial' ? 'features.guide' : 'features.submissions')];
+  const periodNote = isFairUse ? 'notes.fairUse' : 'notes.period';
+
+  return (
+    <Card style={isCurrent && styles.current}>
+      <View>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="title">
+            {t(`common:plans.${plan}`)}
+          </Text>
+          {isCurrent && <Badge tone="solid" icon="checkmark" label={t('current')} />}
+        </View>
+        <Text variant="bodySmall" color="textSecondary">
+          {t(`audience.${plan}`)}
+        </Text>
+      </View>
+      {price}
+      <BulletList icon="checkmark" items={features} />
+      <Text variant="caption" color="textSecondary">
+        {periodDays ? t(periodNote, { periodDays, scanLimit, queryLimit }) : t('notes.trial')}
+      </Text>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  current: { borderColor: colors.brand },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,3 @@
+export { PlansScreen } from './PlansScreen';
+export type { ReachedLimit } from './ReachedLimitNotice';
+export { usePurchaseSync } from './usePurchaseSync';
