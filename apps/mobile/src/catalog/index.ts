@@ -1,2 +1,3 @@
 export type { Catalog } from './catalogStorage';
 export { useCatalog } from './useCatalog';
+export { buildSearchIndex, type PlantMatch, searchPlants } from './searchPlants';

@@ -10,9 +10,9 @@ export function formatCitations(sourceNumbers: readonly number[]): string {
 
 /** Sets source numbers such as "[2]" in small green type, so that none is read as an amount. */
 export function styleCitations(text: string): ReactNode[] {
-  // The no-break space keeps a source number on the line of the word before it.
+  // The no-break space keeps a source number or French punctuation with the word before it.
   return text
-    .replace(/ (?=\[\d)/g, '\u00A0')
+    .replace(/ (?=\[\d|[:;?!])/g, '\u00A0')
     .split(CITATION_PATTERN)
     .map((part, index) =>
       index % 2 === 0 ? (

@@ -26,6 +26,8 @@ interface MediaImageProps {
   /** Omit it when the surrounding control names the image. */
   label?: string;
   resizeMode?: 'cover' | 'contain';
+  /** Shown while the image downloads. */
+  placeholder?: ReactNode;
   /** Shown when the image cannot be loaded. */
   fallback?: ReactNode;
   /** Must fix the size, so that the layout does not shift when the image loads. */
@@ -36,6 +38,7 @@ export function MediaImage({
   path,
   label,
   resizeMode = 'cover',
+  placeholder,
   fallback = <Icon name="image-outline" size={24} color="controlOutline" />,
   style,
 }: MediaImageProps): ReactElement {
@@ -57,7 +60,7 @@ export function MediaImage({
           style={styles.image}
         />
       )}
-      {!source && isError && fallback}
+      {!source && (isError ? fallback : placeholder)}
     </View>
   );
 }

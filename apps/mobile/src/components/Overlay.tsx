@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Easing, Modal, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
 import { useReducedMotion } from './useReducedMotion';
+
+const ENTRY_DURATION_MS = 220;
+const ENTRY_DISTANCE = 48;
 
 interface OverlayProps {
   isVisible: boolean;
@@ -15,27 +18,51 @@ interface OverlayProps {
 }
 
 /** The modal and scrim beneath dialogs and sheets. Each has its own labelled close button. */
-export function Overlay({ isVisible, onClose, placement, children }: OverlayProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function Overlay({ isVisible, ...modalProps }: OverlayProps): ReactElement | null {
   const isMotionReduced = useReducedMotion();
+  return isVisible ? <OpenOverlay isMotionReduced={isMotionReduced} {...modalProps} /> : null;
+}
+
+/**
+ * Animates its own entry and closes at once: iOS cannot present a modal while another is being
+ * dismissed, and a sheet's action often opens a dialog.
+ */
+function OpenOverlay({
+  onClose,
+  placement,
+  isMotionReduced,
+  children,
+}: Omit<OverlayProps, 'isVisible'> & { isMotionReduced: boolean }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [progress] = useState(() => new Animated.Value(isMotionReduced ? 1 : 0));
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [ENTRY_DISTANCE, 0] });
+
+  useEffect(() => {
+    const animation = Animated.timing(progress, {
+      toValue: 1,
+      duration: ENTRY_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.container,
-          { justifyContent: placement, paddingTop: insets.top + spacing.xl },
-        ]}
-      >
-        {children}
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Animated.View style={[styles.scrim, { opacity: progress }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View
+          style={[
+            styles.container,
+            { justifyContent: placement, paddingTop: insets.top + spacing.xl },
+            { transform: [{ translateY }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -43,5 +70,6 @@ export function Overlay({ isVisible, onClose, placement, children }: OverlayProp
 
 const styles = StyleSheet.create({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  dismissArea: { flex: 1 },
   container: { flex: 1, pointerEvents: 'box-none' },
 });

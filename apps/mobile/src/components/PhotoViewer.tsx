@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
@@ -65,6 +65,7 @@ export function PhotoViewer({
           path={photo.url}
           label={t('photo.label')}
           resizeMode="contain"
+          placeholder={<ActivityIndicator color={colors.onBackdrop} />}
           style={styles.photo}
         />
         {credit ? (

@@ -12,6 +12,7 @@ export interface ScreenHeaderProps {
   title?: string;
   /** True for a plant name or user text, which the pixel face may lack letters for. */
   isTitleDynamic?: boolean;
+  titleLineCount?: number;
   leading?: 'back' | 'close' | 'none';
   /** Replaces `navigation.goBack`. */
   onBack?: () => void;
@@ -23,6 +24,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   isTitleDynamic = false,
+  titleLineCount = 2,
   leading = 'back',
   onBack,
   headerLeft,
@@ -44,7 +46,7 @@ export function ScreenHeader({
           role="heading"
           variant={isTitleDynamic ? 'heading' : 'screenTitle'}
           align="center"
-          numberOfLines={2}
+          numberOfLines={titleLineCount}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >

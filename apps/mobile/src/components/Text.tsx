@@ -20,13 +20,14 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const isBold = typography[variant].fontFamily !== fonts.regular;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
-        isItalic && { fontFamily: fonts.italic },
+        isItalic && { fontFamily: isBold ? fonts.boldItalic : fonts.italic },
         style,
       ]}
       {...textProps}

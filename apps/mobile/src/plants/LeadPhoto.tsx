@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import {
   formatCredit,
@@ -38,6 +38,7 @@ export function LeadPhoto({ photo, isWide = false }: LeadPhotoProps): ReactEleme
         <MediaImage
           path={photo.url}
           label={t('common:photo.label')}
+          placeholder={<ActivityIndicator color={colors.brand} />}
           fallback={<Placeholder caption={t('photo.unavailable')} />}
           style={[styles.frame, isWide && styles.wide]}
         />

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text, ToxicityBadge } from '@/components';
+import { CitedText, Text, ToxicityBadge } from '@/components';
 import type { Language } from '@/i18n';
 import { spacing } from '@/theme';
 
@@ -41,7 +41,7 @@ export function PlantHeading({ plant, language, badges }: PlantHeadingProps): Re
         <ToxicityBadge toxicity={plant.toxicity} />
         {badges}
       </View>
-      <Text>{plant.summary}</Text>
+      <CitedText>{plant.summary}</CitedText>
     </View>
   );
 }

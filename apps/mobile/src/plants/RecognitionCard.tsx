@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, PhotoStrip, Text } from '@/components';
+import { Card, CitedText, PhotoStrip, Text } from '@/components';
 
 import { RelatedPlant } from './RelatedPlant';
 import type { Plant } from './types';
@@ -18,12 +18,12 @@ export function RecognitionCard({ plant, isScanResult }: RecognitionCardProps): 
   return (
     <Card icon="eye-outline" title={t(isScanResult ? 'match.title' : 'sections.recognition')}>
       {isScanResult && (
-        <Text variant="label" color="brand">
+        <Text variant="labelSmall" color="brand">
           {t('match.request')}
         </Text>
       )}
       <PhotoStrip photos={plant.referencePhotos} size={PHOTO_SIZE} />
-      <Text>{plant.features}</Text>
+      <CitedText>{plant.features}</CitedText>
       {plant.species.length > 0 && (
         <Text role="heading" variant="label">
           {t('species')}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, ToxicityBadge } from '@/components';
+import { CitedText, Icon, Touchable, ToxicityBadge } from '@/components';
 import { colors, radii, spacing } from '@/theme';
 
 import { PlantName } from './PlantName';
@@ -31,7 +31,7 @@ export function RelatedPlant({
         {plantId ? <Icon name="chevron-forward" size={18} color="controlOutline" /> : null}
       </View>
       <ToxicityBadge toxicity={toxicity ?? 'not_documented'} />
-      {difference ? <Text>{difference}</Text> : null}
+      {difference ? <CitedText>{difference}</CitedText> : null}
     </>
   );
 

@@ -2,6 +2,7 @@ import { Jersey15_400Regular } from '@expo-google-fonts/jersey-15/400Regular';
 import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
 import { Nunito_500Medium_Italic } from '@expo-google-fonts/nunito/500Medium_Italic';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_700Bold_Italic } from '@expo-google-fonts/nunito/700Bold_Italic';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 
@@ -11,6 +12,7 @@ export const fontAssets = {
   Nunito_500Medium,
   Nunito_500Medium_Italic,
   Nunito_700Bold,
+  Nunito_700Bold_Italic,
   Nunito_800ExtraBold,
   ...Ionicons.font,
 };
@@ -20,6 +22,7 @@ export const fonts = {
   regular: 'Nunito_500Medium',
   italic: 'Nunito_500Medium_Italic',
   bold: 'Nunito_700Bold',
+  boldItalic: 'Nunito_700Bold_Italic',
   extraBold: 'Nunito_800ExtraBold',
 } as const;
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { PlantMatch } from '@/catalog';
 import { Notice } from '@/components';
-
-import type { PlantMatch } from './searchPlants';
 
 /** `matches` must be unfiltered, so that a filter cannot hide a poisonous namesake. */
 export function SearchNotices({

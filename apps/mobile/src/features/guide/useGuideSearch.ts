@@ -1,12 +1,11 @@
 import { useDeferredValue, useMemo } from 'react';
 
-import type { Catalog } from '@/catalog';
+import { buildSearchIndex, type Catalog, type PlantMatch, searchPlants } from '@/catalog';
 import { sortByText } from '@/i18n';
 import type { Plant } from '@/plants';
 
 import { filterTerms, type Term } from './filterTerms';
 import type { GuideFilter } from './GuideFilters';
-import { buildSearchIndex, type PlantMatch, searchPlants } from './searchPlants';
 
 const MIN_SUGGESTION_QUERY_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 3;

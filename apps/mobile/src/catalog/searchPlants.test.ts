@@ -42,6 +42,15 @@ test('an empty query lists every plant alphabetically', () => {
   ]);
 });
 
+test('a plant with only a scientific name is listed last', () => {
+  const plants = [
+    createPlant('Agathosma betulina', 'Agathosma betulina', []),
+    createPlant('Mlonge', 'Moringa oleifera', []),
+  ];
+
+  expect(buildSearchIndex(plants).at(-1)?.plant.commonName).toBe('Agathosma betulina');
+});
+
 test.each([
   ['a local name', 'mwarobaini', 'Neem'],
   ['upper case and spaces', '  MWAROBAINI ', 'Neem'],

@@ -33,9 +33,22 @@ function parseTerm(text: string): SearchTerm {
   return { words, letters: words.join('') };
 }
 
-/** Returns the plants in alphabetical order, with every name normalized once. */
+/** False when the catalog has no name in its language and displays the scientific name. */
+function hasLocalDisplayName({ commonName, scientificName, localNames }: Plant): boolean {
+  const names = Object.values(localNames).flat();
+  return (
+    commonName !== scientificName ||
+    names.some((name) => name.toLowerCase() === commonName.toLowerCase())
+  );
+}
+
+/** Orders the plants alphabetically, those with a local name first, and normalizes each name. */
 export function buildSearchIndex(plants: readonly Plant[]): IndexedPlant[] {
-  return sortByText(plants, (plant) => plant.commonName).map((plant) => ({
+  const sortedPlants = sortByText(plants, (plant) => plant.commonName);
+  return [
+    ...sortedPlants.filter(hasLocalDisplayName),
+    ...sortedPlants.filter((plant) => !hasLocalDisplayName(plant)),
+  ].map((plant) => ({
     plant,
     names: [
       plant.commonName,
