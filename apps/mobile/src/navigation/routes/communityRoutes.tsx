@@ -1,24 +1,31 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components';
+import type { Schemas } from '@/api';
+import {
+  EntryScreen,
+  HiddenAuthorsScreen,
+  ModerationQueueScreen,
+  MySubmissionsScreen,
+  SubmitScreen,
+} from '@/features/community';
 
 import { RootStack } from '../rootStack';
 
-export type CommunityParamList = Record<never, never>;
+export { CommunityScreen as CommunityTab } from '@/features/community';
 
-export function CommunityTab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen isTab title={t('tabs.community')}>
-      {null}
-    </Screen>
-  );
-}
+export type CommunityParamList = {
+  Entry: { entryId: string };
+  /** With `entry`, the form edits that entry. */
+  Submit: { entry: Schemas['Entry'] } | undefined;
+  MySubmissions: undefined;
+  HiddenAuthors: undefined;
+  ModerationQueue: undefined;
+};
 
-export const communityScreens = <RootStack.Group>{null}</RootStack.Group>;
-
-/** Mounted once while signed in, whichever screen is open. */
-export function CommunityRoot(): ReactElement | null {
-  return null;
-}
+export const communityScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Entry" component={EntryScreen} />
+    <RootStack.Screen name="Submit" component={SubmitScreen} />
+    <RootStack.Screen name="MySubmissions" component={MySubmissionsScreen} />
+    <RootStack.Screen name="HiddenAuthors" component={HiddenAuthorsScreen} />
+    <RootStack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+  </RootStack.Group>
+);

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components';
+import { spacing } from '@/theme';
+
+import type { Entry } from './entry';
+import { EntryBadges } from './EntryBadges';
+import { useByline } from './useByline';
+
+export function EntryHeading({ entry }: { entry: Entry }): ReactElement {
+  const byline = useByline(entry);
+  return (
+    <View style={styles.heading}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="title">
+          {entry.title}
+        </Text>
+        <Text color="textMedium" isItalic>
+          {entry.plantName}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {byline}
+        </Text>
+      </View>
+      <EntryBadges entry={entry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { gap: spacing.md }, texts: { gap: spacing.xxs } });

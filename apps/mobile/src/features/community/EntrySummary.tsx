@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getMediaPath } from '@/api';
+import { Icon, MediaImage, Text } from '@/components';
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { type Entry, ENTRY_TYPE_ICONS } from './entry';
+
+/** The thumbnail, title and plant of an entry in a list. */
+export function EntrySummary({ entry, caption }: { entry: Entry; caption: string }): ReactElement {
+  const [photoKey] = entry.photoKeys;
+  const icon = <Icon name={ENTRY_TYPE_ICONS[entry.type]} size={30} color="controlOutline" />;
+  return (
+    <View style={styles.row}>
+      {photoKey ? (
+        <MediaImage
+          path={getMediaPath(photoKey, 'thumbnail')}
+          fallback={icon}
+          style={styles.tile}
+        />
+      ) : (
+        <View style={styles.tile}>{icon}</View>
+      )}
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={2}>
+          {entry.title}
+        </Text>
+        <Text variant="bodySmall" color="textMedium" isItalic numberOfLines={1}>
+          {entry.plantName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  tile: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.brandTint,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+});

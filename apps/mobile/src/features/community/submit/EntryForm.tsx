@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { Controller, FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { hasErrorCode } from '@/api';
+import { Button, Notice, SegmentedControl, Text } from '@/components';
+import { useErrorMessages } from '@/i18n';
+import { spacing } from '@/theme';
+
+import { ENTRY_TYPES } from '../entry';
+import { ConsentField } from './ConsentField';
+import type { Draft } from './draft';
+import type { DraftStore } from './DraftStore';
+import { DraftTextField } from './DraftTextField';
+import { LanguageField } from './LanguageField';
+import { PhotoField } from './PhotoField';
+import { PlantNameField } from './PlantNameField';
+import { useDraftForm } from './useDraftForm';
+import { useSubmission } from './useSubmission';
+
+interface EntryFormProps {
+  store: DraftStore;
+  initialDraft: Draft;
+  entryId?: string;
+  onSent: () => void;
+}
+
+export function EntryForm({ store, initialDraft, entryId, onSent }: EntryFormProps): ReactElement {
+  const { t } = useTranslation(['community', 'common']);
+  const { getErrorMessage } = useErrorMessages();
+  const { form, storageError } = useDraftForm(store, initialDraft);
+  const submission = useSubmission(form, store, entryId);
+  const { error, isPending } = submission;
+
+  function submitForm(): void {
+    // The form focuses its first invalid field, which scrolls into view only if it had no focus.
+    Keyboard.dismiss();
+    void form.handleSubmit((draft) => submission.mutate(draft, { onSuccess: onSent }))();
+  }
+
+  return (
+    <FormProvider {...form}>
+      {storageError !== null && <Notice severity="error" message={getErrorMessage(storageError)} />}
+      <View style={[styles.fields, isPending && styles.locked]}>
+        <Controller
+          name="type"
+          control={form.control}
+          render={({ field }) => (
+            <SegmentedControl
+              options={ENTRY_TYPES.map((type) => ({ value: type, label: t(`types.${type}`) }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <PlantNameField />
+        <DraftTextField name="title" />
+        <DraftTextField name="uses" multiline />
+        <DraftTextField name="preparation" multiline />
+        <DraftTextField name="cautions" multiline />
+        <LanguageField />
+        <PhotoField store={store} sendStatus={submission.status} />
+        <ConsentField />
+      </View>
+      {error && (
+        <Notice
+          severity="error"
+          title={t('submit.failed')}
+          message={hasErrorCode(error, 'conflict') ? t('submit.conflict') : getErrorMessage(error)}
+        />
+      )}
+      <Button
+        icon={error ? 'refresh' : 'paper-plane-outline'}
+        label={error ? t('common:actions.retry') : t('submit.send')}
+        isBusy={isPending}
+        onPress={submitForm}
+      />
+      <Text variant="bodySmall" color="textSecondary" align="center">
+        {t('submit.footnote')}
+      </Text>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.gutter },
+  locked: { pointerEvents: 'none' },
+});
