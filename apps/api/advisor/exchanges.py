@@ -1,5 +1,6 @@
 """Reads a thread into an advisor request, and stores a question with its reply."""
 
+import re
 from dataclasses import asdict, dataclass
 from typing import cast
 from uuid import UUID
@@ -12,6 +13,9 @@ from advisor.replies import IllustratedReply
 from core.languages import Language
 from scans.services import find_last_identified_plant
 from users.models import Profile
+
+# French puts a no-break space before a question mark.
+BREAKING_WHITESPACE = re.compile(r"[^\S\u00a0\u202f]+")
 
 
 @dataclass(frozen=True)
@@ -77,5 +81,6 @@ def store_exchange(
 
 
 def build_title(first_question: str) -> str:
+    line = BREAKING_WHITESPACE.sub(" ", first_question.strip())
     # Truncator does not count combining accents, which the column's length does.
-    return Truncator(" ".join(first_question.split())).chars(MAX_TITLE_LENGTH)[:MAX_TITLE_LENGTH]
+    return Truncator(line).chars(MAX_TITLE_LENGTH)[:MAX_TITLE_LENGTH]

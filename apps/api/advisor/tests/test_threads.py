@@ -66,3 +66,7 @@ def test_generated_title_fits_its_column_on_one_line(question):
 
     assert len(title) <= 60
     assert "\n" not in title
+
+
+def test_generated_title_keeps_no_break_spaces():
+    assert build_title("Et le neem\u00a0?") == "Et le neem\u00a0?"
