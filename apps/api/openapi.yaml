@@ -19,6 +19,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code/verify:
     post:
       operationId: verifyCode
@@ -39,6 +45,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/passkey/login:
     post:
       operationId: logInWithPasskey
@@ -59,6 +71,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Session'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/passkey/login/options:
     post:
       operationId: createPasskeyLoginOptions
@@ -71,6 +89,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/PasskeyOptions'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/passkey/register:
     post:
       operationId: registerPasskey
@@ -91,6 +115,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Passkey'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/passkey/register/options:
     post:
       operationId: createPasskeyRegistrationOptions
@@ -105,6 +135,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/PasskeyOptions'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/signout:
     post:
       operationId: signOut
@@ -116,6 +152,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /catalog:
     get:
       operationId: getCatalog
@@ -146,6 +188,12 @@ paths:
           description: ''
         '304':
           description: '`If-None-Match` holds the current ETag.'
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /community:
     get:
       operationId: listEntries
@@ -195,11 +243,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedEntryList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
     post:
       operationId: submitEntry
       description: Submits an entry for moderation. Needs a paid plan.
@@ -228,6 +276,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Entry'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /community/{id}:
     get:
       operationId: getEntry
@@ -249,6 +303,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/EntryDetail'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     put:
       operationId: editEntry
       description: Replaces a pending or rejected entry, which becomes pending.
@@ -276,6 +336,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Entry'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteEntry
       description: Deletes or withdraws the caller's entry.
@@ -293,6 +359,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /community/{id}/hide-author:
     post:
       operationId: hideAuthor
@@ -311,6 +383,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /community/{id}/report:
     post:
       operationId: reportEntry
@@ -336,6 +414,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /community/hidden-authors:
     get:
       operationId: listHiddenAuthors
@@ -359,11 +443,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedHiddenAuthorList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
   /community/hidden-authors/{id}:
     delete:
       operationId: unhideAuthor
@@ -382,6 +466,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /community/mine:
     get:
       operationId: listOwnEntries
@@ -405,11 +495,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedEntryList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
   /health/live:
     get:
       operationId: checkLiveness
@@ -420,6 +510,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health/ready:
     get:
       operationId: checkReadiness
@@ -429,6 +525,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getProfile
@@ -443,6 +545,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     patch:
       operationId: updateProfile
       tags:
@@ -461,6 +569,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteAccount
       description: Signs out every device, releases the e-mail address and erases
@@ -472,6 +586,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/passkeys:
     get:
       operationId: listPasskeys
@@ -488,6 +608,12 @@ paths:
                 items:
                   $ref: '#/components/schemas/Passkey'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/passkeys/{id}:
     delete:
       operationId: deletePasskey
@@ -505,6 +631,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /media:
     post:
       operationId: uploadImage
@@ -527,6 +659,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/UploadedImage'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /media/{key}:
     get:
       operationId: getImage
@@ -561,6 +699,12 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation:
     get:
       operationId: listModerationQueue
@@ -584,11 +728,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedQueuedEntryList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
   /moderation/{id}/approve:
     post:
       operationId: approveEntry
@@ -618,6 +762,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Entry'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/{id}/reject:
     post:
       operationId: rejectEntry
@@ -647,6 +797,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Entry'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /moderation/{id}/remove:
     post:
       operationId: removeEntry
@@ -676,6 +832,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Entry'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /plans:
     get:
       operationId: listPlans
@@ -692,6 +854,12 @@ paths:
                 items:
                   $ref: '#/components/schemas/PlanOffer'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /scans:
     get:
       operationId: listScans
@@ -715,11 +883,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedScanList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
     post:
       operationId: createScan
       description: Identifies a photo. Only an identified or uncertain scan uses quota.
@@ -748,6 +916,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/ScanResponse'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /scans/{id}:
     get:
       operationId: getScan
@@ -769,6 +943,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Scan'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteScan
       parameters:
@@ -785,6 +965,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /subscriptions/verify:
     post:
       operationId: verifyReceipt
@@ -807,6 +993,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Profile'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /threads:
     get:
       operationId: listThreads
@@ -830,11 +1022,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedThreadList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
     post:
       operationId: createThread
       description: Creates an empty thread. Its first question becomes its title.
@@ -854,6 +1046,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Thread'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /threads/{id}:
     get:
       operationId: getThread
@@ -875,6 +1073,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Thread'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     patch:
       operationId: updateThread
       description: Renames the thread, or changes the plant that it is attached to.
@@ -901,6 +1105,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Thread'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteThread
       parameters:
@@ -917,6 +1127,12 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /threads/{id}/messages:
     get:
       operationId: listMessages
@@ -946,11 +1162,11 @@ paths:
                 $ref: '#/components/schemas/PaginatedMessageList'
           description: ''
         default:
+          description: An error.
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: An error.
     post:
       operationId: askQuestion
       description: Answers a question. An emergency is answered even at zero quota,
@@ -986,6 +1202,12 @@ paths:
               schema:
                 $ref: '#/components/schemas/Exchange'
           description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     ApprovalRequest:

@@ -3,7 +3,6 @@
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.utils import OpenApiResponse
 
 from core.serializers import ErrorSerializer
 
@@ -11,8 +10,12 @@ from core.serializers import ErrorSerializer
 class ApiSchema(AutoSchema):
     """Adds the error shape to every operation."""
 
-    def get_response_serializers(self) -> Any:
-        responses: Any = super().get_response_serializers()
-        if not isinstance(responses, dict):
-            responses = {200: responses}
-        return {**responses, "default": OpenApiResponse(ErrorSerializer, "An error.")}
+    def get_operation(self, *arguments: Any, **options: Any) -> dict[str, Any] | None:
+        operation = super().get_operation(*arguments, **options)
+        if operation is not None:
+            error_schema = self.resolve_serializer(ErrorSerializer, "response").ref
+            operation["responses"]["default"] = {
+                "description": "An error.",
+                "content": {"application/json": {"schema": error_schema}},
+            }
+        return operation
