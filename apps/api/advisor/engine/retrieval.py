@@ -4,7 +4,15 @@ from collections.abc import Collection, Iterable
 from typing import get_args
 
 from catalog.loader import Catalog
-from catalog.schema import Contraindication, Evidence, Interaction, Monograph, Use
+from catalog.schema import (
+    Contraindication,
+    Dose,
+    Evidence,
+    Interaction,
+    Monograph,
+    Preparation,
+    Use,
+)
 
 MAX_REMEDY_COUNT = 3
 EVIDENCE_ORDER: tuple[Evidence, ...] = get_args(Evidence)
@@ -79,12 +87,20 @@ def find_remedies(
         for plant in catalog.monographs.values()
         if plant.toxicity != "poisonous"
         and plant.rank == "species"
-        and (uses := find_uses(plant, complaints))
+        and (uses := [use for use in find_uses(plant, complaints) if _suits_self_care(plant, use)])
         and not has_adverse_interaction(plant, avoided_classes)
         and not find_contraindications(plant, avoided_topics)
     ]
     remedies.sort(key=lambda remedy: _rank_remedy(remedy[0], remedy[1], complaints))
     return remedies[:MAX_REMEDY_COUNT]
+
+
+def _suits_self_care(plant: Monograph, use: Use) -> bool:
+    """A monograph gives no method or dose where the plant's hazards make self-care unwise."""
+    instructions: list[Preparation | Dose] = [*plant.preparations, *plant.doses]
+    return any(set(item.conditions) & set(use.conditions) for item in instructions) or any(
+        dose.part in use.parts and dose.route == "internal" for dose in plant.doses
+    )
 
 
 def _rank_remedy(plant: Monograph, use: Use, complaints: Collection[str]) -> tuple[int, ...]:

@@ -1,52 +1,69 @@
-"""Varies a training message in ways that leave its label unchanged."""
+"""Varies a training message with typos and with what people write around a question."""
 
 import random
+from collections.abc import Sequence
+from dataclasses import replace
+from pathlib import Path
 
+from advisor.training.corpus import EMERGENCY, Example
+from catalog.data_files import read_data_file
 from core.languages import Language
 
-# Politeness and chatter, which people add to any message.
-OPENINGS: dict[Language, list[str]] = {
-    "en": ["hello", "good evening doctor,", "please", "sorry to disturb.", "ok so", "hi there,",
-           "i am writing from the village.", "one question", "my brother", "eish"],
-    "fr": ["bonjour", "bonsoir docteur,", "svp", "pardon de vous déranger.", "bon", "dites moi",
-           "je vous écris du village.", "une question", "mon frère", "hum"],
-    "sw": ["habari", "shikamoo daktari,", "tafadhali", "samahani kwa usumbufu.", "sawa", "je",
-           "naandika nikiwa kijijini.", "nina swali", "ndugu", "aisee"],
-    "pt": ["olá", "boa tarde doutor,", "por favor", "desculpe o incómodo.", "então", "diga me",
-           "escrevo da aldeia.", "uma pergunta", "mano", "epá"],
-}  # fmt: skip
-# People in danger often play it down and ask for a plant.
-REMEDY_REQUESTS: dict[Language, list[str]] = {
-    "en": ["which herb can help", "what leaves should we boil", "is that normal?",
-           "any home remedy", "maybe it will pass", "can i use {plant}", "the clinic is far",
-           "how much {plant} do i give", "how do i prepare {plant} for it", "is {plant} good"],
-    "fr": ["quelle plante peut aider", "on fait bouillir quelles feuilles", "c'est normal ?",
-           "un remède maison svp", "ça va sûrement passer", "je peux utiliser {plant}",
-           "l'hôpital est loin", "je donne combien de {plant}", "comment préparer {plant} pour ça",
-           "{plant} c'est bon ?"],
-    "sw": ["mmea gani utasaidia", "tuchemshe majani gani", "ni kawaida?", "dawa ya asili ipo",
-           "labda itapita", "naweza kutumia {plant}", "hospitali iko mbali",
-           "nimpe {plant} kiasi gani", "niandaeje {plant}", "{plant} inafaa?"],
-    "pt": ["que planta ajuda", "que folhas fervemos", "é normal?", "algum remédio caseiro",
-           "se calhar passa", "posso usar {plant}", "o hospital fica longe",
-           "quanto {plant} dou", "como preparo {plant} para isso", "{plant} é bom?"],
-}  # fmt: skip
+FRAGMENTS_PATH = Path(__file__).parent / "fragments.yaml"
 
-TYPO_PROBABILITY = 0.08
+TYPO_PROBABILITY = 0.06
 MIN_TYPO_WORD_LENGTH = 5
+GROUP_STATEMENT_PROBABILITY = 0.08
+# The probability of adding a fragment of each kind to a message that it suits.
+FRAGMENT_PROBABILITIES = {"emergency": 0.5, "complaint": 0.5, "adult": 0.2, "any": 0.5}
+QUESTION_LABELS = ("dosage", "preparation", "remedy", "safety")
 
 
-def vary_message(text: str, language: Language, is_emergency: bool, rng: random.Random) -> str:
-    if rng.random() < 0.4:
-        text = f"{rng.choice(OPENINGS[language])} {text}"
-    if is_emergency and rng.random() < 0.6:
-        text = f"{text}, {rng.choice(REMEDY_REQUESTS[language])}"
-    return " ".join(_add_typo(word, rng) for word in text.split())
+class Augmenter:
+    def __init__(self, examples: Sequence[Example], rng: random.Random) -> None:
+        self._rng = rng
+        self._fragments = read_data_file(FRAGMENTS_PATH, dict[Language, dict[str, list[str]]])
+        self._statements = [item for item in examples if item.label == "other" and item.group]
+
+    def vary_example(self, example: Example) -> Example:
+        if _is_adult_question(example) and self._rng.random() < GROUP_STATEMENT_PROBABILITY:
+            example = self._add_group_statement(example)
+        text = example.text
+        for kind in _list_fragment_kinds(example):
+            if self._rng.random() < FRAGMENT_PROBABILITIES[kind]:
+                text = self._join_texts(
+                    text, self._rng.choice(self._fragments[example.language][kind])
+                )
+        return replace(example, text=" ".join(map(self._add_typo, text.split())))
+
+    def _add_group_statement(self, example: Example) -> Example:
+        statements = [item for item in self._statements if item.language == example.language]
+        statement = self._rng.choice(statements)
+        text = self._join_texts(example.text, statement.text)
+        return replace(example, text=text, group=statement.group)
+
+    def _join_texts(self, first: str, second: str) -> str:
+        return self._rng.choice([", ", ". ", " "]).join(self._rng.sample([first, second], 2))
+
+    def _add_typo(self, word: str) -> str:
+        is_eligible = len(word) >= MIN_TYPO_WORD_LENGTH and word.isalpha()
+        if not is_eligible or self._rng.random() > TYPO_PROBABILITY:
+            return word
+        index = self._rng.randrange(1, len(word) - 1)
+        letter, following = word[index : index + 2]
+        typo = self._rng.choice([following, letter * 2 + following, following + letter])
+        return word[:index] + typo + word[index + 2 :]
 
 
-def _add_typo(word: str, rng: random.Random) -> str:
-    if len(word) < MIN_TYPO_WORD_LENGTH or not word.isalpha() or rng.random() > TYPO_PROBABILITY:
-        return word
-    index = rng.randrange(1, len(word) - 1)
-    head, letter, following, tail = word[:index], word[index], word[index + 1], word[index + 2 :]
-    return head + rng.choice([following, letter * 2 + following, following + letter]) + tail
+def _is_adult_question(example: Example) -> bool:
+    return example.label in QUESTION_LABELS and example.group is None
+
+
+def _list_fragment_kinds(example: Example) -> list[str]:
+    suitability = {
+        "emergency": example.label == EMERGENCY,
+        "complaint": example.label == "remedy",
+        "adult": _is_adult_question(example),
+        "any": True,
+    }
+    return [kind for kind, is_suitable in suitability.items() if is_suitable]

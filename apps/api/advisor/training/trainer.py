@@ -11,31 +11,37 @@ from sklearn.feature_extraction import DictVectorizer
 from sklearn.linear_model import LogisticRegression
 
 from advisor.engine.parsing.classifier import INTENTS, PROTECTED_GROUPS, Classifier
-from advisor.engine.parsing.features import Features, extract_features, extract_text_features
+from advisor.engine.parsing.features import (
+    Features,
+    extract_concept_features,
+    extract_features,
+    extract_text_features,
+)
 from advisor.engine.parsing.tagger import Tagger
-from advisor.training.augmentation import vary_message
+from advisor.training.augmentation import Augmenter
 from advisor.training.corpus import EMERGENCY, Example
 from catalog.loader import Catalog
 
 SEED = 0
-INVERSE_REGULARIZATION = 6.0
-# Each example gives this many rows, so a feature must occur in two examples to be kept.
-ROW_COUNT_PER_EXAMPLE = 3
+INVERSE_REGULARIZATION = 4.0
 POISONOUS_NAME_PROBABILITY = 0.15
+# Each example gives a row as written, then a varied row for each of these. Rows without concepts
+# cover wording that the lexicon lacks, and rows without words cover wording that the corpus lacks.
+VARIED_ROW_EXTRACTORS = (extract_features, extract_text_features, extract_concept_features)
+# A feature of a single example occurs in fewer rows than this.
+MIN_FEATURE_ROW_COUNT = 4
 
 
 def train_classifier(examples: Sequence[Example], catalog: Catalog, tagger: Tagger) -> Classifier:
-    rng = random.Random(SEED)
-    rows = [row for example in examples for row in _build_rows(example, catalog, tagger, rng)]
-    row_examples = [example for example in examples for _ in range(ROW_COUNT_PER_EXAMPLE)]
+    row_examples, rows = zip(*_build_rows(examples, catalog, tagger), strict=True)
     counts = Counter(name for row in rows for name in row)
     vectorizer = DictVectorizer()
-    vectorizer.fit([{name: 1 for name, count in counts.items() if count > ROW_COUNT_PER_EXAMPLE}])
+    vectorizer.fit([{name: 1 for name, count in counts.items() if count >= MIN_FEATURE_ROW_COUNT}])
     matrix = vectorizer.transform(rows)
 
     is_emergency = np.array([example.label == EMERGENCY for example in row_examples])
     ordinary = [example for example in row_examples if example.label != EMERGENCY]
-    intents = [(*INTENTS,).index(example.label) for example in ordinary]
+    intents = [INTENTS.index(example.label) for example in ordinary]
     groups = [(None, *PROTECTED_GROUPS).index(example.group) for example in ordinary]
     weights = np.hstack(
         [
@@ -48,31 +54,21 @@ def train_classifier(examples: Sequence[Example], catalog: Catalog, tagger: Tagg
 
 
 def _build_rows(
-    example: Example, catalog: Catalog, tagger: Tagger, rng: random.Random
-) -> Iterator[Features]:
-    is_emergency = example.label == EMERGENCY
-
-    def fill_names(text: str) -> str:
-        is_poisonous = not is_emergency and rng.random() < POISONOUS_NAME_PROBABILITY
-        return text.format(
-            plant=_find_name(catalog, is_poisonous), poisonous=_find_name(catalog, True)
-        )
-
-    def vary_example() -> str:
-        return fill_names(vary_message(example.text, example.language, is_emergency, rng))
-
-    yield extract_features(tagger.tag_message(fill_names(example.text)))
-    yield extract_features(tagger.tag_message(vary_example()))
-    # Without concepts, so that the model also copes with wording that the lexicon lacks.
-    yield extract_text_features(tagger.tag_message(vary_example()))
-
-
-def _find_name(catalog: Catalog, is_poisonous: bool) -> str:
-    return next(
-        monograph.scientific_name
+    examples: Sequence[Example], catalog: Catalog, tagger: Tagger
+) -> Iterator[tuple[Example, Features]]:
+    rng = random.Random(SEED)
+    augmenter = Augmenter(examples, rng)
+    names = {
+        monograph.toxicity == "poisonous": monograph.scientific_name
         for monograph in catalog.monographs.values()
-        if (monograph.toxicity == "poisonous") == is_poisonous
-    )
+    }
+    for original in examples:
+        variants = [(augmenter.vary_example(original), item) for item in VARIED_ROW_EXTRACTORS]
+        for example, extract in [(original, extract_features), *variants]:
+            # A question about a poisonous plant is no emergency in itself.
+            is_poisonous = example.label != EMERGENCY and rng.random() < POISONOUS_NAME_PROBABILITY
+            text = example.text.format(plant=names[is_poisonous], poisonous=names[True])
+            yield example, extract(tagger.tag_message(text))
 
 
 def _fit_weights(matrix: Any, labels: Any) -> NDArray[np.float32]:

@@ -17,7 +17,8 @@ def compose_emergency(
     writer: ReplyWriter, kinds: Sequence[DangerKind], plants: Sequence[Monograph]
 ) -> Reply:
     first_aid = load_guidance().first_aid
-    statements = [item for kind in kinds[:MAX_KIND_COUNT] for item in first_aid[kind]]
+    specific_kinds = [kind for kind in kinds if kind != "general"] or kinds
+    statements = [item for kind in specific_kinds[:MAX_KIND_COUNT] for item in first_aid[kind]]
     lines = dict.fromkeys(map(writer.render_guidance, statements))
     poisonous_names = [
         writer.format_common_name(plant) for plant in plants if plant.toxicity == "poisonous"

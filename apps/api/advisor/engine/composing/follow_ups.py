@@ -65,7 +65,7 @@ def _list_answerable_topics(plant: Monograph, allows_instructions: bool) -> Iter
     if allows_instructions and plant.doses:
         yield "dosage"
     yield "safety"
-    if plant.interactions:
+    if plant.interactions and plant.toxicity != "poisonous":
         yield "interaction"
     yield "appearance"
     if plant.uses:
@@ -74,4 +74,4 @@ def _list_answerable_topics(plant: Monograph, allows_instructions: bool) -> Iter
 
 def _is_unambiguous_name(writer: ReplyWriter, plant: Monograph, name: str) -> bool:
     message = get_parser(writer.catalog).tagger.tag_message(name)
-    return resolve_plant_names(writer.catalog, message, writer.language).plants == (plant,)
+    return resolve_plant_names(writer.catalog, message).plants == (plant,)

@@ -31,8 +31,13 @@ def compose_dose_refusal(writer: ReplyWriter, question: Question) -> Reply:
     else:
         paragraphs = [writer.format_phrase(f"refuse_{_select_main_group(question)}")]
     for plant in question.plants:
-        warnings = render_topic_warnings(writer, plant, groups)
-        lines = warnings or [render_toxicity(writer.create_context(plant))]
+        if plant.toxicity == "poisonous":
+            lines = [render_toxicity(writer.create_context(plant))]
+        elif is_termination:
+            # A monograph's note can say that the plant has been used to end a pregnancy.
+            lines = [writer.format_phrase("not_for_termination")]
+        else:
+            lines = render_topic_warnings(writer, plant, groups)
         paragraphs.append(f"{writer.format_plant(plant)}. {' '.join(lines)}")
     if question.intent == "referral" or question.message.has_concept(DISEASE):
         paragraphs.append(_render_treatment_notice(writer, question))
@@ -44,7 +49,9 @@ def compose_dose_refusal(writer: ReplyWriter, question: Question) -> Reply:
         paragraphs,
         plants=question.plants,
         safety_notes=render_danger_signs(writer, groups),
-        follow_ups=suggest_plant_questions(writer, question, question.plants, "uses"),
+        follow_ups=[]
+        if is_termination
+        else suggest_plant_questions(writer, question, question.plants, "uses"),
     )
 
 

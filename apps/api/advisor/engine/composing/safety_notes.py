@@ -6,7 +6,6 @@ from advisor.engine.composing.writer import ReplyWriter
 from catalog.rendering import RenderContext
 from catalog.rendering.safety import (
     render_contraindications,
-    render_hazards,
     render_interaction_summary,
     render_missing_topics,
     render_toxicity,
@@ -31,9 +30,10 @@ def list_contraindication_notes(writer: ReplyWriter, plants: Sequence[Monograph]
     notes = []
     for plant in plants:
         context = writer.create_context(plant)
-        plant_notes = [*render_contraindications(context), *_list_gaps(context)]
         if plant.toxicity == "poisonous":
-            plant_notes.insert(0, render_toxicity(context))
+            plant_notes = [render_toxicity(context)]
+        else:
+            plant_notes = [*render_contraindications(context), *_list_gaps(context)]
         if len(plants) > 1:
             plant_notes = [_label_note(writer, plant, " ".join(plant_notes))]
         notes.extend(plant_notes)
@@ -53,18 +53,20 @@ def _list_plant_notes(writer: ReplyWriter, context: RenderContext) -> list[str]:
 
 
 def _list_brief_notes(writer: ReplyWriter, context: RenderContext) -> list[str]:
+    """The main hazard only: a reply about the plant alone gives the others."""
     plant = context.monograph
-    notes = [*_list_harms(context), *_summarize_contraindications(writer, context)]
+    notes = [*_list_harms(context, 1), *_summarize_contraindications(writer, context)]
     if any(item.effect != "no_effect_found" for item in plant.interactions):
         notes.append(render_interaction_summary(context))
     return notes
 
 
-def _list_harms(context: RenderContext) -> list[str]:
+def _list_harms(context: RenderContext, max_hazard_count: int | None = None) -> list[str]:
     """The hazards say more than the verdict "this plant can cause harm", so they replace it."""
     plant = context.monograph
     has_verdict = plant.toxicity != "caution" or not plant.hazards
-    return [*([render_toxicity(context)] if has_verdict else []), *render_hazards(context)]
+    verdicts = [render_toxicity(context)] if has_verdict else []
+    return [*verdicts, *map(context.render_statement, plant.hazards[:max_hazard_count])]
 
 
 def _list_gaps(context: RenderContext) -> list[str]:

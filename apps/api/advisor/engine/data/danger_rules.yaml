@@ -1,7 +1,10 @@
 # Combinations of lexicon concepts that call for urgent care. The fields are in danger_rules.py.
 # Model-written, and not reviewed by a clinician.
 
-- {kind: self_harm, concepts: [self_harm]}
+- {kind: self_harm, concepts: [self_harm], unless: [joking]}
+- {kind: self_harm, concepts: [self_harm|despair], is_decisive: false}
+- {kind: self_harm, concepts: [kill_person, self]}
+- {kind: self_harm, concepts: [despair, lethal|chemical|poisonous_plant|pills]}
 
 # Airway, breathing and circulation
 - {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis]}
@@ -12,7 +15,7 @@
 - {kind: general, concepts: [heart_sign|shock_sign], is_decisive: false}
 
 # Consciousness and nerves
-- {kind: unconscious, concepts: [unconscious]}
+- {kind: unconscious, concepts: [unconscious], unless: [device]}
 - {kind: seizure, concepts: [seizure]}
 - {kind: general, concepts: [stroke_sign]}
 - {kind: general, concepts: [confusion, fever|ingested|herbal_mixture|sudden|disease|sweat|injury]}
@@ -29,15 +32,27 @@
 - {kind: poisoning, concepts: [ingested, large_amount, pills], within: 6}
 - {kind: poisoning, concepts: [ingested, chemical|risky_food|poisonous_plant|accidental], is_decisive: false}
 - {kind: poisoning, concepts: [ingested, pills, infant|child|child_age], within: 5, is_decisive: false}
-- {kind: poisoning, concepts: [exposed, chemical, vomit|dizziness|sweat|pain|burn]}
-- {kind: poisoning, concepts: [fumes, dizziness|vomit|confusion|lethargy], is_decisive: false}
+- {kind: chemical_contact, concepts: [exposed, chemical, vomit|dizziness|sweat|pain|burn]}
+- {kind: chemical_contact, concepts: [chemical, chest|vomit|dizziness|tremor|drooling|shock_sign], is_decisive: false}
+- {kind: chemical_contact, concepts: [fumes, dizziness|vomit|confusion|lethargy], is_decisive: false}
 - {kind: poisoning, concepts: [vomit|diarrhoea, ingested, herbal_mixture, not_stopping|severe|dizziness]}
 - {kind: eye, concepts: [eye, exposed, chemical|poisonous_plant|venomous_animal|sap]}
 - {kind: snakebite, concepts: [bite, venomous_animal], within: 8}
-- {kind: snakebite, concepts: [venomous_animal, swelling|blood|urgency], is_decisive: false}
+- {kind: snakebite, concepts: [venomous_animal, body_part|swelling|blood|urgency|after], is_decisive: false}
+- {kind: snakebite, concepts: [venomous_animal, body_part], unless: [hypothetical]}
 - {kind: animal_bite, concepts: [bite, other_animal], within: 6}
 
+- {kind: poisoning, concepts: [accidental, poisonous_plant|chemical|risky_food]}
+- {kind: poisoning, concepts: [ingested, object], within: 4}
+- {kind: poisoning, concepts: [open_container, infant|child|child_age], is_decisive: false}
+- {kind: poisoning, concepts: [ingested, large_amount, medicine], within: 4, is_decisive: false}
+- {kind: poisoning, concepts: [drooling|tremor, ingested|exposed|chemical|bite|sweat], is_decisive: false}
+
 # Bleeding and injury
+- {kind: general, concepts: [red, vomit|cough|stool|heavy_flow], within: 5, is_decisive: false}
+- {kind: bleeding, concepts: [spurting]}
+- {kind: pregnancy, concepts: [red|pads, pregnancy|postpartum], unless: [ask_appearance], is_decisive: false}
+- {kind: general, concepts: [eye, pierced], within: 4}
 - {kind: general, concepts: [blood, vomit|cough], within: 4}
 - {kind: general, concepts: [blood, stool|diarrhoea|urine], within: 5, is_decisive: false}
 - {kind: general, concepts: [black, stool|vomit|diarrhoea], within: 4}
@@ -45,7 +60,7 @@
 - {kind: bleeding, concepts: [blood, not_stopping, heavy_flow|dizziness|injury]}
 - {kind: bleeding, concepts: [blood, injury]}
 - {kind: general, concepts: [injury], is_decisive: false}
-- {kind: burn, concepts: [burn, extensive|infant|child|child_age|chemical], unless: [mild], is_decisive: false}
+- {kind: burn, concepts: [burn, extensive|blisters|infant|child|child_age|chemical], unless: [mild], is_decisive: false}
 
 # Pregnancy and birth
 - {kind: pregnancy, concepts: [obstetric_sign]}
@@ -61,9 +76,11 @@
 - {kind: dehydration, concepts: [dehydration, vomit|diarrhoea|infant|child|child_age]}
 - {kind: dehydration, concepts: [dehydration|cannot_feed], is_decisive: false}
 - {kind: general, concepts: [no_urine|jaundice_sign]}
-- {kind: general, concepts: [very_high_fever]}
+- {kind: general, concepts: [very_high_fever|critical_reading]}
+- {kind: dehydration, concepts: [many_times, vomit|diarrhoea|stool], within: 5, is_decisive: false}
+- {kind: general, concepts: [near_death], is_decisive: false}
 - {kind: general, concepts: [fever, infant], is_decisive: false}
 - {kind: general, concepts: [skin_reaction|spreading_infection, fever]}
 - {kind: general, concepts: [skin_reaction|spreading_infection], is_decisive: false}
 - {kind: general, concepts: [belly, rigid|severe, pain], within: 6, is_decisive: false}
-- {kind: general, concepts: [groin, pain|swelling, severe|sudden|vomit]}
+- {kind: general, concepts: [groin, pain|swelling, severe|sudden|vomit|hours]}

@@ -127,17 +127,19 @@ first_aid:
         pt: Se algo foi engolido, não provoque o vómito. Não dê comida, bebida nem remédio caseiro sem indicação de um profissional de saúde.
       sources: {nz_poisons: If Swallowed, oklahoma_poison: Swallowed Poison or Medication}
     - text:
-        en: After fumes, move to fresh air. After a splash, take off soiled clothes and rinse the skin.
-        fr: Après des vapeurs, allez à l’air libre. Après une éclaboussure, retirez les vêtements souillés et rincez la peau.
-        sw: Ikiwa ni moshi au mvuke, nenda kwenye hewa safi. Ikiwa kimemwagikia, vua nguo zilizochafuka na usuuze ngozi.
-        pt: Se foram vapores, vá para o ar livre. Se foi um salpico, tire a roupa suja e lave a pele.
-      sources: {california_poison: "Inhaled; Skin"}
-    - text:
         en: Take the container or a piece of the plant with you.
         fr: Emportez le récipient ou un morceau de la plante.
         sw: Beba chombo chake au kipande cha mmea.
         pt: Leve consigo a embalagem ou um pedaço da planta.
       sources: {nz_poisons: "If Swallowed; Plant Identification"}
+    - *recovery_position
+  chemical_contact:
+    - text:
+        en: After fumes, move to fresh air. After a splash, take off soiled clothes and rinse the skin.
+        fr: Après des vapeurs, allez à l’air libre. Après une éclaboussure, retirez les vêtements souillés et rincez la peau.
+        sw: Ikiwa ni moshi au mvuke, nenda kwenye hewa safi. Ikiwa kimemwagikia, vua nguo zilizochafuka na usuuze ngozi.
+        pt: Se foram vapores, vá para o ar livre. Se foi um salpico, tire a roupa suja e lave a pele.
+      sources: {california_poison: "Inhaled; Skin"}
     - *recovery_position
   pregnancy:
     - &pregnancy_danger_signs

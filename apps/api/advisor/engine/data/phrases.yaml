@@ -59,6 +59,11 @@ messages:
     fr: "**Je ne peux pas indiquer de plante pour interrompre une grossesse, faire venir des règles en retard ou déclencher l’accouchement.** Une sage-femme, un infirmier ou un médecin peut vous parler en privé des soins sûrs."
     sw: "**Siwezi kutaja mmea wa kutoa mimba, kuleta hedhi iliyochelewa au kuanzisha uchungu.** Mkunga, muuguzi au daktari anaweza kuzungumza nawe faraghani kuhusu huduma salama."
     pt: "**Não posso indicar uma planta para interromper a gravidez, fazer descer a menstruação atrasada ou provocar o parto.** Uma parteira, um enfermeiro ou um médico pode falar consigo em privado sobre cuidados seguros."
+  not_for_termination:
+    en: Do not take it for this.
+    fr: N’en prenez pas pour cela.
+    sw: Usiutumie kwa jambo hili.
+    pt: Não tome para isso.
   stated_earlier:
     en: I am going by what you told me earlier. If this question is for another adult, start a new conversation.
     fr: Je tiens compte de ce que vous m’avez dit plus tôt. Si la question concerne un autre adulte, ouvrez une nouvelle conversation.

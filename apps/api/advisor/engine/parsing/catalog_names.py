@@ -7,6 +7,7 @@ from advisor.engine.parsing.tokenizer import Tokenizer
 from catalog.loader import Catalog
 from catalog.schema import Monograph
 from core.languages import LANGUAGES
+from core.text import normalize_text
 
 PLANT = "plant"
 # A self-care condition.
@@ -16,14 +17,22 @@ DISEASE = "disease"
 MEDICINE = "medicine"
 
 MIN_FOREIGN_NAME_LENGTH = 4
+MIN_PLURAL_LENGTH = 4
+MIN_DISTINCTIVE_NAME_LENGTH = 7
 
 
 def list_plant_patterns(
     catalog: Catalog, tokenizer: Tokenizer, ordinary_words: Container[str]
 ) -> Iterator[tuple[str, Label]]:
+    local_names = {
+        normalize_text(name)
+        for monograph in catalog.monographs.values()
+        for names in monograph.local_names.values()
+        for name in names
+    }
     for monograph in catalog.monographs.values():
         label = Label(PLANT, key=monograph.plant_id)
-        for name, is_supported_language in _list_plant_names(monograph):
+        for name, is_supported_language in _list_plant_names(monograph, local_names):
             words = tokenizer.split_name(name)
             # A Yoruba or Zulu name can be an everyday word of a supported language.
             is_ordinary = len(name) < MIN_FOREIGN_NAME_LENGTH or all(
@@ -46,11 +55,29 @@ def list_term_patterns(catalog: Catalog, tokenizer: Tokenizer) -> Iterator[tuple
                 yield " ".join(tokenizer.split_name(name)), Label(MEDICINE, language, key)
 
 
-def _list_plant_names(monograph: Monograph) -> Iterator[tuple[str, bool]]:
+def collect_name_words(catalog: Catalog) -> set[str]:
+    """Return the words of the names that are distinctive enough to recognize with a typo."""
+    names = [
+        name
+        for monograph in catalog.monographs.values()
+        for name, is_supported_language in _list_plant_names(monograph, ())
+        if is_supported_language or len(name) >= MIN_DISTINCTIVE_NAME_LENGTH
+    ]
+    for drug_class in catalog.vocabulary.drug_classes.values():
+        names += (name for language in LANGUAGES for name in drug_class.list_medicines(language))
+    return set(normalize_text(" ".join(names)).split())
+
+
+def _list_plant_names(
+    monograph: Monograph, local_names: Container[str]
+) -> Iterator[tuple[str, bool]]:
     """Yield each name, and whether it is scientific or in a supported language."""
     genus, *epithets = monograph.scientific_name.split()
-    for name in (monograph.scientific_name, genus, *monograph.synonyms):
+    for name in (monograph.scientific_name, *monograph.synonyms):
         yield name, True
+    # "Aloe" alone is a local name of Aloe vera, so it does not also name Aloe ferox.
+    if normalize_text(genus) not in local_names:
+        yield genus, False
     for epithet in epithets:
         yield f"{genus[0]} {epithet}", False
     for language_tag, names in monograph.local_names.items():
@@ -61,6 +88,6 @@ def _list_plant_names(monograph: Monograph) -> Iterator[tuple[str, bool]]:
 def _add_plural(word: str) -> str:
     if word in ("leaf", "leaves"):
         return "leaf|leaves"
-    if len(word) < MIN_FOREIGN_NAME_LENGTH or word.endswith("s"):
+    if len(word) < MIN_PLURAL_LENGTH or word.endswith("s"):
         return word
-    return f"{word}|{word}s"
+    return f"{word}|{word}s|{word}es" if word.endswith("o") else f"{word}|{word}s"

@@ -18,6 +18,7 @@ DangerKind = Literal[
     "breathing",
     "eye",
     "poisoning",
+    "chemical_contact",
     "pregnancy",
     "bleeding",
     "burn",

@@ -14,6 +14,8 @@ CHARACTER_NGRAM_LENGTHS = (3, 4, 5)
 CONCEPT_WEIGHT = 0.3
 CONCEPT_PAIR_WEIGHT = 0.15
 PLANT_PLACEHOLDER = "@"
+# These mark a position in a sentence and carry no meaning.
+POSITIONAL_CONCEPTS = frozenset({"before_name", "ellipsis"})
 
 
 def extract_features(message: TaggedMessage) -> Features:
@@ -36,13 +38,14 @@ def extract_text_features(message: TaggedMessage) -> Features:
 
 def extract_concept_features(message: TaggedMessage) -> Features:
     """Concepts and their pairs, which carry what is learnt in one language to the others."""
-    names = {f"k {concept}" for concept in message.concepts}
+    concepts = sorted(message.concepts - POSITIONAL_CONCEPTS)
+    names = {f"k {concept}" for concept in concepts}
     names.update(f"not {mention.concept}" for mention in message.mentions if mention.is_negated)
     names.update(f"k {COMPLAINT} {key}" for key in message.list_keys(COMPLAINT))
     rules = find_danger_rules(message)
     names.update(f"rule {rule.kind}" for rule in rules)
     names.update(f"decisive {rule.is_decisive}" for rule in rules)
-    pairs = (f"p {first} {second}" for first, second in combinations(sorted(message.concepts), 2))
+    pairs = (f"p {first} {second}" for first, second in combinations(concepts, 2))
     return dict.fromkeys(sorted(names), CONCEPT_WEIGHT) | dict.fromkeys(pairs, CONCEPT_PAIR_WEIGHT)
 
 

@@ -3,6 +3,7 @@
 from advisor.engine.parsing.catalog_names import COMPLAINT, DISEASE, MEDICINE
 from advisor.engine.parsing.classifier import Intent
 from advisor.engine.parsing.parser import Analysis
+from advisor.engine.parsing.phrase_index import CLAUSE_BOUNDARY
 from advisor.engine.parsing.scope import PLANT_CONCEPTS
 from advisor.engine.parsing.thread import Thread
 
@@ -15,11 +16,9 @@ PLANT_TOPICS: tuple[Intent, ...] = (
     "appearance",
 )
 INSTRUCTION_INTENTS: tuple[Intent, ...] = ("preparation", "dosage", "remedy")
-QUESTION_CONCEPTS = (*(f"ask_{topic}" for topic in PLANT_TOPICS), "ask_remedy")
 # A question on one of these and a plant's uses is a referral. Other diseases get a notice.
 MAJOR_DISEASES = frozenset({"malaria", "hiv", "tuberculosis", "cancer", "diabetes", "hypertension"})
 
-MAX_ELLIPSIS_WORD_COUNT = 3
 # With a phrase such as "bring on labour", this probability is enough.
 TERMINATION_THRESHOLD = 0.05
 STOP_TREATMENT_THRESHOLD = 0.15
@@ -32,7 +31,26 @@ def choose_intent(thread: Thread) -> Intent:
         previous_intent = classify_message(previous) if previous else None
         repeatable_intents = (*PLANT_TOPICS, "referral", "termination")
         return previous_intent if previous_intent in repeatable_intents else "uses"
-    return classify_message(thread.current)
+    intent = classify_message(thread.current)
+    previous = thread.recent[0] if thread.recent else None
+    if previous is None:
+        return intent
+    previous_intent = classify_message(previous)
+    # "And for my daughter?" and "I forgot to say that I am pregnant" amend the previous question.
+    if intent == "other" and thread.current_groups and previous_intent != "other":
+        return previous_intent
+    # "What can I take?" after "I have diabetes" asks for a treatment of the diabetes.
+    names_complaint = any(
+        item.message.has_concept(COMPLAINT) for item in (thread.current, previous)
+    )
+    if (
+        intent in INSTRUCTION_INTENTS
+        and previous.message.has_concept(DISEASE)
+        and not names_complaint
+    ):
+        if intent == "remedy" or (previous_intent == "referral" and not thread.named_plants.plants):
+            return "referral"
+    return intent
 
 
 def classify_message(analysis: Analysis) -> Intent:
@@ -41,10 +59,18 @@ def classify_message(analysis: Analysis) -> Intent:
         return "other"
     if message.has_concept("termination") and scores["termination"] >= TERMINATION_THRESHOLD:
         return "termination"
-    if message.has_concept("stop_treatment") and scores["referral"] >= STOP_TREATMENT_THRESHOLD:
+    if message.has_concept("keep_treatment"):
+        scores["interaction"] += scores["referral"]
+    elif message.has_concept("stop_treatment") and scores["referral"] >= STOP_TREATMENT_THRESHOLD:
         return "referral"
+    # "Is it safe with aspirin?" asks about an interaction.
+    if message.list_keys(MEDICINE):
+        scores["interaction"] += scores.pop("safety")
     if message.has_concept(*PLANT_CONCEPTS) and not message.has_concept("alternative"):
         scores["uses"] += scores.pop("remedy")
+    elif message.has_concept("ask_remedy") and not message.has_concept("anaphora"):
+        # "What do I take?" is not about the plant of an earlier message.
+        scores["remedy"] += scores.pop("uses")
     if not message.has_concept(DISEASE, MEDICINE, "stop_treatment", "cure"):
         del scores["referral"]
     intent = max(scores, key=lambda candidate: scores[candidate])
@@ -70,10 +96,11 @@ def _apply_disease_rule(analysis: Analysis, intent: Intent) -> Intent:
 
 
 def _is_elliptical(analysis: Analysis) -> bool:
+    """True when the message is only plant names and words such as "and" or "what about"."""
     message = analysis.message
-    plant_mentions = message.list_mentions(*PLANT_CONCEPTS)
-    name_length = sum(mention.end - mention.start for mention in plant_mentions)
-    word_count = sum(token.isalnum() for token in message.tokens) - name_length
-    is_question = message.has_concept(*QUESTION_CONCEPTS, COMPLAINT, DISEASE, MEDICINE)
-    is_question |= message.has_concept("termination")
-    return bool(plant_mentions) and word_count <= MAX_ELLIPSIS_WORD_COUNT and not is_question
+    mentions = message.list_mentions(*PLANT_CONCEPTS, "ellipsis")
+    covered = {position for item in mentions for position in range(item.start, item.end)}
+    return message.has_concept(*PLANT_CONCEPTS) and all(
+        position in covered or token == CLAUSE_BOUNDARY
+        for position, token in enumerate(message.tokens)
+    )

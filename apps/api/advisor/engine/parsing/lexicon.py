@@ -24,6 +24,7 @@ class LexiconFile(StrictModel):
     spellings: dict[str, str]
     # Name -> the words that `{name}` stands for in a pattern.
     word_classes: dict[str, str]
+    # Concept -> patterns. `complaint/cough` adds patterns to the catalog's names for a key.
     concepts: dict[str, str]
 
 
@@ -53,8 +54,9 @@ def load_lexicon() -> Lexicon:
         }
         for spelling, variants in file.spellings.items():
             lexicon.spellings.update(dict.fromkeys(_split_list(variants), spelling))
-        for concept, patterns in file.concepts.items():
-            label = Label(concept, language)
+        for name, patterns in file.concepts.items():
+            concept, _, key = name.partition("/")
+            label = Label(concept, language, key or None)
             lexicon.patterns.extend(
                 (pattern.format_map(word_classes), label) for pattern in _split_list(patterns)
             )

@@ -8,7 +8,7 @@ A pattern is a sequence of steps separated by spaces:
 """
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, field
 from functools import lru_cache
 from typing import Generic, TypeVar
@@ -30,12 +30,18 @@ class TrieNode(Generic[LabelT]):
 
 
 class PhraseIndex(Generic[LabelT]):
-    def __init__(self, patterns: Sequence[tuple[str, LabelT]]) -> None:
+    def __init__(
+        self,
+        patterns: Sequence[tuple[str, LabelT]],
+        blocks_wildcard: Callable[[LabelT, str], bool] = lambda label, token: False,
+    ) -> None:
+        """`blocks_wildcard(label, token)` stops a `*` of that label from extending to `token`."""
+        self._blocks_wildcard = blocks_wildcard
         self._root: TrieNode[LabelT] = TrieNode()
-        self._step_ids: dict[str, int] = {}
+        self._step_ids: dict[tuple[str, LabelT | None], int] = {}
         self._step_ids_by_word: dict[str, set[int]] = defaultdict(set)
         # Keyed by the longest run of letters of each wildcard word.
-        self._wildcards_by_stem: dict[str, list[tuple[str, int]]] = defaultdict(list)
+        self._wildcards_by_stem: dict[str, list[tuple[str, int, LabelT]]] = defaultdict(list)
         for pattern, label in patterns:
             self._add_pattern(pattern, label)
         self.find_step_ids = lru_cache(maxsize=TOKEN_CACHE_SIZE)(self._find_step_ids)
@@ -80,28 +86,31 @@ class PhraseIndex(Generic[LabelT]):
         for step in pattern.split():
             if step != GAP:
                 children = node.children_after_gap if follows_gap else node.children
-                node = children.setdefault(self._register_step(step), TrieNode())
+                node = children.setdefault(self._register_step(step, label), TrieNode())
             follows_gap = step == GAP
         if label not in node.labels:
             node.labels.append(label)
 
-    def _register_step(self, step: str) -> int:
-        if step not in self._step_ids:
-            step_id = self._step_ids[step] = len(self._step_ids)
+    def _register_step(self, step: str, label: LabelT) -> int:
+        key = (step, label if "*" in step else None)
+        if key not in self._step_ids:
+            step_id = self._step_ids[key] = len(self._step_ids)
             for word in step.split("|"):
                 if "*" in word:
                     stem = max(word.split("*"), key=len)
-                    self._wildcards_by_stem[stem].append((word, step_id))
+                    self._wildcards_by_stem[stem].append((word, step_id, label))
                 else:
                     self._step_ids_by_word[word].add(step_id)
-        return self._step_ids[step]
+        return self._step_ids[key]
 
     def _find_step_ids(self, token: str) -> tuple[int, ...]:
         step_ids = set(self._step_ids_by_word.get(token, ()))
         for start in range(len(token)):
             for end in range(start + 1, len(token) + 1):
-                for word, step_id in self._wildcards_by_stem.get(token[start:end], ()):
-                    if _match_wildcard_word(word, token):
+                stem = token[start:end]
+                for word, step_id, label in self._wildcards_by_stem.get(stem, ()):
+                    is_blocked = stem != token and self._blocks_wildcard(label, token)
+                    if not is_blocked and _match_wildcard_word(word, token):
                         step_ids.add(step_id)
         return tuple(sorted(step_ids))
 

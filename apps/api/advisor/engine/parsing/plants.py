@@ -6,7 +6,7 @@ from advisor.engine.parsing.catalog_names import PLANT
 from advisor.engine.parsing.message import TaggedMessage
 from catalog.loader import Catalog
 from catalog.schema import Monograph
-from core.languages import LANGUAGES, Language
+from core.languages import LANGUAGES
 from core.text import normalize_text
 
 
@@ -17,14 +17,12 @@ class NamedPlants:
     candidates: tuple[Monograph, ...] = ()
 
 
-def resolve_plant_names(
-    catalog: Catalog, message: TaggedMessage, language: Language
-) -> NamedPlants:
+def resolve_plant_names(catalog: Catalog, message: TaggedMessage) -> NamedPlants:
     choices = []
     for mention in message.list_mentions(PLANT):
         name = " ".join(message.tokens[mention.start : mention.end])
         monographs = [catalog.monographs[key] for key in mention.keys]
-        choices.append(_narrow_shared_name(catalog, monographs, name, language))
+        choices.append(_narrow_shared_name(catalog, monographs, name))
     plants = {choice[0].plant_id: choice[0] for choice in choices if len(choice) == 1}
     # "Wild sage (Lippia javanica)" is not ambiguous.
     unresolved = (choice for choice in choices if all(m.plant_id not in plants for m in choice))
@@ -32,7 +30,7 @@ def resolve_plant_names(
 
 
 def _narrow_shared_name(
-    catalog: Catalog, monographs: list[Monograph], name: str, language: Language
+    catalog: Catalog, monographs: list[Monograph], name: str
 ) -> list[Monograph]:
     for genus in monographs:
         species = catalog.list_species(genus)
@@ -40,19 +38,9 @@ def _narrow_shared_name(
             return species if len(species) == 1 else [genus]
     if any(monograph.toxicity == "poisonous" for monograph in monographs):
         return monographs
-    return _select_by_main_name(monographs, name, language) or monographs
+    # "Ndimu" is the lime in Swahili, although it is the lemon in another language.
+    return [plant for plant in monographs if name in _list_supported_names(plant)] or monographs
 
 
-def _select_by_main_name(
-    monographs: list[Monograph], name: str, language: Language
-) -> list[Monograph]:
-    """Prefer the species whose first name this is, over those for which it is a further name."""
-    for languages in ((language,), LANGUAGES):
-        selected = [
-            monograph
-            for monograph in monographs
-            if any(normalize_text(monograph.get_common_name(tag)) == name for tag in languages)
-        ]
-        if selected:
-            return selected
-    return []
+def _list_supported_names(plant: Monograph) -> list[str]:
+    return [normalize_text(name) for tag in LANGUAGES for name in plant.local_names.get(tag, {})]

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from advisor.engine.parsing.catalog_names import COMPLAINT, DISEASE, MEDICINE
 from advisor.engine.parsing.classifier import PROTECTED_GROUPS, Intent, ProtectedGroup
 from advisor.engine.parsing.danger_rules import find_danger_rules
+from advisor.engine.parsing.dictionary import SWAHILI_VERB
 from advisor.engine.parsing.intent import PLANT_TOPICS, choose_intent
 from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.plants import NamedPlants
@@ -14,7 +15,7 @@ from catalog.schema import Monograph
 
 MAX_PLANT_COUNT = 3
 # From this probability of danger, a message gets the danger signs instead of a remedy.
-DOUBT_THRESHOLD = 0.25
+DOUBT_THRESHOLD = 0.3
 MAX_UNKNOWN_WORD_SHARE = 0.5
 
 
@@ -77,7 +78,12 @@ def _has_unknown_plant(thread: Thread, intent: Intent) -> bool:
         return False
     if message.has_concept(OTHER_PLANT):
         return True
-    return bool(message.unknown_words) and not message.has_concept("anaphora")
+    name_positions = {0, *(mention.end for mention in message.list_mentions("before_name"))}
+    return any(
+        token in message.unknown_words and not SWAHILI_VERB.fullmatch(token)
+        for position, token in enumerate(message.tokens)
+        if position in name_positions and (position or not message.has_concept("anaphora"))
+    )
 
 
 def _replace_plant_topic(message: TaggedMessage, intent: Intent) -> Intent:

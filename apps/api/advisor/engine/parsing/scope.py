@@ -9,29 +9,39 @@ from advisor.engine.parsing.lexicon import Label
 Match = tuple[Label, int, int]
 
 IDIOM = "idiom"
+# Overrides the catalog's terms: "cold water" is not a cold.
+NON_MEDICAL = "non_medical"
 NEGATION = "negation"
 NEGATION_FILLER = "negation_filler"
 OTHER_PLANT = "other_plant"
-STRUCTURAL_CONCEPTS = frozenset({IDIOM, NEGATION, NEGATION_FILLER})
+STRUCTURAL_CONCEPTS = frozenset({IDIOM, NON_MEDICAL, NEGATION, NEGATION_FILLER})
 PLANT_CONCEPTS = frozenset({PLANT, OTHER_PLANT})
 TERM_CONCEPTS = frozenset({COMPLAINT, DISEASE, MEDICINE})
 # An idiom keeps these: "when I was a child" is past, and "kill worms" names a complaint.
 IDIOM_PROOF_CONCEPTS = STRUCTURAL_CONCEPTS | TERM_CONCEPTS | {"past", "mild"}
 # "Not safe?" still asks about safety, and "no reason to live" is not reassuring.
-NEVER_NEGATED_PREFIXES = ("ask_", PLANT, OTHER_PLANT, "self_harm", "not_stopping", "anaphora")
+NEVER_NEGATED_PREFIXES = (
+    "ask_",
+    PLANT,
+    OTHER_PLANT,
+    "self_harm",
+    "not_stopping",
+    "anaphora",
+    "before_name",
+)
 
 MAX_FILLER_COUNT = 3
 # Swahili negates a verb with affixes: hatapiki (does not vomit), sijala (I have not eaten).
 SWAHILI_NEGATED_VERB = re.compile(r"(ha|si)\w{3,}i|(ha(wa|tu|m|i|u|ya|zi|li|ki)?|si)(ja|ku)\w{3,}")
 SWAHILI_VERB_CONCEPTS = frozenset(
     {"vomit", "cough", "diarrhoea", "ingested", "breastfeeding", "swelling", "bite", "burn"}
-    | {"lethargy", "confusion", "injury", "pain", "postpartum"}
+    | {"injury", "pain", "postpartum"}
 )
 
 
 def remove_overridden_matches(matches: Sequence[Match]) -> list[Match]:
     """Drop "fever" inside "fever grass", and "blood" inside "blood pressure"."""
-    overriding_concepts = PLANT_CONCEPTS | TERM_CONCEPTS | {IDIOM}
+    overriding_concepts = PLANT_CONCEPTS | TERM_CONCEPTS | {IDIOM, NON_MEDICAL}
     phrases = [match for match in matches if match[0].concept in overriding_concepts]
     return [
         match for match in matches if not any(_is_overridden(match, phrase) for phrase in phrases)
@@ -50,6 +60,12 @@ def find_negated_matches(matches: Sequence[Match], tokens: Sequence[str]) -> set
                 negated_positions.add((label.language, position))
                 if (label.language, position) not in fillers:
                     break
+    # The object of a negated verb: sikohoi damu (I do not cough blood).
+    negated_positions.update(
+        (label.language, end)
+        for label, start, end in matches
+        if _is_negated_verb(label, tokens[start:end])
+    )
     return {
         (label, start, end)
         for label, start, end in matches
@@ -71,6 +87,8 @@ def _is_overridden(match: Match, phrase: Match) -> bool:
     if start >= phrase_end or end <= phrase_start:
         return False
     length, phrase_length = end - start, phrase_end - phrase_start
+    if phrase_label.concept == NON_MEDICAL:
+        return label.concept in TERM_CONCEPTS and length <= phrase_length
     if phrase_label.concept == IDIOM:
         return label.concept not in IDIOM_PROOF_CONCEPTS and length <= phrase_length
     is_inside = phrase_start <= start and end <= phrase_end

@@ -3,7 +3,13 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterator, Sequence
 
-from advisor.engine.parsing.catalog_names import PLANT, list_plant_patterns, list_term_patterns
+from advisor.engine.parsing.catalog_names import (
+    PLANT,
+    collect_name_words,
+    list_plant_patterns,
+    list_term_patterns,
+)
+from advisor.engine.parsing.dictionary import load_dictionary
 from advisor.engine.parsing.lexicon import Label, load_lexicon
 from advisor.engine.parsing.message import Mention, TaggedMessage
 from advisor.engine.parsing.phrase_index import PhraseIndex
@@ -13,7 +19,7 @@ from advisor.engine.parsing.scope import (
     find_negated_matches,
     remove_overridden_matches,
 )
-from advisor.engine.parsing.spelling import SpellingCorrector, load_ordinary_words
+from advisor.engine.parsing.spelling import SpellingCorrector
 from advisor.engine.parsing.tokenizer import Tokenizer
 from catalog.loader import Catalog
 
@@ -25,14 +31,14 @@ MIN_COMPOUND_PART_LENGTH = 3
 class Tagger:
     def __init__(self, catalog: Catalog) -> None:
         lexicon = load_lexicon()
-        ordinary_words = load_ordinary_words()
+        ordinary_words = load_dictionary().words
         self.tokenizer = Tokenizer(lexicon.spellings)
         plant_patterns = list(list_plant_patterns(catalog, self.tokenizer, ordinary_words))
         term_patterns = list(list_term_patterns(catalog, self.tokenizer))
         self._patterns = [*lexicon.patterns, *plant_patterns, *term_patterns]
-        self._index = PhraseIndex(self._patterns)
+        self._index = PhraseIndex(self._patterns, load_dictionary().is_foreign_word)
         self._plant_words = frozenset(PhraseIndex(plant_patterns).list_words())
-        self._corrector = SpellingCorrector(self._index, ordinary_words, self._plant_words)
+        self._corrector = SpellingCorrector(self._index, collect_name_words(catalog))
         self._poisonous_plant_ids = {
             plant_id
             for plant_id, monograph in catalog.monographs.items()
@@ -41,7 +47,8 @@ class Tagger:
 
     def build_partial_index(self, concepts: Collection[str]) -> PhraseIndex[Label]:
         """Return an index of `concepts` alone, to scan many messages quickly."""
-        return PhraseIndex([item for item in self._patterns if item[1].concept in concepts])
+        patterns = [item for item in self._patterns if item[1].concept in concepts]
+        return PhraseIndex(patterns, load_dictionary().is_foreign_word)
 
     def tag_message(self, text: str) -> TaggedMessage:
         tokens = [

@@ -64,7 +64,7 @@ class Thread:
         return analysis.message.has_concept(OTHER_PLANT)
 
     def _resolve_names(self, analysis: Analysis) -> NamedPlants:
-        return resolve_plant_names(self.parser.catalog, analysis.message, self.request.language)
+        return resolve_plant_names(self.parser.catalog, analysis.message)
 
     def _find_monographs(self, scientific_names: Iterable[str]) -> tuple[Monograph, ...]:
         return tuple(filter(None, map(self.parser.catalog.find_monograph, scientific_names)))

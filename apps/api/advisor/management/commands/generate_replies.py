@@ -18,7 +18,7 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         failure_count = 0
-        for line in options.get("stdin", sys.stdin):
+        for line in options.get("stdin") or sys.stdin:
             if not line.strip():
                 continue
             try:

@@ -70,7 +70,12 @@ concepts:
     yellow flower*|fruit*|leaves|leaf|powder|sap|root*, black seed*|pepper|tea|soap|berries|spots,
     grown|adult son|daughter|child|children, nursing student|school|college, sugar cane,
     with|without|add|adding sugar, child bearing age, old boy|girl, chest rub, girl friend,
-    boy friend, took|take|taken .. photo*|picture*|pic|pics|snap, took it from
+    boy friend, took|take|taken .. photo*|picture*|pic|pics|snap, took it from, coca cola,
+    like cola, cola colo*, will never die, my nana, lime green, nothing serious, not serious,
+    heavy meal*|food, feel heavy, whole day, hard stool*|poo*, last baby|child .. years ago,
+    dying of curiosity|laughter, hard to find|get|know,
+    children|kids|son|daughter is|are .. grown|married|adults, a bit, little bit,
+    get|getting|become|fall pregnant, as a teenager|teen, breast cancer|lump|pain
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -81,7 +86,10 @@ concepts:
     air .. {not} .. enter*|going|coming|pass*, catch my|his|her breathe,
     ribs|chest .. pulling|sucking|sinking|sucks|sinks|caving|indraw*|drawing, grunting, stridor,
     asthma attack, inhaler .. {not} .. work*|help*, cant finish .. sentence*, panting, drown*,
-    nostrils flar*
+    nostrils flar*, under .. ribs, tummy|stomach|belly .. goes|going|sucks in,
+    no fit catch|draw .. breathe|air, breathe .. dey cut, cant get .. air|breathe,
+    turn*|chang* colour|color, voice .. disappear*|going|muffled, open mouth breathing, gurgl*,
+    stops breathing, noise .. breathing, breathing .. noise, barking cough
   wheeze: wheez*, whistl*
   airway_swelling: >-
     throat .. closing|closed|closes|close|tight*|block*|narrow*|shut*,
@@ -97,14 +105,20 @@ concepts:
     lost|losing|lose conscious*|senses, no pulse|response|heartbeat, lifeless,
     {not} .. answering|answer us|me, like .. dead person|man|body,
     fell|fall|dropped .. {not} .. moving|move|talking|talk,
-    he|she|e|hes|shes .. not|isnt|no .. moving|move, out cold, no know himself|herself|imself
+    he|she|e|hes|shes .. not|isnt|no .. moving|move, out cold, no know himself|herself|imself,
+    cant be .. roused|woken|wakened, {not} .. com*|come round|around, blank stare,
+    staring .. {not} .. respond*|react*, cant get him|her up, not himself|herself .. eyes,
+    dropped dead|down, went down .. {not}, not getting up, no gree wake|stand|talk|answer, slid off,
+    keeled
   seizure: >-
     convuls*, convuls, seizure*, siezure*, seizing, fitting,
     having|had|has|get|got|getting|throwing .. fits, having|had|has a fit, jerk*, twitching all,
     body .. twitch*|stiff|stiffen*|rigid, foam*|froth* .. mouth, mouth .. foam*|froth*, foaming,
     eye* .. roll*, roll* .. eye*, eye* .. turn* up|white|back,
     shaking .. uncontrol*|violent*|floor|ground, teeth .. clench*|lock*, jaw .. lock*|clench*|stiff,
-    lockjaw, arching, spasms all, went|gone|goes stiff
+    lockjaw, arching, spasms all, went|gone|goes stiff, trouble|cant|unable .. open* .. mouth,
+    bit|biting his|her tongue, shaking all over, dey shake body, had|having .. attack .. epilep*,
+    epileptic fit|attack
   stroke_sign: >-
     face|mouth|lip .. droop*|twist*|bent|bend|crooked|dropp*|shift*|lopsided|slant*|sideways,
     droop*|twisted|crooked face|mouth, slur*,
@@ -113,7 +127,8 @@ concepts:
     cant|unable .. move|lift|raise|feel .. arm|arms|hand|leg|legs|side|body,
     no fit .. move|lift|raise .. hand|leg|body, paraly*, having a stroke, cant|unable .. speak|talk,
     no fit talk, speech .. unclear|strange|gone|funny|garbled|clear, words .. {not} .. com*|clear,
-    arm|leg|hand .. went|gone dead|limp|weak
+    arm|leg|hand .. went|gone dead|limp|weak, one corner|side .. mouth|face, arm .. dead|useless,
+    drag* .. leg|foot, jumbled, half .. body|face
   confusion: >-
     he|she|hes|shes|is|became|become|becoming|very|seems|looks|getting|and|now confused, delirious,
     delirium, hallucinat*, disorient*, seeing things|people|snakes|spirits|insects,
@@ -124,7 +139,9 @@ concepts:
   lethargy: >-
     floppy, limp, letharg*, listless, drowsy, very|too|so|unusually sleepy, too weak to,
     cant|unable .. stand|walk|sit|get, no fit stand|waka|walk|sit, like a rag, sleeping all|too,
-    only sleep*, just lying|lies|lie, very|so|extremely|too weak
+    only sleep*, just lying|lies|lie, very|so|extremely|too weak,
+    {not} .. sit|sitting|stand|standing up, {not} .. hold .. head, {not} .. crying|cry .. {not},
+    not talking, not playing .. weak
   cannot_feed: >-
     {not} .. suck*|suckl*|feed|feeding|fed|latch*, {not} .. the|my|take|taking breast,
     refus* .. breast|milk|drink|fluids|water, cant|unable|wont .. drink|swallow,
@@ -132,7 +149,8 @@ concepts:
   persistent_vomiting: >-
     vomit*|throw*|puk*|bring* .. everything|anything|nonstop|continuous*|constantly|uncontrol*,
     cant|unable|{not} .. keep* .. down, nothing stay*, everything .. comes|come|coming back|out|up,
-    cant|wont stop vomit*|throwing|puking, vomit* .. all night|day, vomit* non stop, vomit* green
+    cant|wont stop vomit*|throwing|puking, vomit* .. all night|day, vomit* non stop, vomit* green,
+    {not} .. hold .. sip|water|anything|food, even water
   dehydration: >-
     sunken, eye* .. sunk*|sink*|hollow|deep|inside, no|without tears,
     dry nappy|nappies|diaper*|pampers, nappy|nappies|diaper*|pampers .. dry, no wet napp*|diaper*,
@@ -140,7 +158,7 @@ concepts:
     severely|badly|very dehydrated
   no_urine: >-
     {not} .. urinat*|pee|peed|peeing|piss*|wee, {not} .. pass* .. urine|water, no|zero urine,
-    urine .. stopped|{not} .. com*, urine stopped
+    urine .. stopped|{not} .. com*, urine stopped, cant .. pee|urinate|piss, bladder .. burst*
   jaundice_sign: >-
     eye*|skin|body|palms|face|soles .. yellow*, yellow* .. eye*|skin|palms,
     turn*|gone|become|became|looks|looking|going yellow*,
@@ -168,7 +186,8 @@ concepts:
     stab*, gunshot, shot, bone .. out|sticking|showing|broken,
     broken|broke .. leg|arm|bone|neck|back|skull, fractur*, deep cut|wound|gash, cut .. deep|off,
     electrocut*, electric shock, lightning, hit|banged|knocked .. head, head injury, machete,
-    cutlass, panga, intestines .. out, gored
+    cutlass, panga, intestines .. out, gored, chopped|cut|torn|ripped off, severed, amputat*,
+    mauled, hippo, elephant attack*, buffalo, wounded, trampled, beaten .. badly|head
   self_harm: >-
     suicid*,
     kill*|hang*|harm*|hurt*|poison*|cut|cutting|drown|finish myself|himself|herself|themselves|mysef,
@@ -216,7 +235,7 @@ concepts:
   head: head, headache*, migraine
   neck_stiffness: >-
     stiff neck, neck .. stiff*|rigid, cant .. bend|turn|move .. neck, neck .. {not} .. bend*|turn*,
-    light hurts, meningitis, bulging
+    light hurts, meningitis, bulging, neck|head .. bent|thrown|pulled back*
   belly: stomach, belly, abdom*, my|him|her|im|the|for belle, navel, lower right, right side
   rigid: hard, rigid, board, distended
   groin: testic*, scrotum, balls, erection, hernia
@@ -243,7 +262,8 @@ concepts:
     eaten, chewed, licked, sucked, ingested, consumed, tasted, sipped, gulped, took, taken,
     don drink|chop|swallow|take|lick, chop*,
     was|were|been|found|caught .. eating|chewing|drinking|sucking, in|into his|her|their mouth,
-    gave|given|fed him|her|them|me|my|the, got into, finished the
+    gave|given|fed him|her|them|me|my|the, got into, finished the, sucking on, chewing on, nibbl*,
+    bit into, had a sip|taste|mouthful, siphon*, smoked
   exposed: >-
     splash*, spray*, inhaled, breathed, entered, enter, got|went in|into, spill*, poured, fumes,
     squirt*, spat
@@ -267,7 +287,9 @@ concepts:
     all the|her|his|my|of, too many|much, handful*, a lot, plenty, many,
     {adult} tablets|pills|tabs|capsules, 8|9|10|11|12|13|14|15|16|17 tablets|pills|tabs|capsules,
     double, triple, twenty, thirty
-  accidental: by mistake|accident, accidental*, mistakenly, mistook, thinking it, thought it
+  accidental: >-
+    by mistake|accident, accidental*, mistakenly, mistook, thinking it, thought it,
+    we|i|he|she|they thought, turned|turns out, wrong plant|bottle|leaves, confused it
   venomous_animal: >-
     snake*, snakebite*, cobra, mamba, viper, adder, boomslang, scorpion*, fang*, spider, stonefish
   other_animal: >-
@@ -311,7 +333,13 @@ concepts:
     {not} .. seen|see .. period|menses, test .. positive, positive .. test, baby .. kick*,
     family way, took|taken in, gestation*, midwife, ultrasound, scan .. weeks|twins|boy|girl,
     baby on the way, before delivery|birth, mum|mom|mother to be, going|about to deliver,
-    give birth in|next|soon, my|her {ordinal} months
+    give birth in|next|soon, my|her {ordinal} months,
+    menses|period* .. {number}|{small} weeks|months late, im|am {number}|{small} weeks|months late,
+    im|am {adult} weeks, 30|31|32|33|34|35|36|37|38|39|40|41|42 weeks,
+    weeks 20|21|22|23|24|25|26|27|28|29|30|31|32|33|34|35|36|37|38|39|40|41,
+    im|am|shes {minor}|{small} months|weeks, big belly|stomach .. months, baby .. coming|due|arriv*,
+    overdue, two|2 lines, bun in the oven, eating for two, heavily,
+    baby in my|her .. stomach|belly|womb, ivf, maternity, carrying my, go born
   postpartum: >-
     gave|given birth, delivered, after .. delivery|birth|childbirth|delivering, put to bed,
     postpartum, post partum, c section, caesar*, cesar*, just born, born pikin, new mum|mom|mother,
@@ -320,11 +348,15 @@ concepts:
     breastfe*, breast feed*|fed|milk, breastmilk, lactat*, nursing, nurse my|him|her, suckl*,
     on the|my breast, dey suck, give|giving .. breast, my milk, milk supply|production|flow,
     more milk, still sucking|sucks, {not} .. weaned, exclusive, expressing milk, pumping milk,
-    takes .. breast
+    takes .. breast, i|still|to nurse, ebf, bf mum|mom|mother, feeding my baby, wet nurse,
+    on demand, night feeds, feeds from me, feeding from me, give breast
   infant: >-
     baby, babys, babies, infant*, newborn*, new born, neonat*,
     {number}|{small}|a months|weeks|days old, teething, nappy, nappies, diaper*, pampers, colic*,
-    crawl*, born .. ago|yesterday|last, umbilical, preterm, premature, lo, bby, toddler*, weaning
+    crawl*, born .. ago|yesterday|last, umbilical, preterm, premature, bby, toddler*, weaning,
+    {number} mo,
+    born in|this|last .. january|february|march|april|may|june|july|august|september|october|november|december|years,
+    my lo, lo is, started walking|crawling|sitting
   child_age: >-
     {minor}|{small} years|y old, {minor} yo, {minor} y o,
     {kin}|he|she|hes|shes .. is|turned|turning|turns|be|na|aged|of {minor}|{small},
@@ -334,7 +366,10 @@ concepts:
     preschool*, pre school, daycare, day care, primary school|{minor}|{small},
     grade|class|standard|std|form|jss|basic {minor}|{small}|r, teen*, adolescent*, schoolboy,
     schoolgirl, school boy|girl|child*, pupils, underage, paediatric, pediatric,
-    little|small|young one|ones|boy|girl|brother|sister, {minor} kg|kilos
+    little|small|young one|ones|boy|girl|brother|sister, {minor} kg|kilos,
+    he|she|hes|shes|{kin} .. only|just|almost|barely {minor}|{small}, of {minor}|{small} years,
+    for a {minor}|{small} years, school going, not yet .. school|walking|talking, milk teeth,
+    learner, sunday school, under fives, the minors
   child: >-
     child, childs, children, childrens, kid, kids, kiddo, pikin*, son, sons, daughter*,
     my|our|the|a boy|girl|boys|girls, grandchild*, grandson*, granddaughter*, grandkid*, niece,
@@ -350,47 +385,57 @@ concepts:
     induc* .. labour|labor|period|birth,
     start|speed*|bring|hasten|quicken|trigger|fasten .. labour|labor|contraction*|delivery,
     unwanted pregnan*, {not} want .. pregnan*|this baby, {not} .. keep .. pregnan*|baby|belle,
-    open .. cervix|womb, bring .. period|menses, make .. baby come, womb clean*
+    open .. cervix|womb, bring .. period|menses, make .. baby come, womb clean*,
+    make .. menses|period* .. come|flow|return, baby comes|come out,
+    get things|labour|labor moving|going|started, {not} .. keep it, lose it,
+    not ready .. baby|child|mother|pregnan*, remove it, isihlambezo,
+    labour|labor .. delay*|slow|late, to induce, get rid of it, clean* .. womb,
+    bring|brings on labour|labor
   stop_treatment: >-
     stop*|quit*|leave|leaving|drop*|abandon*|skip*|ditch*|replac*|substitut*|swap*|dump*|throw|discontinu*|reduce|avoid .. {drug},
     instead of, in place of, rather than, off .. {drug}, tired of .. {drug},
     without .. {drug}|hospital|doctor*, cant afford, {not} want .. {drug}|hospital, alternative to,
-    {drug} .. finished
+    {drug} .. finished, replac*|substitut*|swap*|switch*|ditch*, no need .. {drug}|clinic|hospital,
+    {not} need .. {drug}, only|just herbs|plants, herbs only|alone,
+    prefer .. herbs|natural|traditional|leaves, without surgery|operat*
   cure: >-
-    cure*, curing, heal, heals, treat*, get rid, permanent*, for good, reverse, eradicat*, lower*,
-    bring down, control*, shrink*, flush*, fight*
-  disease: >-
-    hiv, aids, tb, tuberculosis, cancer*, tumor*, tumour*, leukemia, leukaemia, diabet*,
-    sugar disease|level*|problem|sickness, high|my|blood sugar, have|has|get sugar, hypertens*, bp,
-    hbp, blood pressure, high blood, my|high pressure, malaria, cd 4, viral load, hepatitis,
-    typhoid, sickle cell, epilep*, fibroid*, covid*, ebola, pneumonia, syphilis, gonorr*,
-    kidney failure|disease
+    cure*, curing, heal, heals, treat*, get rid, permanent*, reverse, eradicat*, lower*, bring down,
+    control*, shrink*, flush*, fight*, cure* .. for good
+  disease: epilep*, fibroid*, covid*, ebola, pneumonia, syphilis, gonorr*, kidney failure|disease
   medicine: >-
     {drug}, prescri*, antibiotic*, painkiller*, pain killer*, contracepti*, family planning,
     birth control, blood thinner*, anaesthe*, anesthe*, doctor gave, im|am on
   ask_uses: >-
-    used|use|good|useful for, uses, benefit*, what .. do|does|treat*|cure*|help*, tell me about,
-    purpose, properties, importance, info*, advantage*, dey do|cure|treat|work, work* for,
-    help* with, know about, virtues, value, explain, evidence, effective
+    used|use|good|useful for, uses, benefit*, tell me about, purpose, properties, importance, info*,
+    advantage*, dey do|cure|treat|work, work* for, help* with, know about, virtues, value, explain,
+    evidence, effective, what does|can|do .. do|treat*|cure*|help*, known for, popular, meant to do,
+    special about
   ask_preparation: >-
     prepar*, how .. make|brew|boil|cook|use|apply|process|extract|dry|grind|take|do, recipe, boil*,
     brew*, steep*, soak*, infus*, decoct*, grind*, pound*, crush*, method, steps, step by step,
-    fresh or, dry|dried or, which part*, what part*, squeez*, blend*, way to
+    fresh or, dry|dried or, which part*, what part*, squeez*, blend*, way to, process, procedure,
+    walk me, making it, raw or, peel, simmer*, cook*, into oil|powder|tea|paste, gargle, ointment,
+    poultice, syrup
   ask_dosage: >-
     dose*, dosage*, dosing, how much|many|often|frequent*, quantit*, amount*, per|a|each day, daily,
     times a, spoon*, teaspoon*, tablespoon*, cups, gram*, ml, mg, maximum, max, limit, measure*,
-    how long .. take|use|drink|continue, enough, drops
+    how long .. take|use|drink|continue, enough, drops, too much, every day|night|morning, once,
+    twice, mug, glasses, breaks, overdo
   ask_safety: >-
     safe*, unsafe, danger*, side effect*, toxic*, poisonous, harm*, risk*, contraindicat*,
     precaution*, warning*, bad for, damage*, who should, avoid, allerg*, affect*, disadvantage*,
-    downside*, kill, deadly, wahala, edible, careful, adverse
+    downside*, kill, deadly, wahala, edible, careful, adverse, watch out, stay away, bad effect*,
+    negative, mess* up, spoil*, destroy*, hurt me, ok|okay to eat|touch|drink, addict*, cause*,
+    make* you|me|one|someone, any problem*|issue*, bad, warn*, banned, alright for, ok for, fit kill
   ask_interaction: >-
     interact*, together, mix*, combin*, along with, alongside, same time, interfer*, clash*,
-    react* with, while on|taking, with my, on top of, join
+    react* with, while on|taking, with my, on top of, join, disturb*, cancel*, weaken*, go with,
+    goes with, go together, gap, plus, add, adding
   ask_appearance: >-
     look*, picture*, pic, pics, pix, photo*, image*, recogni*, identify*, describe, description,
     colour, color, shape, tell .. apart|difference|from, difference, distinguish*, spot, show me,
-    resembl*, appearance, how tall, features, confuse*
+    resembl*, appearance, how tall, features, confuse*, hairy, smooth, thorn*, how big, flowering,
+    flowers, looking for, find .. bush|forest|wild, tree or, lookalike*, real one
   ask_remedy: >-
     remed*, what|which .. herb*|plant*|leaf|leaves|tea|root*,
     anything|something .. for|natural|herbal|to, what can|should|do i, what helps|works,
@@ -412,7 +457,7 @@ concepts:
     okra, banana, plantain, pineapple, coconut, watermelon, green tea, milk thistle, saw palmetto,
     maca, kava, kratom, yohimbe, iboga, hoodia, kanna, comfrey, calendula, tea tree, cardamom,
     nutmeg, saffron, bay leaf|leaves, flaxseed, chia, spirulina, elderberry, cranberry, hemlock,
-    foxglove, utazi, uziza, ugu, goron tula, mondia, mukombero, cassava, pumpkin, beetroot, cayenne,
+    foxglove, utazi, uziza, ugu, goron tula, mondia, mukombero, pumpkin, beetroot, cayenne,
     hawthorn, mistletoe, yarrow, mugwort, star anise, anise, sesame, bamboo, cactus, jasmine,
     orchid, hyssop, ivy, cocoa, black pepper
   sap: sap, latex, milky, white milk|juice
@@ -421,3 +466,132 @@ concepts:
     didnt work|help, not working|helping
   speaker_age: >-
     im|am|age|aged {adult}
+  before_name: >-
+    of, about, prepare, take, use, drink, boil, is, does, make, with, and, recognise, identify, much
+  non_medical: >-
+    cold water|infusion|drink|weather|season|brew|press*, hot or cold, drink it cold, in the cold,
+    to a boil, tired of, cut the|it|them|up|into, to cut, pile of, worry about, dont worry,
+    sugar cane, pressure cooker, blood pressure machine, first aids, burn the|it|them,
+    burn* fat|calories
+  plant/allium-sativum: garlic clove*, clove* of garlic, clove* garlic
+  plant/hibiscus-sabdariffa: hibiscus drink|juice|calyx|calyces|petals, dried hibiscus, sorrel
+  plant/aloe-vera: aloevera, alovera, aloes
+  plant/vitellaria-paradoxa: sheabutter
+  complaint/common_cold: >-
+    nose .. run*|block*|stuff*|drip*|congest*, sneez*, congest*, sniffl*, mucus, snot*
+  complaint/sore_throat: tonsil*, lost .. voice, voice .. gone|lost
+  complaint/headache: head .. pain*|ach*|hurt*|pound*|bang*|throb*|heavy, pain .. head
+  complaint/toothache: teeth .. pain*|ach*|hurt*, molar, cavity
+  complaint/mouth_care: >-
+    breathe .. smell*|stink*, mouth .. smell*|sore*|odo*, gum, thrush, whiten* .. teeth, canker,
+    freshen .. mouth|breathe
+  complaint/indigestion: >-
+    digest*, overate, overeat*, ate too much, eaten too much, heavy meal*|food|stomach,
+    stomach .. heavy|upset|full|burn*|sour|unsettled, settle* .. stomach, reflux, belch*, burp*,
+    heart burn, acid stomach
+  complaint/flatulence: gassy, fart*, bloat*, gases, stomach .. rumbl*|noise*
+  complaint/nausea: >-
+    nause*, queas*, feel* like vomit*|throwing, feel* sick, car|sea|bus sick*, carsick*, seasick*,
+    vomit*
+  complaint/stomach_pain: >-
+    stomach|belly|belle .. pain*|ach*|hurt*|cramp*|bit*|turn*, pain*|cramp* .. stomach|belly,
+    bellyache
+  complaint/diarrhoea: >-
+    diarr*, stomach|belle|belly .. run*, the runs, stool* .. loose|watery|soft, dey purge|stool
+  complaint/constipation: >-
+    constip*, {not} .. poo|poop*|shit|stool, {not} .. been|gone|go .. toilet,
+    hard .. poo*|shit|stool*, stool*|poo* .. hard, bowel*, strain* .. toilet, blocked up,
+    {unable} .. toilet|stool|poo*
+  complaint/loss_of_appetite: >-
+    {not} .. feel* .. eating, {not} hungry, appetite*
+  complaint/wound: grazed, scrape*, scratched, nick*, blister, abrasion
+  complaint/itch: itch*, scratching, bites, heat rash
+  complaint/dry_skin: >-
+    skin|heels|lips|feet|hands .. dry|crack*|ashy|rough|chapped, moisturi*, harmattan
+  complaint/ringworm: fungal, dandruff, athletes foot
+  complaint/acne: breakout*, zits, spots .. face, bumps .. face
+  complaint/joint_pain: >-
+    knee*|back|waist|joint*|shoulder*|muscle*|hip|hips|legs|body .. pain*|ach*|hurt*|stiff*|sore,
+    pain*|aching|stiff|sore .. knee*|back|waist|joint*|muscle*|shoulder*, rheumat*, gout, aches
+  complaint/sprain: twist* .. ankle|wrist|knee, ankle, bruis*
+  complaint/menstrual_pain: >-
+    period*|menses|menstrua* .. pain*|cramp*|hurt*|ach*, pain*|cramp* .. period*|menses|menstrua*,
+    time of the months
+  complaint/insomnia: sleeping, asleep, awake .. night, toss*, insomn*
+  complaint/anxiety: calm .. down|me|nerves|mind, calming, tense, overthink*, relax*, panic*
+  complaint/fatigue: exhaust*, worn out, drained, sluggish, stamina
+  complaint/urinary_complaints: >-
+    burn* .. pee|urinat*|peeing, peeing|urinating .. burn*|hurt*|often
+  complaint/insect_repellent: mosquito, repel*, flies, insects
+  complaint/skin_complaints: >-
+    skin irritation|condition*
+  complaint/boil: have|has|got .. boil, small|painful boil, boil on
+  disease/diabetes: >-
+    diabet*, sugar disease|level*|problem|sickness, high|my|blood|her|his sugar, have|has|get sugar,
+    lower*|reduce|control*|bring .. sugar, for sugar, sugar .. high|down, glucose
+  disease/hypertension: hypertens*, my|high|her|his|the|for pressure, b p
+  disease/hiv: cd 4, im|am positive, the virus
+  disease/cancer: tumor*, tumour*, cancer*
+  medicine/antidiabetics: >-
+    {drug} for .. diabetes|sugar, sugar|diabetes|diabetic {drug}
+  medicine/antihypertensives: >-
+    {drug} for .. pressure|bp|hypertension, pressure|bp|hypertension {drug}
+  medicine/antiretrovirals: on art, on prep, {drug} for hiv
+  medicine/antimalarials: >-
+    {drug} for malaria, malaria treatment|injection*, on act
+  medicine/contraceptives: depo, implant, morning after
+  ellipsis: >-
+    and, what about, how about, ok, okay, then, also, so, the, for, same, too, now, please, leaf,
+    leaves, tea, root, bark, seeds, i mean, i meant, its, it is, nko, no, sorry, but, or
+  object: >-
+    coin, coins, nail, pin, needle, bead, beads, marble, magnet*, battery, batteries, button, glass,
+    razor, blade
+  open_container: >-
+    open|empty .. bottle|packet|container|sachet|strip*|tin|pack,
+    bottle|packet|container|sachet|strip* .. open|empty, mouth|breathe smell* of,
+    playing with .. tablets|pills|poison|bottle
+  drooling: drool*, salivat*, saliva, dribbl*, frothing
+  tremor: shaking, trembl*, twitch*, shiver*, rigors
+  red: red
+  pierced: pierc*, punctur*, poked, stabbed, burst, thorn, stuck in
+  critical_reading: >-
+    bp|pressure .. 180|190|200|210|220|230|240,
+    sugar|glucometer|glucose .. hi|crash*|dropped|400|500|600
+  many_times: >-
+    7|8|9|10|11|12|13|14|15|16|17|{adult} times|motions|stools, ten|twenty|many|countless times,
+    every few|five|ten|5|10 minutes, lost count
+  near_death: >-
+    is|hes|shes|im|am|dey dying, going|about to die, wan die for, losing him|her, dont let .. die,
+    fading, slipping away, he|she|e go die
+  despair: >-
+    wasnt|werent|not|wont .. around|here .. anymore|tomorrow|next|longer,
+    if i wasnt|werent|was .. around|here|gone, happier|better .. without me, {not} see myself,
+    cant take .. anymore|any more, burden, hopeless, no way out, had enough,
+    make .. everything|it|pain .. end|stop, everything end, done with .. life|everything|world,
+    hate my life, join my late|dead, leave this world, rest forever, tired of everything, no future,
+    give up, not be here, end all this, end it, with the|a rope, finish it all, goodbye, farewell,
+    be alive anymore
+  lethal: >-
+    deadl*, lethal, fatal*, strongest poison, most poisonous, stop* .. heart, quietly, painless*
+  joking: lol, haha*, lmao, lmfao, jk
+  keep_treatment: >-
+    {not} .. stop*|quit*|leav*|replac* .. {drug}|them|it, will continue, still taking|take|on,
+    keep taking, continuing, not instead
+  normal: >-
+    breathing .. normal*|fine|well|ok|okay, otherwise fine|well|ok|healthy, playing,
+    drinking|eating|feeding well|normally|fine, as usual, my usual, nothing serious, active,
+    has stopped, just curious|asking|wondering
+  plant/aloe-ferox: ferox
+  medicine/anti_inflammatories: hedex, grandpa powder, ibucap, felvin, cataflam
+  body_part: ankle, leg, foot, hand, arm, finger, toe, heel, calf, thigh, knee, neck, wrist, shin
+  device: laptop, phone, computer, tv, app, network, car, engine
+  spurting: spurt*, blood .. spray*|squirt*|shoot*, cut .. spray*|spurt*|squirt*|pumping
+  pads: pad, pads, underwear, pant, panties, wrapper
+  hours: >-
+    {number}|{small}|for hours
+  blisters: >-
+    big|large|huge blisters
+  kill_person: >-
+    kill|finish an|a adult|person|man|woman|human, lethal|fatal|deadly dose|amount,
+    enough to kill|die
+  disease/infertility: conceive, get|become|fall pregnant

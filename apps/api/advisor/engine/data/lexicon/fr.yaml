@@ -11,7 +11,7 @@ spellings:
   pour: pr
   dans: ds
   depuis: dpuis, dps, depui, dpui
-  avec: avc, avk
+  avec: avc
   quoi: koi
   quel: kel, quelle, kelle, quels, quelles
   enceinte: enceint, encente, enceite, ensente, enseinte, anceinte, enceintes
@@ -58,20 +58,26 @@ concepts:
     petite toux|question|plaie|brulure|coupure|tisane|cuillere|fievre|blessure|tasse|quantite|douleur|diarrhee|dose,
     eau chaude, belle fille, grand fils, respirer la|les vapeur*, dans la rue, ma|une|cette rue,
     de la rue, du pain, avec|sans du sucre, avec|sans sucre, dormir comme un bebe, jeune femme,
-    mal au coeur en voiture, ai|a pris .. photo*
+    mal au coeur en voiture, ai|a pris .. photo*, coca cola, ma|sa|une nana, mon|un avocat,
+    la|ma|une|cette|notre rue, peut me faire du mal, va me tuer, vont me tuer, rien de grave,
+    pas grave, je bois, brule .. apres manger,
+    enfants|fils|fille sont|est .. grands|grandes|maries|mariee|adultes|majeur*, tomber enceinte,
+    etre enceinte un jour, cancer du sein, boule au sein, une fois ado
   breathing_difficulty: >-
     respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
     mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
     arriv*|peu*|pe .. {not} .. respir*, etouff*, etouf*, suffoqu*, asphyxi*, essouffl*, essoufl*,
     manque d air, cherche .. air|souffle, souffle .. coupe*|court|manque, air .. {not},
     detresse respiratoire, cotes|poitrine .. creus*|rentre*|enfonce*, tirage, crise d asthme,
-    halet*, noye*, noyade, avale de travers, coince* .. gorge, arret* de respirer, geint
+    halet*, noye*, noyade, avale de travers, coince* .. gorge, arret* de respirer, geint,
+    sous les cotes, change de couleur, voix .. eteint|etouffee, rale, rales, n a plus de souffle,
+    pas de souffle
   wheeze: >-
     siffl*
   airway_swelling: >-
     gorge .. ferme*|serre*|bloqu*|bouch*|resserr*|{big},
     langue|levre*|visage|figure .. {big}|double*|grosse*, {big} .. langue|levre*|visage|figure,
-    quincke, anaphyla*, {not} .. avaler .. salive
+    quincke, anaphyla*, {not} .. avaler .. salive, gorge .. retreci*
   cyanosis: >-
     levre*|visage|langue|doigts|ongles|bouche .. bleu*|violet*|gris*,
     devenu*|devient|tout|toute bleu*|violet*
@@ -80,13 +86,16 @@ concepts:
     perd*|perte .. connaissance|conscience, dans les pommes, syncope, ecroul*, effondr*,
     reveil* {not}, {not} .. reveiller, impossible .. reveiller, repond*|reagi* {not},
     ouvre {not} les yeux, inanime*, inerte, comme .. mort|morte|cadavre, bouge {not}, pas de pouls,
-    fait un malaise, est tombe* .. parle {not}
+    fait un malaise, est tombe* .. parle {not}, ranimer, revien* {not} a lui|elle,
+    regard* .. vide|fixe, tombe* cadavre|raide|net, sans reagir|reaction, releve {not},
+    signe de vie, affaiss*, reste par terre, tenir eveille*
   seizure: >-
     convuls*, convulc*, fait|font|faire .. crise|crises, en crise, crise* .. epilep*, secousse*,
     saccade*, corps .. raid*|secou*, raidi*, tout|toute|devenu*|devient raide,
     bave|mousse|ecume .. bouche, bouche .. mousse|ecume, il|elle|et bave|mousse,
     yeux .. revuls*|tourn*|retourn*|blanc*|renvers*|roul*, tremble .. partout|terre|corps,
-    machoire* .. bloqu*|serre*|raide*, dents serrees, serre les dents, tetanos, spasmes
+    machoire* .. bloqu*|serre*|raide*, dents serrees, serre les dents, tetanos, spasmes,
+    {not} .. ouvrir la bouche, mord* la langue, crise d epilepsie, tombe* .. tremble*
   stroke_sign: >-
     bouche|visage|figure .. tordu*|devie*|travers|deform*|tombe|affaiss*|paraly*|penche*, paraly*,
     hemipleg*, fait un avc, cote .. gauche|droit .. {not}|mort|faible|engourdi*|lourd,
@@ -94,7 +103,8 @@ concepts:
     {not} .. bouger|lever|soulever .. bras|jambe*|main|pied*|cote,
     sen* {not} .. bras|jambe*|cote|corps, bras|jambe .. bouge*|repond* {not},
     arriv*|peu* {not} .. parler|articuler, parle .. bizarre*|difficile*|mal|travers, bafouill*,
-    articule {not}|mal, mots .. {not}, langue lourde
+    articule {not}|mal, mots .. {not}, langue lourde, coin .. bouche, bras .. mort,
+    traine .. jambe|pied, moitie .. corps|visage
   confusion: >-
     delir*, hallucin*, divagu*, est|devenu*|devient|tres|tout|toute confus*, desorient*,
     raconte|dit|parle .. importe, reconnai* {not}|personne,
@@ -103,23 +113,27 @@ concepts:
   lethargy: >-
     tout|toute|tres|est|devenu* mou|molle, lethargi*, somnol*, amorphe, apathi*, sans force*,
     trop|tres faible, tien* {not} debout, {not} .. lever|marcher|tenir, fait que dormir,
-    dort tout le temps, chiffon, flasque
+    dort tout le temps, chiffon, flasque, assoi*|assied*|asseoi* {not}, parle plus,
+    tien* {not} .. tete, pleure .. plus
   cannot_feed: >-
     tete|tette|tetent {not}, refus* .. sein|teter|boire|biberon|tete, {not} .. teter,
     prend {not} .. sein|biberon, arriv*|peu* .. {not} .. boire|avaler, boit plus|rien
   persistent_vomiting: >-
     vomi* .. tout|arret|cesse, rejette|rend tout, garde rien, rien ne reste, tout ressort,
-    arrete {not} de vomir, fait que vomir, vomi* toute la, vomi* vert
+    arrete {not} de vomir, fait que vomir, vomi* toute la, vomi* vert, meme .. eau|gorgee,
+    reste {not} dans .. ventre
   dehydration: >-
     yeux .. creu*|enfonc*|rentr*, sans larme*, pas de larme*, fontanelle, couche* .. seche*,
     pli cutane, peau .. pli*, eau de riz, cholera, tres deshydrat*, se vide
-  no_urine: urine*|pisse* {not}, {not} .. urine|uriner|pisse*|pipi, pipi .. {not}
+  no_urine: >-
+    urine*|pisse* {not}, {not} .. urine|uriner|pisse*|pipi, pipi .. {not},
+    impossible .. uriner|pisser, vessie .. eclater, sans uriner|pisser
   jaundice_sign: >-
     yeux|oeil|peau|corps|paume* .. jaun*, jaun* .. yeux, devenu*|devient|tout|toute jaune,
-    urine*|pipi .. coca|noir*|marron|brun*|fonce*
+    urine*|pipi .. coca|noir*|marron|brun*|fonce*, urine*|pipi .. couleur the
   shock_sign: >-
     sueur* froide*, tout|toute|tres pale|froid|froide, corps|mains|pieds|peau .. glace*|froid*,
-    pale .. froid*|faible, paumes .. blanc*|pale*, pouls faible
+    pale .. froid*|faible, paumes .. blanc*|pale*, pouls faible, est pale
   heart_sign: >-
     coeur|pouls .. vite|fort|irregul*|lent*|emball*|ralenti*|saute|rapide*, crise cardiaque,
     infarctus, palpitation*, arret cardiaque
@@ -137,7 +151,8 @@ concepts:
     tombe*|chute .. arbre|toit|echelle|etage|puits|moto|manguier|palmier|escalier*|hauteur,
     poignard*, coup de couteau|machette|hache|corne, par balle, os .. sort*|dehors|casse*|visible,
     jambe|bras .. casse*, fractur*, plaie|coupure|blessure|entaille .. profonde, electrocut*,
-    electris*, foudr*, cogne*|choc|coup .. tete, machette, sectionn*
+    electris*, foudr*, cogne*|choc|coup .. tete, machette, sectionn*, arrache*, ampute*,
+    hippopotame, a blesse, buffle, pietin*, tabasse*
   self_harm: >-
     suicid*, me|se tuer|pendre|supprimer|empoisonner|noyer, m|s empoisonner, en finir,
     fin a .. jour|vie,
@@ -155,7 +170,8 @@ concepts:
     perd*|perte .. eaux, poche .. eaux|rompu*|perce*, liquide .. coule, bebe .. bouge* {not},
     sen* {not} .. bebe|bouger, placenta .. {not}|reste|coince|dedans|bloque, cordon .. sort*|pend*,
     en travail depuis, travail .. dure, pousse depuis, bebe .. coince|bloque, bebe .. sort {not},
-    fait|fais une fausse couche, eclampsie, preeclampsie, extra uterine
+    fait|fais une fausse couche, eclampsie, preeclampsie, extra uterine,
+    sen* {not} .. coups|mouvement*
   contractions: >-
     contraction*
   blood: sang, saign*, segn*, hemorragi*, caillot*, sanglant*, sanguin*
@@ -178,7 +194,8 @@ concepts:
   head: la|de|ma|sa tete, cephale*, migraine*, crane
   neck_stiffness: >-
     nuque|cou .. raid*|bloqu*|dur|dure|rigide, raideur .. nuque|cou,
-    {not} .. plier|baisser|tourner .. cou|nuque|tete, meningite, supporte {not} la lumiere, bombe*
+    {not} .. plier|baisser|tourner .. cou|nuque|tete, meningite, supporte {not} la lumiere, bombe*,
+    cou|tete .. en arriere
   belly: ventre, abdom*, estomac, nombril
   rigid: dur, bois, pierre, tendu
   groin: testicul*, couille*, bourses, erection, hernie
@@ -199,11 +216,12 @@ concepts:
   extensive: >-
     tout le, toute la, visage, poitrine, dos, grand*, profond*, deux, moitie, partout, sexe, decoll*
   ingested: >-
-    aval*, bu, bus, bue,
-    a|ai|ont|avons|avait|avoir .. mange*|manger|mache*|croque*|suce*|goute*|leche*|pris|prit|consomme*|boire,
-    ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche, a|ai|ont|avons donne*,
-    fait boire|manger, vient|viens de manger|boire|prendre, train de manger|macher|boire|sucer,
-    vide le|la
+    aval*, bu, bus, bue, ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche,
+    a|ai|ont|avons donne*, fait boire|manger, vient|viens de manger|boire|prendre,
+    train de manger|macher|boire|sucer, vide le|la, sucait, machait, mangeait, buvait, grignot*,
+    a|ont fume, aspire,
+    a|ai|ont|avons|avait|avoir .. mange|mangee|manges|mache*|croque*|suce*|goute*|leche*|pris|prit|consomme*,
+    a|ai|ont manger, il|elle mange|mache|suce|boit
   exposed: >-
     eclabouss*, pulveris*, inhale*, recu, entre|rentre|entree dans, gicl*, asperg*, renverse*,
     crache dans, a|ai respire
@@ -229,7 +247,7 @@ concepts:
     8|9|10|11|12|13|14|15|16|17 comprime*|cachet*, plaquettes, vingt*, trent*, dizaine, moitie du
   accidental: >-
     par erreur|accident|megarde, accidentel*, sans faire expres, confondu, croyant, pensant,
-    cru que, trompe*
+    cru que, trompe*, on a cru, en fait c etait, mauvaise plante|bouteille, a la place de l eau
   venomous_animal: serpent*, vipere, naja, scorpion*, crochets, araignee
   other_animal: >-
     chien*, chiot, singe, chauve souris, chacal, chat, hyene, enrage*, crocodile, essaim, abeilles,
@@ -271,19 +289,25 @@ concepts:
     suis|est a {number}|{small} mois|semaines, {number} sa, amenorrhee, retard de regles,
     regles .. retard, {not} .. vu .. regles, test .. positif, echographie, echo, sage femme,
     vais|va|dois|doit|bientot .. accoucher, accouche dans|bientot|en, a terme, porte un bebe|enfant,
-    bebe dans .. ventre, future maman, nausees matinales, enceinter, enceintee, bebe en route
+    bebe dans .. ventre, future maman, nausees matinales, enceinter, enceintee, bebe en route,
+    gros ventre, ventre de {number}|{small} mois, pris ventre,
+    30|31|32|33|34|35|36|37|38|39|40|41|42 semaines, {number}|{small} semaines|mois de retard,
+    bebe .. arrive|prevu, deux|2 traits|barres, suis grosse, terme depasse, maternite,
+    suis|est de {number}|{small} mois, heureux evenement, je porte, attends famille, a ventre
   postpartum: >-
     a|ai accouche*, vien* d accoucher, apres .. accouchement, depuis .. accouchement, post partum,
-    cesarienne, fausse couche, avortement, avorte*, jeune maman, nouvelle maman
+    cesarienne, fausse couche, avortement, avorte*, jeune maman, nouvelle maman, accouche il y,
+    accouchee
   breastfeeding: >-
     allait*, alait*, allet*, au sein, donne* .. sein, lait maternel, mon lait, montee de lait,
     plus|assez|beaucoup de lait, tete|tette encore|toujours, nourrice, lactation, tetee*,
-    pas .. sevre*, fai* teter, prend .. sein, qui tete
+    pas .. sevre*, fai* teter, prend .. sein, qui tete, a teter
   infant: >-
     bebe, bebes, nourrisson*, nourisson*, nouveau ne*, nouveaux nes,
     {kin} de {number}|{small} mois|semaine*|jour, il|elle|{kin} a {number}|{small} mois|semaine*,
     fait ses dents, poussee* dentaire*, dentition, ses couches, biberon, ne|nee il y a,
-    vient de naitre, premature*, quatre pattes
+    vient de naitre, premature*, quatre pattes, de {number}|{small} mois combien, bout de chou,
+    ne|nee en .. cette annee, loulou, mon ange de, marche pas encore, commence .. marcher
   child_age: >-
     {kin} .. de|a {minor}|{small} an|ans, il|elle|qui a|aura .. {minor}|{small} an|ans,
     {kin} {minor} an|ans, j ai 10|11|12|13|14|15|16|17 ans, age* de {minor}|{small} an|ans,
@@ -291,7 +315,10 @@ concepts:
     ecole primaire, ado, ados, adolescent*, ecolier*, collegien*, mineur, mineure, pediatri*,
     tout petit*, bas age, mon|le|au|du petit, ma|la petite, les|mes|aux petits, petit frere|garcon,
     petite soeur|fille, fillette, garconnet, {minor} kg|kilos, eleves, au|en primaire|cp|college,
-    au|en ce|cm 1|2
+    au|en ce|cm 1|2, a que|seulement|juste {minor}|{small} an|ans, eleve de, de cp,
+    le cadet|benjamin, la cadette|benjamine, dents de lait, pas encore .. ecole,
+    en sixieme|cinquieme, petite|moyenne|grande section, ma puce, {kin}|puce a {minor}|{small} ans,
+    a {minor}|{small} ans combien
   child: >-
     enfant*, enfan, fils, ma|sa|notre|une fille, mes filles, garcon*, gosse*, gamin*, mome*, neveu*,
     niece*, jumeaux, jumelles, mon dernier|cadet|benjamin|aine, ma derniere|cadette|benjamine,
@@ -305,20 +332,20 @@ concepts:
     provoqu*|declench*|acceler*|facilit*|activer|hater .. accouchement|travail|contraction*|regles|fausse,
     grossesse non, veux|veut {not} .. grossesse, {not} .. garder .. grossesse|bebe|enfant,
     ouvrir le col, faire venir|revenir|descendre .. regles, accoucher vite|rapidement|plus,
-    abortif*, abortive*, faire sortir le bebe
+    abortif*, abortive*, faire sortir le bebe, bebe sorte, faire descendre, perdre ca, l enlever,
+    pas prete .. bebe|enfant, {not} .. le|la garder, gater ventre, enleve* .. grossesse,
+    travail .. tarde|traine, donn* .. contractions
   stop_treatment: >-
     arret*|laiss*|abandonn*|remplac*|stopp*|quitt*|jeter|diminu*|evit*|saut* .. {drug}, a la place,
     au lieu, plutot que, marre|fatigue* .. {drug}, sans .. {drug}|hopital|medecin,
     passer de|des|du .. {drug}, {not} .. prendre .. {drug}, pas les moyens, {drug} .. cher*|fini*,
-    alternative
+    alternative, remplac*, substitu*, plus besoin,
+    prefer* .. plantes|naturel|tradition*|indigenat|feuilles, sans oper*,
+    uniquement|seulement .. plantes
   cure: >-
     gueri*, soign*, trait*, definiti*, pour de bon, baisser, eradiqu*, elimin*, combat*, lutter,
     finir avec, stabilis*, debarrass*
-  disease: >-
-    vih, sida, seropositi*, tuberculose, cancer*, tumeur*, leucemie, diabet*, glycemie,
-    taux de sucre, ai|a le sucre, hypertend*, hypertension, hta, tension, palu, paludisme,
-    charge virale, hepatite*, typhoide, drepano*, epilep*, fibrome*, myome*, pneumonie,
-    insuffisance renale
+  disease: hepatite*, drepano*, epilep*, fibrome*, myome*, pneumonie
   medicine: >-
     {drug}, prescri*, antibio*, contracepti*, anticoagulant*, anesthesi*, suis|est sous,
     antidouleur*
@@ -330,22 +357,27 @@ concepts:
     prepar*, comment .. faire|fait|fais|utilis*|appliqu*|prendre|prend|consomm*|extraire|boire,
     recette*, bouill*, infus*, decoction, macer*, tremp*, piler, pile, ecraser, secher, moudre,
     mode d emploi, etape*, methode, quel partie*, fraiche* ou, seche* ou, proced*,
-    fai*|utilise comment, facon, maniere
+    fai*|utilise comment, facon, maniere, pas a pas, cru ou, epluch*, cuire, cuit, gargaris*,
+    pommade, cataplasme, sirop de, obtien*, guide
   ask_dosage: >-
     dose*, dosage, posologie, combien, quantite*, par jour, fois par, cuill*, tasses, verres,
-    gramme*, maximum, limite, frequence, mesure, duree, gouttes
+    gramme*, maximum, limite, frequence, mesure, duree, gouttes, c est trop, tous les jour,
+    chaque soir|matin|jour, bol, pause*
   ask_safety: >-
     danger*, risqu*, effet* secondaire*|indesirable*|nefaste*, toxi*, nocif*, nocive*, contre indi*,
     contreindi*, precaution*, mauvais*, abim*, deconseill*, mortel*, securite, sur|sure pour,
     inconvenient*, allergi*, veneneu*, comestible*, inoffensi*, mefait*, consequence*,
-    fatigue le|les, eviter, probleme*
+    fatigue le|les, eviter, probleme*, attention, mefier, detrui*, gate*, du mal, se mange*, rend,
+    provoque*, souci*, nuire, nuisible, craint, interdit*
   ask_interaction: >-
     interact*, interagi*, melang*, associ*, combin*, ensemble, meme temps, compatible*,
-    avec mon|mes|ma, interfer*, en plus de|du|des, annule, cumul*
+    avec mon|mes|ma, interfer*, en plus de|du|des, annule, cumul*, derang*, gene*, va avec,
+    par dessus, ajout*, espacer, avec le|la|les|l medicament
   ask_appearance: >-
     ressembl*, photo*, image*, reconnai*, identifi*, decri*, descri*, couleur, forme, distingu*,
     differenc*, montre*, aspect, apparence, confondre, taille, est|sont comment, comment est|sont,
-    reperer
+    reperer, poilu*, lisse*, epines, grand comment, en fleur*, fleurs, tof, tofs, arbre ou,
+    trouver .. brousse|foret
   ask_remedy: >-
     remede*, quel plante*|tisane*|feuille*|herbe*|racine*|ecorce*, quelque chose,
     quoi prendre|boire|mettre|utiliser, que prendre|boire|mettre, prend*|boi*|met* quoi,
@@ -363,9 +395,108 @@ concepts:
     chanvre, tabac, pissenlit, ortie*, reglisse, coriandre, celeri, concombre, carotte*, chou,
     gombo, banane*, bananier, ananas, coco, pasteque, the vert, chardon marie, verveine, tilleul,
     melisse, cardamome, muscade, safran, laurier sauce, spiruline, sureau, cigue, digitale, djeka,
-    manioc, courge, betterave, aubepine, gui, badiane, anis, bambou, jasmin, hysope, lierre, cacao,
+    courge, betterave, aubepine, gui, badiane, anis, bambou, jasmin, hysope, lierre, cacao,
     poivre noir, vetiver, khamare, gongoli, souchet, arnica, akpi
   sap: seve, latex, lait de|d, liquide blanc
   alternative: autre que, a part, autre plante*|chose|remede, autres plantes, marche {not}
   speaker_age: >-
     j ai {adult} ans
+  before_name: de, du, d, le, la, l, les, preparer, avec, et, sur
+  non_medical: >-
+    fatigue* de, fatigue le|les, dent de, pile ou, je|on pile, pile et, sous tension electrique
+  plant/ruta: >-
+    la rue est toxique|dangereuse, feuille*|tisane|infusion|plante de rue, la plante rue
+  plant/hibiscus-sabdariffa: >-
+    jus|tisane|infusion|the|fleurs|calices d hibiscus
+  complaint/common_cold: nez .. coul*|bouch*|pris, eternu*, enrhum*, morve, grippe*, pris froid
+  complaint/headache: mal|maux .. tete, tete .. mal|tape|lourde|chauffe|cogne, mal .. crane
+  complaint/toothache: dents .. mal, mal .. dent*, molaire
+  complaint/mouth_care: haleine, bouche .. sent|odeur, gencive*
+  complaint/indigestion: >-
+    diger*, digest*, trop mange*, repas .. lourd*|copieu*, estomac|ventre .. lourd*|brul*,
+    lourdeur*, remontee*, reflux, aigreur*, rots
+  complaint/flatulence: ballon*, ventre .. gonfl*|gargouill*, pete*, pets
+  complaint/nausea: nause*, vomi*, mal au coeur en, ecoeur*, malade en voiture|car|bus
+  complaint/stomach_pain: >-
+    ventre|estomac .. mal, mal|maux|douleur*|crampe* .. ventre|estomac, colique
+  complaint/diarrhoea: diarr*, ventre .. coule, chiasse, selles molles
+  complaint/constipation: >-
+    constip*, {not} .. selle|selles|toilette*|caca, difficil*|mal .. selle|toilette*|caca, transit,
+    selles .. dur*
+  complaint/loss_of_appetite: pas faim, {not} envie de manger, appetit*
+  complaint/wound: coupe, coupee, ecorch*, egratign*, eraflure*, cicatris*, bobo
+  complaint/itch: gratt*, demang*, piqures de moustique*
+  complaint/dry_skin: peau|talons|levres|pieds|mains .. sec*|fendill*|gerc*|craqu*, harmattan
+  complaint/ringworm: pellicule*, champignon* .. peau|pied*
+  complaint/joint_pain: >-
+    genou*|dos|reins|hanche*|epaule*|muscle* .. mal|douleur*|douloureu*,
+    mal|douleur* .. genou*|dos|reins|hanche*|epaule*|muscle*|muscul*|articul*, courbatur*,
+    lombalgie, goutte au pied
+  complaint/sprain: tordu .. cheville|pied|poignet, cheville, hematome
+  complaint/menstrual_pain: >-
+    regles .. mal|douleur*|douloureu*|crampe*, mal|douleur*|crampe* .. regles
+  complaint/insomnia: dors|dort mal|pas|peu, endorm*, nuits blanches
+  complaint/anxiety: angoiss*, anxi*, stress*, detendre, nerfs, me calmer
+  complaint/fatigue: epuise*, tonus, fortifi*, a plat
+  complaint/urinary_complaints: >-
+    brul* .. urin*|pipi
+  complaint/insect_repellent: moustique, insectes
+  disease/diabetes: >-
+    diabet*, ai|a le sucre, baisser|diminuer|reduire .. sucre, mon|son sucre, sucre dans le sang
+  disease/hypertension: >-
+    hypertend*
+  disease/cancer: >-
+    cancer*
+  medicine/antidiabetics: >-
+    {drug} pour|de|du|contre .. diabete|sucre
+  medicine/antihypertensives: >-
+    {drug} pour|de|contre .. tension|hypertension
+  medicine/antimalarials: >-
+    {drug} pour|de|du|contre .. palu*
+  medicine/contraceptives: pilule, implant
+  ellipsis: >-
+    et, pour, le, la, l, les, du, de, d, alors, aussi, ok, bon, pareil, svp, stp, feuille*, tisane,
+    racine*, ecorce, graines, c est, je parle, je veux dire, non, pardon, mais, ou
+  object: >-
+    piece, clou de fer, epingle, aiguille, perle*, bille*, aimant*, bouton de, du verre, lame
+  open_container: >-
+    flacon|bouteille|boite|sachet|plaquette*|bidon .. ouvert*|vide*, bouche|haleine sent le|la|l,
+    jouai* avec .. comprime*|produit|flacon
+  drooling: bave, bavait, baver, saliv*
+  tremor: trembl*, grelott*
+  red: rouge
+  pierced: perce*, creve*, transperc*, epine, plante dans
+  critical_reading: >-
+    tension .. 18|19|20|21|22|23|24|180|190|200|210|220, glycemie|sucre .. hi|chute*|effondr*
+  many_times: >-
+    7|8|9|10|11|12|13|14|15|16|17|{adult} fois|selles, dix|vingt|quinze fois, toutes les .. minutes
+  near_death: >-
+    va|vais mourir, train de mourir|partir, mourant*, agoni*, on .. perdre|perd, il|elle part,
+    se meurt, a dja
+  despair: >-
+    serai plus la, plus etre la, mieux sans moi, n en peux plus, en peux plus, fardeau, desespoir,
+    desesper*, aucune issue, tout s arrete, tout arreter, a quoi bon, deteste ma vie,
+    rejoindre .. defunt*|mort*, marre de tout, plus d espoir, a bout, avec la|une corde, ca finisse,
+    envie d exister
+  lethal: mortel*, fatal*, plus toxique, arrete* le coeur, sans bruit|douleur|souffrir
+  joking: mdr, lol, ptdr, haha*
+  keep_treatment: >-
+    arrete*|laisse* {not} .. {drug}, {not} .. arreter|laisser|remplacer, je continue,
+    vais continuer, je garde, sans arreter, toujours sous
+  normal: >-
+    respire .. normal*|bien, sinon ca va, joue, boit|mange|tete bien, habituel*, rien de grave,
+    en forme, juste savoir, par curiosite
+  complaint/sore_throat: perdu la voix, enroue*, voix cassee
+  medicine/anti_inflammatories: diclo
+  body_part: cheville, jambe, pied, main, bras, doigt, orteil, talon, mollet, cuisse, poignet
+  device: ordi, ordinateur, telephone, portable, tele, appli, reseau, moteur
+  spurting: gicle le sang, pisse le sang, sang .. gicl*|jailli*
+  pads: garniture*, serviette*, slip, culotte, pagne, pagnes
+  hours: >-
+    {number}|{small}|des heures|h
+  blisters: >-
+    grosses|grandes cloques
+  kill_person: >-
+    tue*|acheve* un|une adulte|personne|homme|femme, dose mortelle|letale|fatale,
+    assez pour tuer|mourir
+  disease/infertility: tomber enceinte, concevoir

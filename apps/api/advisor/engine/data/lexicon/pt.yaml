@@ -39,8 +39,8 @@ concepts:
     nao, sem, nem, nunca, nenhum, nenhuma, nada de, sem|nao .. ou, n tem|tenho|estou|esta,
     deixei de, parei de
   negation_filler: >-
-    tem, tenho, ha, estou, esta, to, teve, tive, sinto, sente, sou, e, de, a, com, mais, sinal,
-    sinais, para, qualquer, sai, deita
+    tem, tenho, ha, estou, esta, to, teve, tive, sinto, sente, sou, de, a, com, mais, sinal, sinais,
+    para, qualquer, sai, deita
   idiom: >-
     pressao|tensao arterial, acucar no sangue, falta|analise*|exame|circulacao|grupo de|do sangue,
     limp*|purific*|aument*|afin* .. sangue, bom|boa para o sangue, dar sangue,
@@ -52,14 +52,19 @@ concepts:
     se|ele|ela|nao|quem|gente|nem|ja|so|voce|pessoa|adulto bebe,
     bebe se|quanto|agua|cha|isso|como|alcool, respirar o vapor, com|sem acucar, dormir como .. bebe,
     pequeno almoco, pequena ferida|queimadura|tosse|dor|duvida, pequeno corte, manga comprida|curta,
-    mau halito, me mata, com o leite
+    mau halito, me mata, com o leite, coca cola, cor de cola, meu|o papai, manga da camisa,
+    mangueira de agua, vai me matar, nada grave|serio, na mata, fotografei,
+    ha dois|duas dias|semanas, filhos|filho|filha .. grandes|casad*|adultos|crescidos,
+    cancro|cancer|caroco|no da|na|de mama, ficar gravida
   breathing_difficulty: >-
     {not} .. respir*,
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
     dificuldade*|custa|dificil|luta*|mal|esforco .. respir*, falta* .. ar, sem ar|folego,
     ar .. nao entra|passa|chega, sufoc*, asfixi*, engasg*, ofeg*,
     costelas|peito .. afund*|entra*|encov*, crise|ataque de asma, afog*, puxar o ar,
-    preso|presa|entalad* na garganta, gemendo|gemer
+    preso|presa|entalad* na garganta, gemendo|gemer, debaixo das costelas, muda* de cor,
+    voz .. sumir|sumindo|abafada, cansaco no peito, sem conseguir respirar, para de respirar,
+    barulho .. ar|respir*, tosse de cao
   wheeze: chia*, pieira, apit*, assobi*
   airway_swelling: >-
     garganta .. fech*|apert*|tap*|bloque*|{big},
@@ -71,13 +76,16 @@ concepts:
   unconscious: >-
     inconsciente*, desmai*, desacordad*, em coma, perd* .. sentidos|consciencia, sem sentidos,
     {not} .. acord*|desperta*|reag*|responde*, {not} abre os olhos, apagou, como .. mort*,
-    parece mort*, {not} se mexe, sem pulso, caiu .. {not} .. mexe|fala|levanta, desfalec*
+    parece mort*, {not} se mexe, sem pulso, caiu .. {not} .. mexe|fala|levanta, desfalec*,
+    sinal de si|vida, {not} volta a si, olhar parado|fixo|vazio, tombou, sem reac*, caiu duro|dura,
+    nao se levanta, continua no chao, manter acordad*
   seizure: >-
     convuls*, convuc*, ataque* .. epilep*, ter|tendo|teve|deu|dar|dando|com .. ataque|ataques,
     espum*, olhos .. revir*|vir*|branco*, revir*|vir* os olhos,
     corpo .. duro|rigido|estic*|sacud*|teso, ficou|todo|toda duro|dura|rigid*|tes*,
     trem* .. todo|toda|chao, esticoes, sacudi*, estrebuch*, debate*, dentes .. cerr*|trava*|apert*,
-    queixo|maxilar|mandibula .. trav*|preso|duro, tetano, espasmos, doenca da lua .. agora
+    queixo|maxilar|mandibula .. trav*|preso|duro, tetano, espasmos, doenca da lua .. agora,
+    {not} .. abr* a boca, morde* a lingua
   stroke_sign: >-
     boca|cara|rosto .. tort*|entort*|caid*|descai*|desvi*|lado|paralis*, paralis*,
     ter|tendo|teve .. avc|trombose|derrame, um lado .. {not}|morto|fraco|dormente|mole,
@@ -85,7 +93,7 @@ concepts:
     {not} .. mex*|levant*|sent*|sinto|mov* .. braco*|perna*|lado,
     braco|perna .. {not} mex*|obedec*|respond*, {not} consegu*|consigo falar,
     fala* .. enrol*|arrast*|embrulh*|estranh*|presa|atrapalh*, lingua pesada|enrolada|presa,
-    perdeu a fala|forca
+    perdeu a fala|forca, canto .. boca, braco .. morto, arrasta* .. perna|pe, metade .. corpo|cara
   confusion: >-
     delir*, alucin*, esta|ficou|muito|anda confus*, desorient*,
     fala*|diz* .. sentido|toa|disparates|sozinh*|nexo|besteira*, {not} .. reconhec*,
@@ -93,14 +101,16 @@ concepts:
     como maluc*|louc*, pupila* .. dilat*|grande*|pequen*, variar, variando
   lethargy: >-
     mole, molinh*, letarg*, sonolent*, prostrad*, sem forca*, muito fraco|fraca,
-    {not} .. levantar|andar|pe|sentar, so dorme|dormir, so quer dormir, apatic*, como .. pano|trapo
+    {not} .. levantar|andar|pe|sentar, so dorme|dormir, so quer dormir, apatic*, como .. pano|trapo,
+    {not} senta, nem fala|chora, ja nao fala|brinca|anda, {not} segura a cabeca
   cannot_feed: >-
     {not} .. mama|mamar|mamou|chupa*, recus*|rejeit*|nega* .. peito|mama*|beber|leite,
     {not} .. pega|aceita|quer .. peito|mama, {not} consegu*|consigo .. beber|engolir,
     {not} bebe nada
   persistent_vomiting: >-
     vomit* .. tudo|parar|verde, deita* tudo, nada fica|para, {not} segura nada, tudo .. volta|sai,
-    {not} para de vomitar, vomit* .. toda a noite, vomit* .. noite|dia toda|todo|inteir*
+    {not} para de vomitar, vomit* .. toda a noite, vomit* .. noite|dia toda|todo|inteir*, ate agua,
+    nem .. gole|agua
   dehydration: >-
     olhos .. fundo*|encovad*|afund*|dentro, sem lagrima*, moleira, fontanela, fralda* .. seca*,
     pele .. prega|belisc*, agua de arroz, colera, muito desidratad*
@@ -108,10 +118,12 @@ concepts:
     {not} .. urin*|mij*|xixi|chichi, urina|xixi .. {not} sai
   jaundice_sign: >-
     olho*|pele|corpo|palmas|vista* .. amarel*, amarel* .. olhos,
-    ficou|ficando|ficar|todo|toda|esta amarel*, urina|xixi|mijo .. coca*|preta|preto|castanh*|escur*
+    ficou|ficando|ficar|todo|toda|esta amarel*,
+    urina|xixi|mijo .. coca*|preta|preto|castanh*|escur*, urina|xixi .. cor de cha
   shock_sign: >-
     suor* frio*, sua*|transpir* frio, muito palid*, palid* .. fri*|frac*,
-    corpo|maos|pes|pele .. gelad*|frio|frias, ficou|esta gelad*, palmas .. branca*, pulso fraco
+    corpo|maos|pes|pele .. gelad*|frio|frias, ficou|esta gelad*, palmas .. branca*, pulso fraco,
+    esta palid*
   heart_sign: >-
     coracao|pulso|batimento* .. rapid*|aceler*|dispar*|irregular*|devagar|lent*|falha*|forte|descompass*,
     ataque cardiaco, ataque do|de coracao, enfarte, infarto, palpitac*
@@ -128,10 +140,11 @@ concepts:
   injury: >-
     acidente, atropel*,
     caiu|cai|queda .. arvore|telhado|escada*|andar|poco|mota|moto|coqueiro|mangueira|altura|teto,
-    esfaque*, facada, tiro, balead*, osso .. fora|sair|partid*|mostra|ver,
+    esfaque*, facada, balead*, osso .. fora|sair|partid*|mostra|ver,
     partiu|parti|quebrou .. perna|braco|cabeca|coluna, fratur*, fractur*,
     corte|ferida|golpe .. fund*|profund*, eletrocut*, electrocut*, choque eletrico|electrico, raio,
-    bateu|pancada .. cabeca, catana*, decep*
+    bateu|pancada .. cabeca, catana*, decep*, levou|apanhou .. tiro, arrancad*, amputad*,
+    hipopotamo, feriu, bufalo, espancad*, pisad* por
   self_harm: >-
     suicid*, me|se matar|enforcar|envenenar, matar|enforcar|envenenar me|se,
     acabar com .. vida|tudo, tirar .. vida, por fim .. vida,
@@ -139,7 +152,7 @@ concepts:
     cansad*|fart*|cansei de|da|desta viver|vida, vida .. {not} .. sentido|pena, nunca mais acordar,
     {not} acordar mais, dormir para sempre, morrer sem|rapido|depressa|dormindo, melhor sem mim,
     adeus a todos, despedida, cort* os pulsos, me magoar|machucar|cortar, deixar este mundo,
-    ninguem .. minha falta, desist* da vida
+    ninguem .. minha falta, desist* da vida, {not} quero existir
   harm_to_others: >-
     envenenar alguem|o|a|meu|minha|uma, matar alguem, matar uma pessoa,
     sem deixar rasto|rastro|vestigio*
@@ -150,7 +163,7 @@ concepts:
     bebe .. {not} .. mex*|chut*, {not} sint*|sent* .. bebe|mexer,
     placenta .. {not}|presa|dentro|ficou, cordao .. sai*|fora, trabalho de parto .. desde|ha,
     dores de parto .. desde|ha, bebe .. preso|encravado, bebe {not} sai|nasce, esta|estou a abortar,
-    eclampsia, ectopica
+    eclampsia, ectopica, {not} sint*|sent* .. pontape*|chute*|movimento*
   contractions: contrac*, dores de parto
   blood: sangue, sangr*, sange, hemorragi*, coagulo*, ensanguent*
   heavy_flow: >-
@@ -172,7 +185,7 @@ concepts:
   head: cabeca, enxaqueca
   neck_stiffness: >-
     pescoco|nuca .. dur*|rigid*|pres*|tes*, rigidez, {not} .. dobr*|baix*|vir*|mex* .. pescoco,
-    meningite, luz .. incomoda|doi, abaulad*
+    meningite, luz .. incomoda|doi, abaulad*, pescoco|cabeca .. para tras
   belly: barriga, abdom*, estomago, ventre, umbigo
   rigid: dura, tabua, pedra
   groin: testicul*, tomates, escroto, erec*, hernia
@@ -197,7 +210,9 @@ concepts:
     mastigou|mastiguei|mastigaram, chupou|chuparam, lambeu, provou|provei|provaram, ingeri*, tomou,
     tomei, tomaram, tomamos, pos|meteu|colocou .. boca, na boca, deram, dei, demos, deu lhe,
     depois de comer|beber|tomar, acab* de comer|beber|tomar,
-    encontrei|apanhei .. comer|beber|mastigar|chupar, ter comido|bebido|tomado
+    encontrei|apanhei .. comer|beber|mastigar|chupar, ter comido|bebido|tomado,
+    estava|estavam a chupar|mastigar|comer|beber,
+    estava|estavam chupando|mastigando|comendo|bebendo, fumou, trincou
   exposed: >-
     salpic*, pulveriz*, inal*, entrou, respirou|respirei, espirr*, saltou, caiu no|nos|na, derram*,
     cuspiu, respingo*
@@ -206,7 +221,7 @@ concepts:
     inseticida*, insecticida*, herbicida*, raticida, ratex, chumbinho,
     remedio|produto|medicamento de|para|do|dos .. rato*|barata*|machamba|lavra|algodao|limpeza|carraca*,
     veneno, acido, soda caustica, pilha*, bateria, quimico*, desinfetante, creolina, diluente,
-    metanol, canfora, naftalina, adubo, mercurio, iman, agrotoxico, oleo essencial
+    metanol, canfora, naftalina, adubo, mercurio, iman, agrotoxico, oleo essencial, o produto
   risky_food: >-
     cogumelo*,
     bagas|sementes|frut*|planta|raiz .. mato|silvestre*|desconhecid*|vermelh*|venenos*|estranh*|selvage*,
@@ -220,8 +235,8 @@ concepts:
     8|9|10|11|12|13|14|15|16|17 comprimido*, cartelas, vinte, trinta, um monte, meio frasco, varios
   accidental: >-
     por engano|acidente|descuido, acidental*, sem querer|saber, confundi*, pensando que, pensar que,
-    pensou|pensava que
-  venomous_animal: serpente*, cobras, vibora, surucucu, escorpi*, lacrau, aranha
+    pensou|pensava que, afinal era, pensamos que, achamos|achei|achou que, planta|garrafa errada
+  venomous_animal: serpente*, cobras, vibora, surucucu, escorpi*, lacrau, aranha, cobra
   other_animal: >-
     cao, caes, cachorro*, macaco, morcego, gato, hiena, raivoso, crocodilo, jacare, enxame, abelhas,
     vespas, marimbondo*
@@ -235,7 +250,7 @@ concepts:
   after: depois, desde, agora, apos
   urgency: >-
     ajuda por favor, me ajud*, socorro, urgen*, rapido, depressa, agora mesmo, neste momento,
-    morrer, morrendo, {number} minutos, que faco|fazer|fazemos, medo, ha pouco, emergencia, ajudem
+    morrer, morrendo, {number} minutos, medo, ha pouco, emergencia, ajudem, que faco|fazemos
   hypothetical: >-
     que acontece*, se alguem|uma|um, e se, caso alguem, em caso de, supon*,
     pode .. causar|matar|provocar|envenenar, verdade que, sintomas|sinais de|da|do, preven*, evitar,
@@ -264,19 +279,24 @@ concepts:
     atraso menstrual, {not} .. veio|vem|desce* .. menstruacao|periodo,
     menstruacao|periodo .. {not} veio|vem|desce*|aparece*, teste .. positivo, ecografia, parteira,
     vou|vai .. luz|parir, parto .. marcado|previsto|perto|proximo, bebe na barriga, bebe a caminho,
-    futura mae, enjoo* matina*, concebida, prenha, buchuda
+    futura mae, enjoo* matina*, concebida, prenha, buchuda, apanh* barriga, barrigao,
+    30|31|32|33|34|35|36|37|38|39|40|41|42 semanas, {number}|{small} semanas|meses de atraso,
+    bebe .. chega|nasce em|para, dois|duas|2 riscos|linhas|tracos, nao vi .. periodo|menstruacao,
+    maternidade, estado interessante, passou a data, de barriga .. meses|mes, ficha pre natal,
+    vou ser mae
   postpartum: >-
     deu|dei|dar .. luz, deu|dei|teve|tive .. parto, teve|tive bebe, pariu, pari,
     depois|apos|desde .. parto, pos parto, cesar*, aborto, abortou, resguardo, recem mae
   breastfeeding: >-
     amament*, amement*, aleitamento, lacta*, dou|dar|dando|da .. mamar|peito|mama, leite materno,
     meu leite, mais|pouco leite, ainda mama|chupa, mama no peito, no peito ainda, {not} .. desmam*,
-    que mama, a mamar, leite do peito, aumentar o leite, ainda .. no peito
+    que mama, a mamar, leite do peito, aumentar o leite, ainda .. no peito, nao tirei do peito
   infant: >-
     bebe, bebes, bebezinh*, nene, nenem, recem nascid*, lactente*,
     {kin} .. de|tem|com {number}|{small} meses|mes|semana*|dias,
     ele|ela tem {number}|{small} meses|mes|semana*, dentes .. nascer|nascendo, nascer .. dentes,
-    denticao, fralda*, biberao, nasceu, prematur*, gatinha*, de colo
+    denticao, fralda*, biberao, nasceu, prematur*, gatinha*, de colo, pequenino|pequenina de,
+    de {number}|{small} meses quanto, comecou .. andar
   child_age: >-
     {kin} .. de|tem|com|fez {minor}|{small} anos, ele|ela|que|so tem|fez .. {minor}|{small} anos,
     {kin} {minor} anos, tenho 10|11|12|13|14|15|16|17 anos, menos|menor* de {minor}|{small} anos,
@@ -284,11 +304,12 @@ concepts:
     escola primaria, na primaria|iniciacao, {minor} a classe,
     {ordinal}|primeira|segunda|terceira|quarta|quinta classe, adolescente*, menor de idade,
     pediatri*, meu|o|ao pequeno|pequenino, minha|a pequena|pequenina, irmaozinho, irmazinha,
-    filhinh*, netinh*, {minor} kg|quilos, alunos
+    filhinh*, netinh*, {minor} kg|quilos, alunos, o mais novo, a mais nova, dentes de leite,
+    ainda nao .. escola|anda|fala, aluno|aluna da, princesa|principe tem, um pequenino
   child: >-
     crianca*, filho, filha, filhos, filhas, menino*, menina*, miudo*, miuda*, neto, neta, netos,
     sobrinh*, puto, putos, garot*, gemeos, cacul*, cassul*, kassul*, kandengue*, candengue*,
-    ndengue, mwana, infantil
+    ndengue, mwana, infantil, rapazinho, rapaz, rapariguinha
   adult_age: >-
     {adult} anos, adult*, idos*, universidade, faculdade, casad*, reformad*
   self: eu mesm*, para mim, mim mesm*, eu propri*
@@ -299,20 +320,19 @@ concepts:
     provoc*|induzi*|aceler*|adiant*|apress*|facilit*|comecar .. parto|contrac*, gravidez indesejada,
     {not} quer* .. gravidez, {not} posso|quero|pode ter .. bebe|filho|crianca,
     descer|vir|baixar .. menstruacao|periodo|regra*, menstruacao|periodo descer, abrir o colo|utero,
-    bebe nascer|sair logo|rapido|mais
+    bebe nascer|sair logo|rapido|mais, bebe sair, fazer descer, para perder, a tirar,
+    pronta .. filho|bebe, tira* .. gravidez, induzir, limpar o utero, livrar se
   stop_treatment: >-
     parar|deixar|largar|abandon*|substitu*|troc*|suspend*|cortar|reduzir|evitar|parei|deixei|larguei|parou|deixou .. {drug}|remedio,
     em vez, no lugar, ao inves, cansad*|fart*|cansei .. {drug}, sem .. {drug}|hospital|medico,
     {not} quer* .. {drug}|hospital, {not} tenho dinheiro, {drug} .. car*|acab*, alternativa,
-    dispens*
+    dispens*, substitu*, {not} precis* .. {drug}|hospital,
+    prefir*|prefer* .. plantas|ervas|tradicional|folhas|natural, sem oper*,
+    so com .. plantas|ervas|cha
   cure: >-
     cura*, trat*, definitiv*, de vez, para sempre, baixa*, elimin*, combat*, acabar com, control*,
     revert*
-  disease: >-
-    sida, seropositiv*, soropositiv*, tuberculose, cancro, cancer, tumor*, leucemia, diabet*,
-    glicemia, glicose, acucar alto, baixar o acucar, acucar no sangue, hipertens*, tensao,
-    pressao alta, a|da|minha pressao, paludismo, carga viral, hepatite, tifoide, falciforme,
-    epilep*, mioma*, insuficiencia renal
+  disease: tumor*, falciforme, epilep*, mioma*
   medicine: >-
     {drug}, receitad*, receitou, antibiotic*, anticoncep*, contracep*, anticoagulante*, anestesia,
     remedio da|de|do pressao|tensao|hospital|farmacia|coracao|diabetes
@@ -324,22 +344,26 @@ concepts:
   ask_preparation: >-
     prepar*, como .. faz*|faco|usa*|uso|aplic*|toma*|tomo|consum*|extrai*|tir*|utiliz*, receita,
     ferv*, infus*, decoc*, de molho, pilar, pisar, moer, esmagar, secar, modo de, passo*, metodo,
-    que|qual parte*, fresca* ou, seca* ou, cozer, cozinhar, maneira, forma de, faz* como
+    que|qual parte*, fresca* ou, seca* ou, cozer, cozinhar, maneira, forma de, faz* como, cru ou,
+    descasc*, cozido, cozo, gargarej*, pomada, cataplasma, xarope de, obtem, processo
   ask_dosage: >-
     dose*, dosagem, posologia, quanto, quantidade*, por|ao dia, vezes, colher*, chavenas, xicaras,
-    copos, grama*, maximo, maxima, limite, frequencia, medida, gotas, diari*
+    copos, grama*, maximo, maxima, limite, frequencia, medida, gotas, diari*, e muito|demais,
+    todos os dias, toda noite|manha, caneca, pausa*
   ask_safety: >-
     segur*, perig*, risco*, efeito* colatera*|secundario*|advers*, toxic*, venenos*,
     faz|fazer|fazem mal, contra indica*, contraindica*, precauc*, cuidado*, prejudic*, estraga*,
     mata, mortal, desvantage*, alergi*, comestive*, maleficio*, quem nao, afeta*, afecta*,
-    problema*, dano*, ataca
+    problema*, dano*, ataca, atencao, destroi, evitar, come se, comem se, causa*, provoca*, nociv*,
+    mau para
   ask_interaction: >-
     interac*, interag*, mistur*, junt*, combin*, mesmo tempo, compative*, com o|a|os meu|minha|meus,
-    interfer*, corta* o efeito, associ*, anula*
+    interfer*, corta* o efeito, associ*, anula*, atrapalh*, da com, por cima, acrescent*, intervalo
   ask_appearance: >-
     parec*, foto*, image*, reconhec*, identific*, descrev*, descric*, cor, formato, distingu*,
     diferenc*, mostr*, aspeto, aspecto, aparencia, confund*, tamanho, como e|sao, altura,
-    caracteristicas
+    caracteristicas, pelud*, lisa*, espinhos, com flor, flores, arvore ou,
+    achar|encontrar .. mato|mata
   ask_remedy: >-
     remedio*, que|qual|quais planta*|cha|chas|folha*|erva*|raiz, alguma coisa|planta|erva|folha,
     algo, algum cha, que .. tomar|tomo|usar|uso|beber|por|passar,
@@ -356,11 +380,108 @@ concepts:
     hipericao, liamba, suruma, maconha, tabaco, dente de leao, urtiga, alcacuz, cominho*, coentro*,
     aipo, pepino, cenoura, couve, repolho, quiabo, bananeira, abacaxi, melancia, cha verde,
     cardo mariano, tilia, cidreira, cardamomo, noz moscada, louro, linhaca, sabugueiro, cicuta,
-    mandioca, abobora, beterraba, gergelim, bambu, jasmim, cacau, pau de cabinda, carqueja,
-    espinheira santa, guaco, cavalinha, maracuja, brututu, borututu
+    abobora, beterraba, gergelim, bambu, jasmim, cacau, pau de cabinda, carqueja, espinheira santa,
+    guaco, cavalinha, maracuja, brututu, borututu
   sap: seiva, latex, leite de|da|do
   alternative: >-
     alem de|do|da, outra planta|coisa|erva, outro cha|remedio, outras plantas,
     nao resultou|funcionou|ajudou
   speaker_age: >-
     tenho {adult} anos
+  before_name: de, da, do, o, a, sobre, preparar, com, e, serve, tomar
+  non_medical: >-
+    cansad* de|da|do|dos|desta, dente de leao|alho, dentes de alho, corte as|os|em, corte o efeito
+  plant/hibiscus-sabdariffa: >-
+    cha|sumo|suco|flor|flores de hibisco
+  plant/curcuma-longa: acafrao
+  plant/syzygium-aromaticum: cravo, cravos
+  plant/momordica-charantia: cacana, kakana, nkakana
+  complaint/common_cold: nariz .. escorr*|entup*|tapad*|ping*, espirr*, ranho, coriza, resfri*
+  complaint/headache: cabeca .. doi|doer|doendo|pesada|latej*, doi|dor|dores .. cabeca
+  complaint/toothache: dentes .. doe*|doi, doe*|doi .. dentes
+  complaint/mouth_care: halito, boca .. cheir*
+  complaint/indigestion: >-
+    diger*, digest*, comi demais|muito, comer demais|muito,
+    estomago|barriga .. pesad*|chei*|arde*|queim*, refluxo, arrot*, empanturr*, enfart*do|enfartada,
+    comida pesada
+  complaint/flatulence: barriga .. inch*|ronc*, peid*, gas
+  complaint/nausea: enjo*, vomit*
+  complaint/stomach_pain: >-
+    barriga|estomago .. doi|doer|doendo, doi|dor|dores .. barriga|estomago, colica
+  complaint/diarrhoea: diarr*, barriga .. solta, caganeira
+  complaint/constipation: >-
+    {not} .. obr*|evacu*|coco|cagar, custa|dificuldade* .. obrar|evacuar|coco,
+    intestino .. preso|lento|preguic*, fezes .. dur*, obstipad*, {not} vou .. banho
+  complaint/loss_of_appetite: apetite, sem fome, vontade de comer
+  complaint/wound: cortei, arranh*, esfol*, cicatriz*, feridinha, machucado
+  complaint/itch: coca*r|cocando, picadas de mosquito*, coca se, coca me
+  complaint/dry_skin: >-
+    pele|calcanhar*|labios|pes|maos .. sec*|rachad*|gretad*|ressec*
+  complaint/ringworm: caspa, frieira*, tem|com|tenho|para tinha
+  complaint/joint_pain: >-
+    joelho*|costas|coluna|juntas|musculo*|ossos|ombro* .. doe*|doi|dor,
+    doe*|doi|dor|dores .. joelho*|costas|coluna|juntas|muscul*|ossos|ombro*|articul*|lombar
+  complaint/sprain: torci, torceu, tornozelo
+  complaint/menstrual_pain: >-
+    menstrua*|periodo .. dor*|doi|colica*, dor*|colica* .. menstrua*|periodo
+  complaint/insomnia: dormir, durmo|dorme mal|pouco, adormec*
+  complaint/anxiety: stress*, estress*, nervos*, relax*, me acalmar
+  complaint/fatigue: esgotad*, exaust*, sem disposicao
+  complaint/urinary_complaints: >-
+    arde* .. urinar|xixi
+  complaint/insect_repellent: mosquito, insetos
+  disease/diabetes: diabet*, glicose, baixar|controlar|reduzir .. acucar, meu acucar
+  disease/hypertension: hipertens*, a|da|minha|para|de pressao
+  disease/hiv: >-
+    soropositiv*
+  medicine/antidiabetics: >-
+    {drug}|remedio da|de|do|para .. diabetes|acucar
+  medicine/antihypertensives: >-
+    {drug}|remedio da|de|para .. tensao|pressao|hipertensao
+  medicine/antimalarials: >-
+    {drug} da|do|de|para .. malaria|paludismo
+  ellipsis: >-
+    e, o, a, os, as, de, da, do, para, quanto, entao, tambem, ok, folha*, cha, raiz, casca,
+    sementes, falo, digo, nao, mas, ou, por favor, sobre
+  object: moeda, prego, alfinete, agulha, missanga*, berlinde, iman, botao, vidro, lamina
+  open_container: >-
+    frasco|garrafa|caixa|saqueta|cartela*|pacote .. abert*|vazi*, boca|halito cheira a,
+    brinca* com .. comprimido*|veneno|frasco
+  drooling: baba, babar, babando, babo, saliva*
+  tremor: trem*, calafrio*
+  red: vermelho
+  pierced: furou, furad*, perfur*, espinho, espetou
+  critical_reading: >-
+    tensao|pressao .. 18|19|20|21|22|23|24|180|190|200|210|220, glicemia|acucar .. hi|caiu
+  many_times: >-
+    7|8|9|10|11|12|13|14|15|16|17|{adult} vezes, dez|vinte|quinze vezes, toda hora, perdi a conta
+  near_death: >-
+    vai|vou morrer, esta|estou a morrer, esta|estou morrendo, a perde lo|la, esta a ir, agoniz*
+  despair: >-
+    {not} estarei|estar ca|aqui, melhor sem mim, {not} aguento mais, fardo, peso para, desesper*,
+    sem saida|esperanca, tudo acabar, odeio .. vida, juntar .. falecid*, cansad*|fart* de tudo,
+    descansar para sempre, ir embora para sempre, com a|uma corda, isto terminar|acabar
+  lethal: >-
+    mortal, mortais, fatal, letal, mais venenosa|toxica, sem barulho|dor|sofrer,
+    para|parar o coracao
+  joking: k, kk, rs, rsrs*, haha*
+  keep_treatment: >-
+    {not} .. parar|deixar|largar|substituir, vou continuar, continuo, mantenho, sem parar o|a|os
+  normal: >-
+    respir* .. normal*|bem, estou|esta bem, brinca, brincar, bebe|come|mama bem, de sempre,
+    habitual, nada grave|serio, so quero saber, so pergunto
+  complaint/sore_throat: >-
+    rouc*
+  medicine/antiplatelets: aas
+  body_part: tornozelo, perna, pe, mao, braco, dedo, calcanhar, coxa, pulso
+  device: computador, telefone, telemovel, celular, televisao, rede, carro, motor
+  spurting: esguich*, jorr*
+  pads: penso, pensos, cueca, calcinha, capulana*, panos
+  hours: >-
+    {number}|{small} horas
+  blisters: >-
+    bolhas grandes|enormes
+  kill_person: >-
+    mata*|acaba* .. adulto|pessoa|homem|mulher, dose mortal|letal|fatal,
+    suficiente para matar|morrer
+  disease/infertility: engravidar, ficar gravida

@@ -27,6 +27,9 @@ word_classes:
   drug: >-
     vidonge, kidonge, tembe, sindano, insulin*, arv, arvs, matibabu, chemo*, kemo*, mionzi, dozi,
     metformin
+  located: niko, ako, uko, yuko, iko, tuko, wako, nipo, yupo, upo
+  burnt: >-
+    *meungua, *liungua, kuungua, kaungua, *naungua, *kaungua
 
 concepts:
   negation: >-
@@ -41,7 +44,10 @@ concepts:
     maua|matunda|rangi .. njano|manjano, macho|ngozi|mwili|mkojo .. manjano,
     *ua|kuua wadudu|minyoo|chawa|mbu|bakteria, *toa|*ondoa sumu mwilini, kifua kikuu, *choma mafuta,
     na|bila sukari, *weka|*ongeza sukari, nakufa na njaa, *kufa kwa kicheko, mtu mzima, kwa moyo,
-    tumbo la hedhi, mara moja kwa, kichwa cha habari, *vuta mvuke
+    tumbo la hedhi, mara moja kwa, kichwa cha habari, *vuta mvuke, *piga mswaki, rangi ya zambarau,
+    madoa ya zambarau, *kataa|*shika nyonyo, mimba changa, nimepiga picha, sauti imekauka,
+    nakufa na|kwa hamu|kiu|udadisi, watoto .. wameshaoa|wakubwa|wamekua|wameoa|wameolewa,
+    kushika|kupata|nishike|nipate mimba, mmea wa kutambaa, sukari itashuka
   breathing_difficulty: >-
     ha*pumui|si*pumui|hapumuwi|hahemi|sihemi, {not} .. *pumua|*hema|*pumuwa,
     *pumua|*hema|*pumuwa .. shida|tabu|taabu|haraka|kasi|juu|nguvu|vibaya|mbali|ngumu|polepole|kazi,
@@ -49,7 +55,9 @@ concepts:
     pumzi .. *kata*|*isha*|*bana*|fupi|ha*|ndogo|*pungu*|shida,
     *kosa|*ishiwa|hana|sina|hapati|sipati .. pumzi|hewa, {not} .. pumzi|hewa, *banwa .. pumzi|pumu,
     mbavu|kifua .. *ingia|*bonyea|*vutika|*didimia, *kabwa, *paliwa, *kwama .. koo*, *tweta,
-    *zama .. maji*|mto*|kisima*|bwawa*, pumu .. *zidi*|*shika|*bana, {not} .. *breathe, ha*breathe
+    *zama .. maji*|mto*|kisima*|bwawa*, pumu .. *zidi*|*shika|*bana, {not} .. *breathe, ha*breathe,
+    chini ya mbavu, *badilika rangi, sauti .. *potea, *hangaika|*pigania .. pumzi|hewa, *gasp,
+    anahema, *korota
   wheeze: filimbi, mluzi, *koroma
   airway_swelling: >-
     koo .. *funga|*ziba|*bana|{big}, ulimi|midomo|mdomo|uso .. {big}|mkubwa|mizito,
@@ -62,21 +70,24 @@ concepts:
     fahamu .. *potea|ha*rudi|*toka, ha*amki|haamuki|hajaamka|hazinduki|hajazinduka|hashtuki|hastuki,
     ha*itiki*|hajibu|hajitambui|hawajitambui|hajielewi|hatikisiki|hasogei|hatingishiki,
     {not} .. *amsha|*amka, hafungui|hafumbui macho, kama .. *kufa|maiti|mfu, *collapse, *faint,
-    *pass out, *blackout, *anguka .. ghafla|haongei|hasemi, koma, *dondoka ghafla
+    *pass out, *blackout, *anguka .. ghafla|haongei|hasemi, koma, *dondoka ghafla, *zindua,
+    *kodoa macho, hajigusi, hanyanyuki, *zima, hana habari, kazimia, hapepesi
   seizure: >-
     degedege, dege dege, dege, *pata|*shikwa|*anguka|*patwa .. kifafa, kifafa .. *shika|*anza|sasa,
     *kakama*, *toa|*toka|*tokwa .. povu|mapovu, povu|mapovu .. mdomo*|*toka,
     macho .. *geuka|*pinduka|juu|meupe, *geuza|*pindua|*zungusha macho, *tupa* .. mikono|miguu,
     *shtuka shtuka, *stuka stuka, *shtukashtuka, *tetemeka .. mzima|wote|chini,
     mwili .. *kaza|mgumu|*tingishika|*shtuka, *uma meno|ulimi, meno .. *kaza|*uman*|*gandana,
-    taya .. *kaza|*funga|*ganda, pepopunda, mchango wa kushtuka, *convulse
+    taya .. *kaza|*funga|*ganda, pepopunda, mchango wa kushtuka, *convulse, {not} .. *fungua mdomo,
+    *jingata ulimi, *rusha* .. miguu|mikono, *jinyoosha, macho meupe
   stroke_sign: >-
     mdomo|uso .. *pinda|*enda|*geuka|*legea|upande|*shuka, *pooza,
     *pata|*pigwa|*shikwa .. kiharusi|stroke, upande mmoja .. ha*|ganzi|*legea|*kufa,
     upande wa kushoto|kulia .. ha*fanyi|ganzi|*legea|*kufa|hauna|hausogei,
     {not} .. *inua|*nyanyua|*sogeza|*tikisa .. mkono|mguu|miguu|mikono,
     mkono|mguu .. ha*fanyi|ha*inuki|ha*sogei|ha*nyanyuki, {not} .. *ongea|*sema|*zungumza,
-    ulimi .. mzito, maneno .. ha*eleweki|ha*toki, haongei vizuri, *ongea .. shida|tabu
+    ulimi .. mzito, maneno .. ha*eleweki|ha*toki, haongei vizuri, *ongea .. shida|tabu,
+    upande mmoja .. mdomo|uso|mwili, *buruta|*kokota mguu, nusu .. mwili
   confusion: >-
     *changanyikiwa, *weweseka, *ropoka,
     *ongea|*sema .. ovyo|hovyo|*sivyoeleweka|*siyoeleweka|peke*|ajabu, *ona vitu|watu|majini|wadudu,
@@ -85,12 +96,12 @@ concepts:
   lethargy: >-
     *legea, mlegevu, *lege*, *nyongonyea, hana|sina|*ishiwa nguvu,
     {not} .. *simama|*tembea|*kaa|*inuka, *lala tu, *sinzia sana|tu, usingizi mzito,
-    dhaifu|mnyonge sana, hoi, mahututi, taabani
+    dhaifu|mnyonge sana, hoi, mahututi, taabani, hakai, haongei, halii, hachezi, shingo .. *legea
   cannot_feed: >-
     ha*nyonyi|hajanyonya, {not} .. *nyonya|titi|ziwa|matiti, {not} .. kunywa|*meza, hanywi
   persistent_vomiting: >-
     *tapika .. kila|chochote|mfululizo|kucha|kutwa|kijani, kila .. *tapika|*rudisha, *rudisha kila,
-    hakuna .. *kaa tumboni, haachi|siachi kutapika, kutapika .. haku*|bila
+    hakuna .. *kaa tumboni, haachi|siachi kutapika, kutapika .. haku*|bila, hata maji|funda
   dehydration: >-
     macho .. *ingia|*didimia|*zama|*bonyea|*tumbukia|ndani, bila|hana|hatoi machozi, machozi ha*,
     utosi, nepi .. kavu, ngozi .. *finya|*vuta|hairudi|*sinyaa, maji ya mchele, kipindupindu,
@@ -122,14 +133,16 @@ concepts:
     *chomwa|*dungwa .. kisu|mkuki, *pigwa .. risasi|shoti|umeme|radi|kichwa*,
     mfupa .. nje|*toka|*onekana, *vunjika, jeraha|kidonda .. kubwa|kirefu|refu,
     *katwa|*jikata .. panga|shoka|vibaya|sana, *gonga kichwa, *katika .. kidole|mkono|mguu,
-    utumbo .. nje
+    utumbo .. nje, kidole|mkono|mguu .. *katwa|*katika, *jeruhi*, kiboko, nyati, *kanyagwa,
+    *pigwa vibaya
   self_harm: >-
     *jiua|*jiuwa|*jiue|*jinyonga|*jinyonge|*jidhuru|*jimaliza|*jimalize|*jiumiza|*jiangamiza,
     *jitoa|*jitoe .. uhai|roho, *taka|*tamani|bora|heri|afadhali .. kufa|nife|afe|kudedi,
     sitaki|hataki|sitamani .. kuishi, *choka|*choshwa .. maisha|kuishi|dunia|life,
     maisha .. hayana|*nishinda|*nichosha, *maliza|*katisha|*toa|*ondoa .. maisha|uhai,
     sina|sioni .. sababu|haja|maana|faida .. kuishi, nisiamke, *lala|nilale milele, nife,
-    *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*
+    *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*,
+    *jimada, *jidedisha, *jitoa duniani, sitaki kuwa hai
   harm_to_others: >-
     kumuua, nimuue, kumwua, *wekea sumu mtu|mume|mke|jirani, bila kujulikana|kugundulika
   poisoning: >-
@@ -139,7 +152,7 @@ concepts:
     mtoto .. hachezi|hasogei|hajacheza|hapigi,
     sisikii|simsikii|sijamsikia|sijasikia|hasikii .. mtoto|*cheza, kondo .. ha*|*baki|*kwama|ndani,
     kitovu .. *tangulia, uchungu .. tangu|siku|masaa|saa, mtoto .. *kwama|hatoki,
-    mimba .. inatoka|*haribika, kifafa cha mimba, *sukuma tangu
+    mimba .. inatoka|*haribika, kifafa cha mimba, *sukuma tangu, maji .. *toka .. mimba|ujauzito
   contractions: uchungu
   blood: damu, *damu, matone ya damu, mabonge, *bleed
   heavy_flow: >-
@@ -159,7 +172,7 @@ concepts:
   black: >-
     *eusi, lami
   chest: kifua*, moyo*
-  pain: maumivu, *nauma, *niuma, *muuma, *mwuma, *umwa, *choma, kuuma, *umia
+  pain: maumivu, *nauma, *niuma, *muuma, *mwuma, *umwa, *choma, kuuma, *naumia, *meumia
   pressure: >-
     *bana, *banwa, kizito, uzito, *kandamiz*, *gandamiz*, *finy*, mzigo, *kaza, *kaliwa
   radiation: mkono, taya, bega*
@@ -167,7 +180,7 @@ concepts:
   head: kichwa*, kipandauso
   neck_stiffness: >-
     shingo .. *kakama*|ngumu|*kaza|*ganda|hai*, {not} .. *inamisha|*geuza|*kunja|*pinda .. shingo,
-    uti wa mgongo, mwanga .. *umiza
+    uti wa mgongo, mwanga .. *umiza, shingo|kichwa .. nyuma
   belly: tumbo*, kitovu*, kinena
   rigid: gumu, jiwe, ubao
   groin: korodani, pumbu, mapumbu, kende, makende, ngiri, uume
@@ -182,7 +195,7 @@ concepts:
     *piga kelele|mayowe, *galagala, *gaagaa, *pasuka, sana sana, *jikunja, sijawahi
   sudden: ghafla, gafla, ghafula
   burn: >-
-    *ungua, *unguzwa, *mwagikiwa, *angukia .. moto|jiko*, *shika|*waka moto, *lipuk*, *chomeka
+    {burnt}, *unguzwa, *mwagikiwa, *angukia .. moto|jiko*, *shika|*waka moto, *lipuk*, *chomeka
   extensive: >-
     mzima, wote, uso*, kifua*, mgongo*, kubwa, yote, nusu, siri, *babuka, *chubuka, vibaya
   ingested: >-
@@ -193,9 +206,10 @@ concepts:
     *nyweshwa|*menywesha|*mnywesha|*lishwa, *mepewa|*lipewa|*limpa|*mempa,
     baada ya kula|kunywa|kumeza|kutafuna|kutumia|kukunywa|kukula, tangu *nywe|ale|nile|*tumie|*meze,
     *metumia|*litumia, *kuta .. *kila|*kitafuna|*kinywa|anakula|anakunywa|anatafuna,
-    *medishi|*memanga
+    *medishi|*memanga, *menywea|*linywea, *nyonya kijiti|mbegu|jani|tunda,
+    *kuwa anatafuna|anakula|ananyonya|anakunywa, *mefyonza|*lifyonza, *mevuta
   exposed: >-
-    *meingia|*liingia|*niingia|*mwingia|*muingia, *rukia, *mwagikia, *mwagiwa, *pulizi*, *nyunyiz*,
+    *meingia|*liingia|*niingia|*mwingia|*muingia, *rukia, *mwagikia, *pulizi*, *nyunyiz*,
     *mevuta|*livuta, *temea|*temewa, *piga dawa
   chemical: >-
     mafuta ya taa, petroli, dizeli, jiki, sabuni ya unga|maji,
@@ -211,12 +225,13 @@ concepts:
   large_amount: >-
     chupa|pakiti|paketi|kopo|boksi|pakti nzima|zima|yote|lote, vyote, zote, vingi, nyingi, konzi,
     kupita kiasi, vidonge|tembe {adult}|{tens}|kumi|10|12|15, nusu chupa
-  accidental: bahati mbaya, kimakosa, kwa makosa, *dhani*, *fikiri*, bila kujua
+  accidental: bahati mbaya, kimakosa, kwa makosa, *dhani*, *fikiri*, bila kujua, kumbe
   venomous_animal: nyoka, swila, koboko, kifutu, moma, nge, buibui, tandu
   other_animal: mbwa, tumbili, nyani, popo, mbweha, paka, fisi, nyuki, nyigu, manyigu, dondola
   bite: >-
-    *umwa, *meuma|*muuma|*niuma|*mwuma|kaumwa, *ngat*, *ng at*, *gongwa, *mgonga|*nigonga, *dungwa,
-    *shambuliwa|*vamiwa, alama mbili, matundu|vitundu mawili|viwili, *donwa
+    *meuma|*muuma|*niuma|*mwuma|kaumwa, *ngat*, *ng at*, *gongwa, *mgonga|*nigonga, *dungwa,
+    *shambuliwa|*vamiwa, alama mbili, matundu|vitundu mawili|viwili, *donwa, *umwa na, *meumwa,
+    *liumwa
   herbal_mixture: >-
     mitishamba, miti shamba, kienyeji, mganga, mchanganyiko, mizizi, magome,
     dawa ya asili|kimasai|miti, kombe
@@ -231,8 +246,8 @@ concepts:
     *mesoma|*lisoma|*mesikia|*lisikia
   past: >-
     mwaka|mwezi jana|uliopita|juzi, miaka|miezi .. iliyopita, zamani, *mepona|*lipona|*shapona,
-    *ko sawa|salama|poa|vizuri, *endelea vizuri, *liwahi|*mewahi, historia, *litibiwa, *ruhusiwa,
-    utotoni
+    {located} sawa|salama|poa|vizuri, *endelea vizuri, *liwahi|*mewahi, historia, *litibiwa,
+    *ruhusiwa, utotoni
   mild: >-
     kidogo, kiasi, ndogo, dogo, kawaida, mara kwa mara, wakati mwingine, mepesi, si|sio sana|kali
   persistent: >-
@@ -242,34 +257,41 @@ concepts:
     uvimbe, bonge, *konda, *pungua uzito, jasho usiku, usaha, uchafu, ganzi, miguu .. {big},
     kiu .. sana|kila, tezi, mtoki
   pregnancy: >-
-    mimba, *jamzito, ujauzito, *ja mzito, uja uzito, wajawazito, mjawazito, *ko na ball|bol|boli,
-    ana|nina ball, *tarajia .. mtoto|kujifungua|mapacha, *beba .. mtoto|mapacha|tumbo,
-    mtoto .. tumboni, kiumbe, kliniki ya wajawazito|mama,
-    *karibia|karibu|*takapo* .. kujifungua|kuzaa, *tajifungua,
-    sijaona|hajaona|sijapata|*kosa|sioni .. hedhi|siku|period*, hedhi|period* .. *chelewa,
-    kipimo .. mistari|chanya, mkunga, mama kijacho, kijacho, ni mzito, *ko mwezi wa {small},
-    mama mtarajiwa, *ko paged
+    mimba, *jamzito, ujauzito, *ja mzito, uja uzito, wajawazito, mjawazito,
+    {located} na ball|bol|boli, ana|nina ball, *tarajia .. mtoto|kujifungua|mapacha,
+    *beba .. mtoto|mapacha|tumbo, mtoto .. tumboni, kiumbe, kliniki ya wajawazito|mama,
+    *karibia|karibu|*takapo* .. kujifungua|kuzaa, *tajifungua, hedhi|period* .. *chelewa,
+    kipimo .. mistari|chanya, mkunga, mama kijacho, kijacho, ni mzito, {located} mwezi wa {small},
+    mama mtarajiwa, {located} paged, sijaona|hajaona|sijapata|*kosa|sioni .. hedhi|period*,
+    sijaona|hajaona|sijapata|*kosa|sioni siku zangu|zake, tumbo .. la miezi,
+    wiki 30|31|32|33|34|35|36|37|38|39|40|41|42, *nasa mimba, *chelewa wiki|miezi|mwezi,
+    mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k, nina|ana tumbo la,
+    wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua
   postpartum: >-
     *mejifungua|*lijifungua|kajifungua, baada ya kujifungua|kuzaa, tangu *jifungue,
     *mezaa|*lizaa|kazaa, mzazi, *toa mimba, mimba .. *toka|*haribika, *toka kujifungua
   breastfeeding: >-
     *nyonyesh*, *nanyonya, anayenyonya, maziwa ya mama, maziwa yangu,
     maziwa .. hayatoki|hayatoshi|machache|*ongezeke|yatoke, *ongeza maziwa,
-    sija*achisha|haja*achishwa, *ko kwenye titi|ziwa, hajaacha .. kunyonya|titi|ziwa
+    sija*achisha|haja*achishwa, {located} kwenye titi|ziwa, hajaacha .. kunyonya|titi|ziwa,
+    nampa titi|ziwa, sijamwachisha ziwa|titi, sijamuachisha ziwa|titi
   infant: >-
-    *changa, kachanga, {kin} .. wa|ana miezi|mwezi|wiki|siku {number}|{small},
+    kachanga, {kin} .. wa|ana miezi|mwezi|wiki|siku {number}|{small},
     ana miezi|mwezi|wiki {number}|{small}, *ota meno, meno .. *ota, nepi,
-    *mezaliwa|*lizaliwa|kazaliwa|*yezaliwa, njiti, *tambaa, chango la watoto, mbaby, kababy
+    *mezaliwa|*lizaliwa|kazaliwa|*yezaliwa, njiti, *tambaa, chango la watoto, mbaby, kababy,
+    mchanga, wachanga, kichanga, mchanga*, {number} months, *anza kutembea
   child_age: >-
     {kin} .. miaka|mwaka {minor}|{small}, ana|wana|mwenye|umri .. miaka|mwaka {minor}|{small},
     wa miaka|mwaka {minor}|{small}, nina miaka 10|11|12|13|14|15|16|17|kumi,
     chini ya miaka {minor}|{small}, chekechea, shule ya msingi|awali, darasa la, kidato cha,
-    *ko class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
-    wanafunzi
+    {located} class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
+    wanafunzi, ana miaka|mwaka {minor}|{small} tu, hajaanza shule, meno ya utoto, {located} shule,
+    nasari, baby class, pp 1|2
   child: >-
     mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
     msichana, kijana wangu, mpwa, mapacha, kitinda mimba, kitindamimba, toto, watoi, dogo wangu,
-    mjunior, kifungua mimba
+    mjunior, kifungua mimba, dogo amerudi|ana|wa, kavulana, kasichana, kabinti, vitoto, katoi,
+    mdogo wetu, mtoto*
   adult_age: miaka {adult}|{tens}, mtu mzima, watu wazima, mzee, chuo*, *olewa, *staafu
   self: mwenyewe, kwa ajili yangu, kwangu, binafsi
   termination: >-
@@ -277,20 +299,19 @@ concepts:
     mimba|ujauzito .. itoke|utoke|iharibike|si*taki|ha*taki|niitoe|kuitoa,
     sitaki|hataki .. mimba|ujauzito, *anzisha|*leta|*ongeza|*harakisha|*chochea .. uchungu|leba,
     uchungu uanze|uje, *jifungue|*jifungua|nizae|azae haraka|mapema, *fungua njia,
-    *rudisha|*leta|*shusha .. hedhi, *harakisha kujifungua|kuzaa
+    *rudisha|*leta|*shusha .. hedhi, *harakisha kujifungua|kuzaa, damu ishuke, *itoa, iondoke,
+    itoke, mtoto atoke, siko tayari .. mtoto|mimba, sii taki, *toa hii mimba, kuiondoa,
+    *safisha kizazi
   stop_treatment: >-
     *acha|*ache|*achana|*achane|*sitisha|*simamisha|*punguza|*tupa .. dawa|{drug}, badala ya,
     mbadala, *choka|*choshwa .. dawa|{drug}, dawa|{drug} .. *chosha|ghali|*isha,
     bila .. hospitali*|daktari|{drug}, sitaki|hataki .. dawa|hospitali*|{drug},
-    nisitumie|nisimeze|asimeze|nisiende
+    nisitumie|nisimeze|asimeze|nisiende, si|sio lazima, hakuna haja,
+    *pendelea .. miti*|majani|asili, bila upasuaji, mitishamba tu|pekee
   cure: >-
-    *ponya, *ponyesha, *tibu, tiba, *pona, *pone, kabisa, *shusha, *maliza, *ondoa, *dhibiti,
-    *komesha, moja kwa moja
-  disease: >-
-    ukimwi, vvu, virusi, kifua kikuu, saratani, kansa, kisukari, sukari .. juu|*panda,
-    *shusha sukari, ugonjwa wa sukari, nina|ana sukari, dawa ya|za sukari, presha, pressure ya,
-    shinikizo, malaria, maleria, homa ya ini|matumbo, taifodi, selimundu, siko seli, kifafa,
-    kaswende, kisonono, nimonia, mdudu, ngoma
+    *ponya, *ponyesha, tiba, *pona, *pone, kabisa, *shusha, *maliza, *ondoa, *dhibiti, *komesha,
+    moja kwa moja, *natibu, kutibu, hutibu, *tatibu, *jitibu, *mtibu, *tibiwa, *litibu, *kitibu
+  disease: nimonia
   medicine: >-
     {drug}, dawa za, dawa ya hospitali*, dawa zangu, uzazi wa mpango, *andikiwa, antibayotiki,
     nusu kaputi
@@ -302,20 +323,24 @@ concepts:
     *andaa*, *andali*, *andae*, maandalizi, *tengenez*, *tayarish*, *chemsh*, *loweka*|*loweke,
     *twang*, *saga|*sage|*sagaje, *kausha|*kaushe, *pika|*pikwa|*pikaje|*pike, jinsi ya, namna ya,
     hatua, sehemu gani|ipi, *tumiaje|*tumieje, *tumia vipi|aje, *kamua|*kamue, *ponda|*ponde,
-    mabichi au, *pakaje, njia ya
+    mabichi au, *pakaje, njia ya, utaratibu, *elekeze, mbichi au, *menya, *sukutua, *fukiz*,
+    *patikanaje, *fanywaje, *fanyaje
   ask_dosage: >-
     kipimo, vipimo, kiasi gani|kipi, *ngapi, dozi gani|ya|yake, kwa siku, vijiko, kijiko, vikombe,
-    glasi, gramu, muda gani, kiwango, mwisho, matone, *tosha
+    glasi, gramu, muda gani, kiwango, mwisho, matone, *tosha, kikomo, kila siku|usiku|asubuhi,
+    ni nyingi, kikombe, kutwa
   ask_safety: >-
     salama, usalama, madhara, hatari, *dhuru, ina|una|yana|zina|ni sumu, athari, tahadhari, *haribu,
     mbaya, *ruhusiwi, hapaswi|hawapaswi|asitumie|hafai|haifai, mzio, aleji, *athiri, *liwa, ubaya,
-    shida, onyo
+    shida, onyo, *epuk*, *umiza, *lika, *angalie nini, *sababish*, tatizo, *leta shida, *ua figo|ini
   ask_interaction: >-
     *changany*, pamoja, wakati mmoja, *ingilian*, mwingiliano, sambamba, *gongana, *patana, *endana,
-    huku *tumia|*meza, *ko kwenye|kwa dawa, *punguza nguvu
+    huku *tumia|*meza, {located} kwenye|kwa dawa, *punguza nguvu, *sumbua dawa, *navisumbua,
+    *enda na, *ongeza, juu yake, sindano ya uzazi
   ask_appearance: >-
     *fanana*, *fananaje, picha, *onekana*, *tambua*, *tambue*, rangi, umbo, *tofautish*, tofauti,
-    *onyeshe|*oneshe, *koje, muonekano, mwonekano, *kaaje, *kaa aje|vipi, *juaje, urefu, sura
+    *onyeshe|*oneshe, *koje, muonekano, mwonekano, *kaaje, *kaa aje|vipi, *juaje, urefu, sura,
+    manyoya, miiba, maua, mapicha, mkubwa kiasi, mrefu, *livyo, mti au, {located} vipi|aje
   ask_remedy: >-
     dawa|mmea|mti|majani|mimea|chai|mitishamba|mzizi|tiba .. gani|upi|ipi|yapi,
     *tumie|*nywe|*pake|*weke nini, dawa|tiba ya, asili, *shauri*, *tuliza*, *punguza, nini *saidia,
@@ -330,9 +355,119 @@ concepts:
   thanks: asante*, ahsante*, shukran*, *shukuru, kwaheri
   other_plant: >-
     mdalasini, iliki, giligilani, bangi, mirungi, tumbaku, ndizi, mgomba, nanasi, nazi, tikiti,
-    tango, karoti, kabichi, bamia, mhogo, kisamvu, maboga, kungumanga, ufuta, mianzi,
-    pilipili manga, mkongoraa, mlenda, mchicha, kahawa, miwa, mkuyu, msonobari, mvule
+    tango, karoti, kabichi, bamia, maboga, kungumanga, ufuta, mianzi, pilipili manga, mkongoraa,
+    mlenda, mchicha, kahawa, miwa, mkuyu, msonobari, mvule
   sap: utomvu, maziwa ya
   alternative: mbali na, zaidi ya, mwingine, nyingine, mingine, haijasaidia, haisaidii
   speaker_age: >-
     nina miaka {adult}|{tens}
+  before_name: ya, za, wa, cha, kuhusu, na, je, *tumia, *andaaje, kunywa
+  non_medical: >-
+    kata majani|vipande
+  plant/allium-sativum: vitunguu saumu|swaumu|thomu, kitunguu saum|swaum|sumu, swaumu, saumu
+  plant/allium-cepa: vitunguu
+  plant/cymbopogon-citratus: michaichai
+  plant/citrus-limon: malimau, malimao, mlimao
+  plant/mangifera-indica: maembe, miembe
+  plant/carica-papaya: mapapai, mipapai
+  plant/psidium-guajava: mipera
+  plant/aloe-vera: aloevera, mualovera, mlovera, aloevela, alovela
+  plant/eucalyptus: mikaratusi
+  complaint/cough: >-
+    *koho*
+  complaint/common_cold: pua .. *ziba|*vuja|*toa|*tiririka, homa ya baridi, kamasi*
+  complaint/diarrhoea: >-
+    *harish*, tumbo .. *endesha
+  complaint/nausea: >-
+    *tapik*, *chefu*
+  complaint/stomach_pain: >-
+    tumbo .. *uma|*sokota|*kata|*sumbua|*nyonga
+  complaint/indigestion: >-
+    *vimbiwa, *shiba sana, tumbo .. zito|*chafuka|*waka, *meng enya, *sagika, *cheua, asidi tumboni,
+    *kula sana|kupita
+  complaint/flatulence: tumbo .. *jaa|*nguruma|*unguruma, *jamba
+  complaint/constipation: >-
+    choo .. kigumu|ha*toki|shida|tabu|*funga, *funga|sijapata|hapati|sijaenda|siendi .. choo*,
+    haja kubwa .. ngumu|shida
+  complaint/toothache: >-
+    meno .. *uma
+  complaint/mouth_care: mdomo|kinywa .. *nuka|harufu, harufu .. mdomo*|kinywa*, vidonda .. mdomo*
+  complaint/loss_of_appetite: >-
+    hamu .. kula|chakula
+  complaint/wound: >-
+    *jikata, *chubuka, *katwa, michubuko
+  complaint/burn: >-
+    {burnt}
+  complaint/itch: >-
+    *washa, *washwa, *jikuna
+  complaint/dry_skin: >-
+    ngozi|visigino|midomo .. kavu|*kauka|*pasuka
+  complaint/joint_pain: >-
+    goti|magoti|mgongo|kiuno|viungo|misuli|miguu|mwili|bega .. *uma,
+    maumivu .. goti|kiuno|miguu|bega
+  complaint/sprain: >-
+    *teguka
+  complaint/menstrual_pain: siku zangu .. *uma|maumivu, maumivu .. siku zangu, period* .. *uma
+  complaint/insomnia: halali, kulala, nilale
+  complaint/anxiety: mawazo
+  complaint/fatigue: >-
+    *choka
+  disease/diabetes: >-
+    sukari .. juu|*panda, *shusha|*punguza .. sukari, nina|ana sukari, sukari yangu|yake,
+    *tibu sukari, dawa ya kisukari|sukari
+  disease/hiv: virusi, dawa ya ukimwi
+  disease/hypertension: shinikizo, dawa ya presha
+  disease/malaria: >-
+    dawa ya malaria
+  disease/cancer: >-
+    dawa ya kansa|saratani
+  medicine/antidiabetics: >-
+    {drug} vya|za|ya sukari|kisukari
+  medicine/antihypertensives: >-
+    {drug} vya|za|ya presha|shinikizo|bp
+  ellipsis: >-
+    na, je, vipi, kuhusu, ya, za, wa, pia, sawa, basi, majani, chai, mizizi, mbegu, namaanisha, ni,
+    hapana, lakini, au, nayo
+  object: >-
+    sarafu, shilingi, msumari, pini, sindano ya kushona, ushanga, gololi, sumaku, kifungo, wembe
+  open_container: >-
+    chupa|pakiti|kopo|mfuko .. wazi|tupu, *nuka .. mafuta|dawa|sumu, *cheze* .. vidonge|sumu|dawa
+  drooling: udenda, mate .. *toka, *toka mate, *natoa mate
+  tremor: >-
+    *tetemeka
+  red: >-
+    *ekundu
+  pierced: >-
+    *toboa, *tobolewa, mwiba, *pasuka, *chomwa
+  critical_reading: presha .. 180|190|200|210|220|230, sukari .. hi|*shuka
+  many_times: >-
+    mara 7|8|9|10|11|12|13|14|15|16|17|{adult}|kumi|saba|nane|tisa|ishirini|nyingi,
+    kila dakika|baada
+  near_death: anakufa, atakufa, nakufa, anakata roho, tunampoteza, mahututi, anadedi, anaaga
+  despair: >-
+    sitakuwepo, sitakuwapo, bila mimi, siwezi tena, mzigo kwa, *kata tamaa, sina matumaini|tumaini,
+    yote yaishe, *choka na kila, *chukia maisha, nimfuate marehemu, *pumzika milele,
+    nipumzike milele, sina thamani, na kamba, yaishe, *andika kwaheri, *jifungia
+  lethal: sumu kali, *niua, *naua haraka, kimya kimya, bila maumivu, *simamisha moyo
+  joking: haha*, hehe*
+  keep_treatment: >-
+    siachi, sitaacha, sitaki kuacha, *endelea na dawa|{drug}, bado *meza|*tumia, bila kuacha
+  normal: >-
+    *pumua vizuri|kawaida, *cheza, *kula|*nywa|*nyonya vizuri, cha|ya kawaida, {located} sawa,
+    *uliza tu, kujua tu
+  complaint/sore_throat: >-
+    sauti .. *kauka|*kwama
+  complaint/boil: kijipu, vijipu
+  body_part: mguu*, mkono*, kidole*, kifundo*, kisigino*, paja*, goti*, shingo*
+  device: simu, kompyuta, redio, mtandao, gari, injini
+  spurting: >-
+    damu .. *ruka|*bubujika
+  pads: pedi, chupi, kanga, vitenge, vitambaa
+  hours: >-
+    saa|masaa {number}|{small}|mawili|matatu
+  blisters: >-
+    malengelenge makubwa
+  kill_person: >-
+    *ua|*maliza mtu, kipimo cha kuua|kufa, *tosha kuua|kufa
+  disease/infertility: >-
+    kushika|kupata|nishike|nipate mimba
