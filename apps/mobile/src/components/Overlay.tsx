@@ -50,9 +50,7 @@ function OpenOverlay({
 
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <Animated.View style={[styles.scrim, { opacity: progress }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: progress }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Animated.View
           style={[
@@ -61,6 +59,7 @@ function OpenOverlay({
             { transform: [{ translateY }] },
           ]}
         >
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -69,7 +68,6 @@ function OpenOverlay({
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  dismissArea: { flex: 1 },
-  container: { flex: 1, pointerEvents: 'box-none' },
+  scrim: { backgroundColor: colors.scrim },
+  container: { flex: 1 },
 });

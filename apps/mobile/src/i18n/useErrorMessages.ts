@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Schemas } from '@/api';
+
 import errors from './locales/en/errors.json';
+
+/** Type checking fails when the API has an error code without a message. */
+const CODE_MESSAGES = errors.codes satisfies Record<Schemas['Error']['code'], string>;
 
 interface ErrorMessages {
   /** Translates an error by its `code`. The server's own text is never shown. */
@@ -8,9 +13,9 @@ interface ErrorMessages {
   getFieldErrorMessage: (code: string) => string;
 }
 
-export function getErrorCode(error: unknown): keyof typeof errors.codes {
+export function getErrorCode(error: unknown): keyof typeof CODE_MESSAGES {
   const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
-  return isKeyOf(errors.codes, code) ? code : 'unknown';
+  return isKeyOf(CODE_MESSAGES, code) ? code : 'unknown';
 }
 
 export function useErrorMessages(): ErrorMessages {

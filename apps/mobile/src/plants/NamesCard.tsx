@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Text } from '@/components';
 import type { Language } from '@/i18n';
@@ -8,6 +8,8 @@ import { spacing } from '@/theme';
 
 import { groupLocalNames, UNVERIFIED_MARK } from './localNames';
 import type { Plant } from './types';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 export function NamesCard({ plant, language }: { plant: Plant; language: Language }): ReactElement {
   const { t } = useTranslation('plant');
@@ -42,12 +44,13 @@ interface NameRowProps {
 }
 
 function NameRow({ label, names, isItalic }: NameRowProps): ReactElement {
+  const isStacked = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
-    <View style={styles.row}>
-      <Text variant="bodySmall" color="textSecondary" style={styles.label}>
+    <View style={!isStacked && styles.row}>
+      <Text variant="bodySmall" color="textSecondary" style={!isStacked && styles.label}>
         {label}
       </Text>
-      <Text isItalic={isItalic} style={styles.names}>
+      <Text isItalic={isItalic} style={!isStacked && styles.names}>
         {names.join(', ')}
       </Text>
     </View>

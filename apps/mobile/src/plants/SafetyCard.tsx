@@ -26,7 +26,7 @@ export function SafetyCard({ plant }: { plant: Plant }): ReactElement {
         <Button
           isCompact
           variant="dangerOutlined"
-          icon="medical-outline"
+          icon="checkbox-outline"
           label={t('checkMedicines')}
           onPress={() => navigation.navigate('MedicineCheck', { plantId: plant.plantId })}
         />

@@ -91,7 +91,7 @@ describe('filters', () => {
     const app = await renderGuide([CASTOR, MORINGA]);
 
     await enterQuery('complaint');
-    await pressButton(app, 'Plants used for Sample complaint');
+    await pressButton(app, 'Plants used for: Sample complaint');
 
     expect(listPlantNames()).toEqual(['Moringa']);
   });

@@ -50,7 +50,6 @@ function SearchableGuide({ catalog }: { catalog: Catalog }): ReactElement {
     setQuery('');
     setFilter({ kind: 'complaint', complaintId });
   };
-  const isHiddenByFilter = matches.length > 0;
 
   return (
     <FlatList
@@ -90,20 +89,30 @@ function SearchableGuide({ catalog }: { catalog: Catalog }): ReactElement {
         </View>
       }
       ListEmptyComponent={
-        <EmptyState
-          illustration="search"
-          title={t('noMatch.title')}
-          message={t(isHiddenByFilter ? 'noMatch.filtered' : 'noMatch.message')}
-          action={
-            isHiddenByFilter
-              ? {
-                  label: t('noMatch.clearFilter'),
-                  variant: 'outlined',
-                  onPress: () => setFilter({ kind: 'all' }),
-                }
-              : undefined
-          }
-        />
+        suggestedComplaints.length > 0 ? undefined : (
+          <NoMatch
+            onClearFilter={matches.length > 0 ? () => setFilter({ kind: 'all' }) : undefined}
+          />
+        )
+      }
+    />
+  );
+}
+
+/** `onClearFilter` is set when the query has matches that the filter hides. */
+function NoMatch({ onClearFilter }: { onClearFilter?: () => void }): ReactElement {
+  const { t } = useTranslation('guide');
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('noMatch.title')}
+      message={t(onClearFilter ? 'noMatch.filtered' : 'noMatch.message')}
+      action={
+        onClearFilter && {
+          label: t('noMatch.clearFilter'),
+          variant: 'outlined',
+          onPress: onClearFilter,
+        }
       }
     />
   );

@@ -29,7 +29,7 @@ function listTexts(pattern: RegExp) {
 async function shareResult(scan: Schemas['Scan']) {
   const shareSpy = jest
     .spyOn(Share, 'share')
-    .mockResolvedValue({ action: 'sharedAction', activityType: null });
+    .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
   await pressButton(await openResult(scan), 'Share');
   return shareSpy.mock.lastCall?.[0].message;
 }
