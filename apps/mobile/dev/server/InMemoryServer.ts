@@ -13,7 +13,7 @@ import {
   type ServerRequest,
   type ServerResponse,
 } from './routing';
-import { ServerState } from './ServerState';
+import { type ServerAccount, ServerState } from './ServerState';
 
 export type ReceivedRequest = Omit<ServerRequest, 'state' | 'account'> & {
   name: RouteName;
@@ -46,17 +46,16 @@ export class InMemoryServer {
   private runRoute(request: ReceivedRequest): ServerResponse {
     const { state } = this;
     const account = state.accountsByToken.get(request.token ?? '');
+    function requireAccount(): ServerAccount {
+      if (!account) throw new HttpError(401, 'not_authenticated');
+      return account;
+    }
     try {
-      if (request.token && !account) throw new HttpError(401, 'not_authenticated');
-      return ROUTES[request.name]!({
-        ...request,
-        body: request.body as never,
-        state,
-        get account() {
-          if (!account) throw new HttpError(401, 'not_authenticated');
-          return account;
-        },
+      if (request.token) requireAccount();
+      const routeRequest = Object.defineProperty({ ...request, state }, 'account', {
+        get: requireAccount,
       });
+      return ROUTES[request.name]!(routeRequest as unknown as ServerRequest<never>);
     } catch (error) {
       if (error instanceof HttpError) return error.response;
       throw error;

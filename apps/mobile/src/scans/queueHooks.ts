@@ -37,13 +37,13 @@ export function useCompletedScanId(itemId: string | null): string | undefined {
 }
 
 /** Calls `listener` whenever a queue item receives its result. */
-export function useScanCompletionListener(listener: (itemId: string) => void): void {
+export function useScanCompletionListener(listener: () => void): void {
   const { uploader } = useScanStores();
   const notifyListener = useEffectEvent(listener);
   useEffect(
     () =>
-      uploader.store.subscribe(({ scanIds, sendingItemId }, previous) => {
-        if (sendingItemId && scanIds !== previous.scanIds) notifyListener(sendingItemId);
+      uploader.store.subscribe(({ scanIds }, previous) => {
+        if (scanIds !== previous.scanIds) notifyListener();
       }),
     [uploader],
   );

@@ -16,9 +16,9 @@ export function useProfileRefresh(): void {
   useQuery({
     queryKey: [...PROFILE_QUERY_KEY, language],
     gcTime: 0,
-    async queryFn() {
+    async queryFn({ signal }) {
       const planStateBefore = session.state.profile?.planState;
-      const { data: profile } = await api.get<Schemas['Profile']>('/me');
+      const { data: profile } = await api.get<Schemas['Profile']>('/me', { signal });
       // A scan or purchase that finished meanwhile has the newer counters.
       if (session.state.profile?.planState === planStateBefore) session.setProfile(profile);
       return profile;

@@ -32,7 +32,7 @@ export function LibraryScreen(props: LibraryScreenProps): ReactElement {
           onChange={onChangeSegment}
         />
       </View>
-      {segment === 'guide' ? guide : <ScanList />}
+      {segment === 'guide' ? guide : <ScanList onOpenGuide={() => onChangeSegment('guide')} />}
     </Screen>
   );
 }

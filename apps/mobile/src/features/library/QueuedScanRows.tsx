@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, Card, ConfirmDialog, IconButton, Text } from '@/components';
+import { Card, Icon, Text } from '@/components';
 import { useFormatters } from '@/i18n';
-import { isFailurePermanent, QueuedPhoto, type QueuedScanView, useQueueActions } from '@/scans';
+import { isFailurePermanent, QueuedPhoto, type QueuedScanView } from '@/scans';
 import { useIsSignedIn } from '@/session';
 import { colors, spacing } from '@/theme';
 
+import { QueuedScanSheet } from './QueuedScanSheet';
 import { rowStyles } from './rowStyles';
 
 /** The queued photos, newest first like the results that they will become. */
@@ -23,64 +23,42 @@ export function QueuedScanRows({ items }: { items: QueuedScanView[] }): ReactEle
 }
 
 function QueuedScanRow({ item }: { item: QueuedScanView }): ReactElement {
-  const { id, status, createdAt } = item;
-  const { t } = useTranslation(['library', 'scanner', 'common']);
+  const { t } = useTranslation(['library', 'scanner']);
   const { formatDateTime } = useFormatters();
-  const navigation = useNavigation();
   const isSignedIn = useIsSignedIn();
-  const { retryItem, deleteItem } = useQueueActions();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const isPermanent = isFailurePermanent(status);
-
-  const action =
-    status === 'quota'
-      ? {
-          label: t('queue.seePlans'),
-          onPress: () => navigation.navigate('Plans', { reachedLimit: 'scans' }),
-        }
-      : { label: t('common:actions.retry'), onPress: () => retryItem(id) };
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = isSignedIn ? t(`scanner:status.${item.status}.title`) : t('queue.signInToSend');
 
   return (
-    <Card isCompact style={[rowStyles.row, styles.pending]}>
-      <QueuedPhoto itemId={id} style={rowStyles.photo} />
-      <View style={rowStyles.texts}>
-        <Text variant="labelSmall" color={isPermanent ? 'danger' : 'text'} aria-live="polite">
-          {isSignedIn ? t(`scanner:status.${status}.title`) : t('queue.signInToSend')}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {formatDateTime(new Date(createdAt))}
-        </Text>
-        {isSignedIn && !isPermanent && (
-          <Button
-            {...action}
-            variant="tinted"
-            isCompact
-            isBusy={status === 'sending'}
-            style={styles.action}
-          />
+    <>
+      <Card isCompact style={[rowStyles.row, styles.pending]} onPress={() => setIsSheetOpen(true)}>
+        <QueuedPhoto itemId={item.id} style={rowStyles.photo} />
+        <View style={rowStyles.texts}>
+          <Text variant="label" color={isFailurePermanent(item.status) ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatDateTime(new Date(item.createdAt))}
+          </Text>
+        </View>
+        {item.status === 'sending' ? (
+          <ActivityIndicator color={colors.brand} />
+        ) : (
+          <Icon name="ellipsis-vertical" color="textMedium" />
         )}
-      </View>
-      <IconButton
-        icon="trash-outline"
-        color="textMedium"
-        label={t('queue.delete')}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        title={t('queue.deleteTitle')}
-        message={t('queue.deleteText')}
-        confirmLabel={t('common:actions.delete')}
-        onConfirm={() => deleteItem(id)}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </Card>
+      </Card>
+      {isSheetOpen && (
+        <QueuedScanSheet item={item} title={title} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.md },
-  pending: { borderStyle: 'dashed', borderColor: colors.controlOutline },
-  action: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  pending: {
+    borderStyle: 'dashed',
+    borderColor: colors.controlOutline,
+    backgroundColor: colors.brandTrack,
+  },
 });

@@ -20,7 +20,7 @@ import { ScanRow } from './ScanRow';
 
 const renderRow = ({ item }: { item: ScanSummary }) => <ScanRow summary={item} />;
 
-export function ScanList(): ReactElement {
+export function ScanList({ onOpenGuide }: { onOpenGuide: () => void }): ReactElement {
   const { t } = useTranslation('library');
   const { getErrorMessage } = useErrorMessages();
   const showToast = useToast();
@@ -72,6 +72,7 @@ export function ScanList(): ReactElement {
             <ScanListPlaceholder
               isLoading={summaries === null || restore.isLoading}
               isSearching={query !== ''}
+              onOpenGuide={onOpenGuide}
             />
           )
         }
@@ -81,6 +82,6 @@ export function ScanList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   list: { ...screenContentStyle, gap: spacing.md },
 });

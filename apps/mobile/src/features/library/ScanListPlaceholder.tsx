@@ -9,6 +9,7 @@ import { useIsSignedIn, useProfile } from '@/session';
 interface ScanListPlaceholderProps {
   isLoading: boolean;
   isSearching: boolean;
+  onOpenGuide: () => void;
 }
 
 /** Tells apart the reasons for a list without rows. */
@@ -22,7 +23,12 @@ export function ScanListPlaceholder(props: ScanListPlaceholderProps): ReactEleme
 
   if (props.isSearching) {
     return (
-      <EmptyState illustration="search" title={t('noMatch.title')} message={t('noMatch.text')} />
+      <EmptyState
+        illustration="search"
+        title={t('noMatch.title')}
+        message={t('noMatch.text')}
+        action={{ variant: 'outlined', label: t('noMatch.action'), onPress: props.onOpenGuide }}
+      />
     );
   }
   if (props.isLoading) return <SkeletonList hasThumbnail />;

@@ -5,14 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, Illustration, Screen, Text, Wordmark } from '@/components';
 import type { RootScreenProps } from '@/navigation/types';
 import { LanguageOptions } from '@/session/LanguageOptions';
-import { spacing } from '@/theme';
-
-/** Below this height the illustration shrinks, so that all four languages stay in view. */
-const TALL_SCREEN_HEIGHT = 760;
+import { sizes, spacing } from '@/theme';
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
-  const isScreenTall = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const isScreenTall = useWindowDimensions().height >= sizes.tallScreen;
   return (
     <Screen
       hasHeader={false}
@@ -26,7 +23,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
       <View style={styles.introduction}>
         <Illustration name="hero" size={isScreenTall ? 256 : 128} />
         <Wordmark isCompact={!isScreenTall} />
-        <Text color="textMedium" align="center">
+        <Text color="textMedium" align="center" style={styles.tagline}>
           {t('tagline')}
         </Text>
       </View>
@@ -42,5 +39,6 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
 
 const styles = StyleSheet.create({
   introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  tagline: { maxWidth: 280 },
   languages: { gap: spacing.sm },
 });

@@ -1,26 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, type ButtonProps, IconDisc, Text } from '@/components';
-import { borderWidths, colors, radii, spacing } from '@/theme';
+import { Button, type ButtonProps, IconDisc, Illustration, Text } from '@/components';
+import { borderWidths, colors, radii, sizes, spacing } from '@/theme';
+
+import { FramingGuide } from './FramingGuide';
 
 interface CameraNoticeProps {
   reason: 'undetermined' | 'denied' | 'failed';
   action: Pick<ButtonProps, 'label' | 'onPress'>;
+  secondaryAction?: Pick<ButtonProps, 'label' | 'onPress'>;
   badge: ReactNode;
   isBusy: boolean;
   onOpenGallery: () => void;
 }
 
 export function CameraNotice(props: CameraNoticeProps): ReactElement {
-  const { reason, action, badge, isBusy, onOpenGallery } = props;
+  const { reason, action, secondaryAction, badge, isBusy, onOpenGallery } = props;
   const { t } = useTranslation('scanner');
+  const isScreenTall = useWindowDimensions().height >= sizes.tallScreen;
   return (
     <ScrollView style={styles.frame} contentContainerStyle={styles.content}>
       <View style={styles.badge}>{badge}</View>
       <View style={styles.explanation}>
-        <IconDisc icon="camera" tone={reason === 'undetermined' ? 'brand' : 'warning'} size={72} />
+        {isScreenTall && (
+          <View style={styles.artwork}>
+            <FramingGuide color={reason === 'undetermined' ? 'brand' : 'controlOutline'} />
+            <Illustration name="plant" />
+          </View>
+        )}
+        {!isScreenTall && <IconDisc icon="camera" size={56} />}
         <Text role="heading" variant="heading" align="center">
           {t(`camera.${reason}.title`)}
         </Text>
@@ -36,6 +46,7 @@ export function CameraNotice(props: CameraNoticeProps): ReactElement {
         isBusy={isBusy}
         onPress={onOpenGallery}
       />
+      {secondaryAction && <Button variant="text" isCompact {...secondaryAction} />}
     </ScrollView>
   );
 }
@@ -49,6 +60,7 @@ const styles = StyleSheet.create({
   },
   content: { flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingTop: spacing.xs },
   badge: { alignItems: 'center' },
+  artwork: { padding: spacing.gutter, marginBottom: spacing.md },
   explanation: {
     flexGrow: 1,
     alignItems: 'center',

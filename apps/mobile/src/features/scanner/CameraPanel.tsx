@@ -33,7 +33,11 @@ export function CameraPanel(props: Omit<ViewfinderProps, 'isActive' | 'onError'>
     return <CameraNotice {...props} reason="undetermined" action={allowAction} />;
   }
   if (permission?.status === 'denied') {
-    return <CameraNotice {...props} reason="denied" action={settingsAction} />;
+    // Android asks again after a first refusal, and after "Only this time" has lapsed.
+    const actions = permission.canAskAgain
+      ? { action: allowAction, secondaryAction: settingsAction }
+      : { action: settingsAction };
+    return <CameraNotice {...props} {...actions} reason="denied" />;
   }
   if (hasCameraFailed) return <CameraNotice {...props} reason="failed" action={retryAction} />;
 

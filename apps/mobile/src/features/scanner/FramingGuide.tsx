@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/theme';
+import { type ColorName, colors, radii } from '@/theme';
 
 const CORNER_SIZE = 36;
 const CORNER_WIDTH = 3;
@@ -13,22 +13,18 @@ const CORNERS = [
   { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
 ];
 
-/** Four corner marks that show where the plant belongs. */
-export function FramingGuide(): ReactElement {
+/** Marks the four corners of its parent, to show where the plant belongs. */
+export function FramingGuide({ color }: { color: ColorName }): ReactElement {
   return (
-    <View style={styles.area}>
-      <View style={styles.guide}>
-        {CORNERS.map((position, index) => (
-          <View key={index} style={[styles.corner, position]} />
-        ))}
-      </View>
+    <View style={StyleSheet.absoluteFill}>
+      {CORNERS.map((position, index) => (
+        <View key={index} style={[styles.corner, position, { borderColor: colors[color] }]} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: spacing.xs },
-  guide: { flex: 1, maxHeight: 320, marginHorizontal: spacing.section },
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,
@@ -36,6 +32,5 @@ const styles = StyleSheet.create({
     borderTopWidth: CORNER_WIDTH,
     borderLeftWidth: CORNER_WIDTH,
     borderTopLeftRadius: radii.panel,
-    borderColor: colors.onBackdrop,
   },
 });

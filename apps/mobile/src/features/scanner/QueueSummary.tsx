@@ -1,33 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable } from '@/components';
-import { MAX_QUEUED_SCANS, QueuedPhoto, useQueuedScans } from '@/scans';
+import { Icon, IconDisc, Text, Touchable } from '@/components';
+import { MAX_QUEUED_SCANS, QueuedPhoto, useQueuedScans, useScanCompletionListener } from '@/scans';
 import { colors, radii, sizes, spacing } from '@/theme';
 
-/** The state of the next photo in the queue. It opens the Library, which lists them all. */
+/** The state of the queue, or that it has produced a result. Pressing it opens the Library. */
 export function QueueSummary(): ReactElement | null {
   const { t } = useTranslation('scanner');
   const navigation = useNavigation();
   const items = useQueuedScans();
-  const shownItem = items.find((item) => item.status === 'sending') ?? items[0];
-  if (!shownItem) return null;
+  const newestItem = items.at(-1);
+  const [hasNewResult, setHasNewResult] = useState(false);
+
+  useScanCompletionListener(() => setHasNewResult(navigation.isFocused()));
+  useFocusEffect(useCallback(() => () => setHasNewResult(false), []));
+
+  if (!newestItem && !hasNewResult) return null;
+
+  const openLibrary = () =>
+    navigation.navigate('Tabs', { screen: 'Library', params: { segment: 'scans' } });
 
   return (
-    <Touchable
-      style={styles.summary}
-      onPress={() =>
-        navigation.navigate('Tabs', { screen: 'Library', params: { segment: 'scans' } })
-      }
-    >
-      <QueuedPhoto itemId={shownItem.id} style={styles.photo} />
-      <View style={styles.texts}>
-        <Text variant="labelSmall">{t(`status.${shownItem.status}.title`)}</Text>
-        <Text variant="caption" color="textMedium">
-          {t('queueCount', { count: items.length, limit: MAX_QUEUED_SCANS })}
+    <Touchable style={[styles.summary, !newestItem && styles.finished]} onPress={openLibrary}>
+      {newestItem ? (
+        <QueuedPhoto itemId={newestItem.id} style={styles.photo} />
+      ) : (
+        <IconDisc icon="checkmark" tone="solid" size={sizes.touchTarget} />
+      )}
+      <View aria-live="polite" style={styles.texts}>
+        <Text variant="labelSmall">
+          {newestItem ? t(`status.${newestItem.status}.title`) : t('resultReady')}
         </Text>
+        {newestItem && (
+          <Text variant="caption" color="textMedium">
+            {t('queueCount', { count: items.length, limit: MAX_QUEUED_SCANS })}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" color="text" />
     </Touchable>
@@ -43,6 +54,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.offlineFill,
   },
+  finished: { backgroundColor: colors.brandTint },
   photo: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.thumbnail },
   texts: { flex: 1 },
 });

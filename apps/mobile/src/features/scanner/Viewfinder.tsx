@@ -53,7 +53,11 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
           />
         )}
         {badge}
-        <FramingGuide />
+        <View style={styles.guideArea}>
+          <View style={styles.guide}>
+            <FramingGuide color="onBackdrop" />
+          </View>
+        </View>
         <View style={styles.tip}>
           <Text variant="labelSmall" color="onBackdrop" align="center">
             {t('tip')}
@@ -94,6 +98,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.backdrop,
   },
+  guideArea: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  guide: { flex: 1, maxHeight: 320, marginHorizontal: spacing.section },
   tip: {
     margin: spacing.md,
     paddingHorizontal: spacing.md,

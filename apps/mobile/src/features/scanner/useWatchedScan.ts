@@ -1,15 +1,13 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { playHaptic, useToast } from '@/components';
+import { playHaptic } from '@/components';
 import {
   type QueuedScanStatus,
   useCompletedScanId,
   useQueueActions,
   useQueuedScans,
-  useScanCompletionListener,
 } from '@/scans';
 
 interface WatchedScan {
@@ -24,9 +22,7 @@ interface WatchedScan {
  * screen ends the wait, so a late response never navigates.
  */
 export function useWatchedScan(): WatchedScan {
-  const { t } = useTranslation('scanner');
   const navigation = useNavigation();
-  const showToast = useToast();
   const { sendQueue } = useQueueActions();
   const [itemId, setItemId] = useState<string | null>(null);
   const status = useQueuedScans().find((item) => item.id === itemId)?.status ?? 'sending';
@@ -44,12 +40,8 @@ export function useWatchedScan(): WatchedScan {
     if (status === 'quota') navigation.navigate('Plans', { reachedLimit: 'scans' });
   }, [navigation, status]);
 
-  useScanCompletionListener((completedItemId) => {
-    if (completedItemId !== itemId) showToast(t('resultReady'));
-  });
-
   function watchItem(newItemId: string): void {
-    if (!onlineManager.isOnline()) return showToast(t('savedOffline'));
+    if (!onlineManager.isOnline()) return;
     void sendQueue();
     if (navigation.isFocused()) setItemId(newItemId);
   }

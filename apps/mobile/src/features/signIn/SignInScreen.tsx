@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasErrorCode, isConnectionError } from '@/api';
 import {
@@ -19,7 +19,7 @@ import {
 import { useErrorMessages } from '@/i18n';
 import { useIsOnline } from '@/services';
 import { useSessionState } from '@/session';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { LanguageButton } from './LanguageButton';
 import { emailFormSchema } from './signInInput';
@@ -31,6 +31,7 @@ export function SignInScreen({ passkeySlot }: { passkeySlot?: ReactNode }): Reac
   const navigation = useNavigation();
   const hasExpired = useSessionState((state) => state.hasExpired);
   const hasSavedResults = useSessionState((state) => state.account !== null);
+  const isScreenTall = useWindowDimensions().height >= sizes.tallScreen;
   const requestCode = useRequestCode();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
 
@@ -47,16 +48,22 @@ export function SignInScreen({ passkeySlot }: { passkeySlot?: ReactNode }): Reac
     <Screen
       leading="none"
       headerLeft={<LanguageButton />}
-      headerRight={<EmergencyButton hasLabel />}
+      headerRight={
+        <View style={styles.emergency}>
+          <EmergencyButton hasLabel />
+        </View>
+      }
     >
       <View style={styles.introduction}>
-        {!isOffline && !hasExpired && <Illustration name="plant" size={128} />}
+        {isScreenTall && <Illustration name="hero" size={hasSavedResults ? 128 : 192} />}
         <Text role="heading" variant="display" color="brand" align="center">
           {t('title')}
         </Text>
-        <Text color="textMedium" align="center">
-          {t('subtitle')}
-        </Text>
+        {!hasSavedResults && (
+          <Text color="textMedium" align="center">
+            {t('subtitle')}
+          </Text>
+        )}
       </View>
       {isOffline && <Notice severity="offline" title={t('offline')} message={t('offlineHelp')} />}
       {hasExpired && !isOffline && <Notice severity="info" message={t('expired')} />}
@@ -105,6 +112,7 @@ export function SignInScreen({ passkeySlot }: { passkeySlot?: ReactNode }): Reac
 }
 
 const styles = StyleSheet.create({
+  emergency: { paddingRight: spacing.sm },
   introduction: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
   actions: { gap: spacing.sm },
 });
