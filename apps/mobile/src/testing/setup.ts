@@ -28,3 +28,10 @@ jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: jest.fn(async () => {}),
 }));
+
+// The tab navigator ends each transition on a real 32 ms timer, which no test can wrap in `act`.
+const logError = console.error;
+console.error = (...args: unknown[]) => {
+  const isTabTimerWarning = args[1] === 'BottomTabView' && String(args[0]).includes('act(...)');
+  if (!isTabTimerWarning) logError(...args);
+};
