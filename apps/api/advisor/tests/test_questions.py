@@ -3,11 +3,11 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from advisor.tasks import generate_reply
 from redis import ConnectionError as RedisConnectionError
 from redis.connection import ConnectionPool
 
 from advisor.models import Message
+from advisor.tasks import generate_reply
 from dev.testing import create_client, post_scan, run_concurrently
 from plans.models import Usage
 

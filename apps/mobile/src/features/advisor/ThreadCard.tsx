@@ -35,7 +35,7 @@ export function ThreadCard({ thread, onOpenMenu }: ThreadCardProps): ReactElemen
           </Text>
           {lastQuestion !== title && (
             <Text variant="bodySmall" color="textMedium" numberOfLines={2}>
-              {lastQuestion}
+              {t('lastQuestion', { question: lastQuestion })}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">

@@ -29,6 +29,8 @@ export function useThreads(): ListState<Thread> {
 
 export function useThread(threadId: string | null): Thread | undefined {
   const { threadList } = useThreadRepository();
+  // The list shows whether another phone has added messages.
+  useQuery({ ...threadList.refreshQuery, enabled: threadId !== null });
   return useQuery(threadList.storedQuery).data?.results.find(({ id }) => id === threadId);
 }
 

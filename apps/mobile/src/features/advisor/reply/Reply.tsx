@@ -3,11 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useCatalog } from '@/catalog';
 import { Chip, ChipRow, Markdown, Notice, ReadAloudButton, Text } from '@/components';
 import { spacing } from '@/theme';
 
 import type { Message } from '../data/types';
-import { ReplyPlants } from './ReplyPlants';
+import { ReplyPlantCard } from './ReplyPlantCard';
 import { buildSpokenText, splitReply } from './replyText';
 import { SafetyNotes } from './SafetyNotes';
 import { SourcesButton } from './SourcesButton';
@@ -21,7 +22,13 @@ interface ReplyProps {
 export const Reply = memo(function Reply({ message, canAsk, onAsk }: ReplyProps): ReactElement {
   const { t } = useTranslation('advisor');
   const navigation = useNavigation();
+  const { catalog } = useCatalog();
   const parts = splitReply(message);
+  const findPlant = (name: string) =>
+    catalog?.plants.find((plant) => plant.scientificName === name);
+  const poisonousNames = message.scientificNames
+    .map(findPlant)
+    .flatMap((plant) => (plant?.toxicity === 'poisonous' ? [plant.commonName] : []));
 
   return (
     <View style={styles.reply}>
@@ -36,9 +43,24 @@ export const Reply = memo(function Reply({ message, canAsk, onAsk }: ReplyProps)
           }}
         />
       )}
+      {parts.urgentTitle === null && poisonousNames.length > 0 && (
+        <Notice
+          severity="urgent"
+          icon="skull"
+          title={t('poisonous', { names: poisonousNames.join(', ') })}
+        />
+      )}
       <Markdown>{parts.body}</Markdown>
       {parts.warnings.length > 0 && <SafetyNotes notes={parts.warnings} />}
-      {message.scientificNames.length > 0 && <ReplyPlants message={message} />}
+      {/* One card per plant, so that no photo can be taken for another plant of the reply. */}
+      {message.scientificNames.map((name) => (
+        <ReplyPlantCard
+          key={name}
+          scientificName={name}
+          plant={findPlant(name)}
+          photos={message.referencePhotos.filter((photo) => photo.scientificName === name)}
+        />
+      ))}
       {parts.disclaimer !== null && (
         <Text variant="bodySmall" color="textSecondary">
           {parts.disclaimer}

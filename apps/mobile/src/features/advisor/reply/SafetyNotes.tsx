@@ -1,28 +1,36 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SafetyPanel, styleCitations, Text } from '@/components';
-import { fonts } from '@/theme';
+import { colors, fonts, spacing } from '@/theme';
 
-/** A short opening such as "Fennel:" or "Do not use:". */
-const LEAD_IN_PATTERN = /^[^:.]{2,40}:(?=\s)/;
+import { splitStatements } from './replyText';
 
 export function SafetyNotes({ notes }: { notes: string[] }): ReactElement {
   const { t } = useTranslation('advisor');
   return (
     <SafetyPanel isCompact title={t('safety')}>
-      {notes.map((note, index) => {
-        const leadIn = LEAD_IN_PATTERN.exec(note)?.[0] ?? '';
-        return (
-          <Text key={index}>
-            {leadIn !== '' && <Text style={styles.leadIn}>{leadIn}</Text>}
-            {styleCitations(note.slice(leadIn.length))}
-          </Text>
-        );
-      })}
+      {notes.map((note, noteIndex) => (
+        <View key={noteIndex} style={[styles.note, noteIndex > 0 && styles.divided]}>
+          {splitStatements(note).map(({ leadIn, text }, index) => (
+            <Text key={index}>
+              {leadIn !== '' && <Text style={styles.leadIn}>{leadIn}</Text>}
+              {styleCitations(text)}
+            </Text>
+          ))}
+        </View>
+      ))}
     </SafetyPanel>
   );
 }
 
-const styles = StyleSheet.create({ leadIn: { fontFamily: fonts.extraBold } });
+const styles = StyleSheet.create({
+  note: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  divided: {
+    paddingTop: spacing.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.dangerOutline,
+  },
+  leadIn: { fontFamily: fonts.extraBold },
+});

@@ -22,3 +22,22 @@ export function buildSpokenText({ urgentTitle, body, warnings, disclaimer }: Rep
   const sections = urgentTitle ? [urgentTitle, body, ...warnings] : [...warnings, body];
   return [...sections, disclaimer].filter(Boolean).join('\n');
 }
+
+export interface Statement {
+  /** A short opening such as "Fennel:" or "Do not use:", or the empty string. */
+  leadIn: string;
+  text: string;
+}
+
+const LEAD_IN_PATTERN = /^[^:.]{2,40}:(?=\s)/;
+
+/** Splits a safety note after each cited sentence, so that each warning starts a line. */
+export function splitStatements(note: string): Statement[] {
+  return note
+    .replace(/([.!?] (?:\[\d+\])+) /g, '$1\n')
+    .split('\n')
+    .map((line) => {
+      const leadIn = LEAD_IN_PATTERN.exec(line)?.[0] ?? '';
+      return { leadIn, text: line.slice(leadIn.length) };
+    });
+}

@@ -39,10 +39,10 @@ export function Conversation(props: ConversationProps): ReactElement {
   const hasHiddenExchanges = exchanges.length > shownCount;
 
   function showEarlierExchanges(): void {
-    const onSuccess = () => setShownCount(shownCount + EXCHANGE_BATCH_SIZE);
-    const onError = (error: Error) => showToast(getErrorMessage(error));
-    if (hasHiddenExchanges) onSuccess();
-    else nextPage.mutate(undefined, { onSuccess, onError });
+    const newCount = Math.min(shownCount, exchanges.length) + EXCHANGE_BATCH_SIZE;
+    setShownCount(newCount);
+    if (newCount <= exchanges.length) return;
+    nextPage.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) });
   }
 
   function renderPlaceholder(): ReactElement {

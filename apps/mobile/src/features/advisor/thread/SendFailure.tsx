@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { hasErrorCode } from '@/api';
-import { Button, FieldError } from '@/components';
+import { Button, EmergencyButton, Notice } from '@/components';
 import { useErrorMessages } from '@/i18n';
-import { colors, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 import type { Draft } from '../data/Draft';
 
@@ -15,7 +15,10 @@ interface SendFailureProps {
   onRetry: (question: string) => void;
 }
 
-/** Offers Retry after a failure, and after a restart that interrupted the drafted question. */
+/**
+ * Offers Retry after a failure, and after a restart that interrupted the drafted question.
+ * Emergency is offered too, because the unanswered question may have been one.
+ */
 export function SendFailure({ draft, onRetry }: SendFailureProps): ReactElement | null {
   const { t } = useTranslation(['advisor', 'common']);
   const { getErrorMessage } = useErrorMessages();
@@ -24,30 +27,23 @@ export function SendFailure({ draft, onRetry }: SendFailureProps): ReactElement 
 
   if (isSending || !hasFailed) return null;
   return (
-    <View style={styles.failure}>
-      <View style={styles.message}>
-        <FieldError message={error ? getErrorMessage(error) : t('unanswered')} />
+    <Notice severity="error" message={error ? getErrorMessage(error) : t('unanswered')}>
+      <View style={styles.actions}>
+        <EmergencyButton hasLabel />
+        {attempt && (
+          <Button
+            isCompact
+            label={t('common:actions.retry')}
+            style={styles.retry}
+            onPress={() => onRetry(attempt.text)}
+          />
+        )}
       </View>
-      {attempt && (
-        <Button
-          isCompact
-          variant="dangerOutlined"
-          label={t('common:actions.retry')}
-          onPress={() => onRetry(attempt.text)}
-        />
-      )}
-    </View>
+    </Notice>
   );
 }
 
 const styles = StyleSheet.create({
-  failure: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    borderRadius: radii.panel,
-    backgroundColor: colors.dangerTint,
-  },
-  message: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  retry: { flexGrow: 1 },
 });

@@ -8,12 +8,14 @@ import {
 } from 'react-native';
 
 import { useReducedMotion } from '@/components';
-import { spacing } from '@/theme';
+import { borderWidths, colors, spacing } from '@/theme';
 
 import { PendingReply } from '../reply/PendingReply';
 import { Reply } from '../reply/Reply';
 import type { MessagePair } from './groupExchanges';
 import { QuestionBubble } from './QuestionBubble';
+
+const PENDING_KEY_PREFIX = 'after:';
 
 interface TranscriptProps {
   header: ReactNode;
@@ -30,13 +32,13 @@ export function Transcript(props: TranscriptProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [anchor, setAnchor] = useState<{ key: string; y: number } | null>(null);
-  const pendingKey = `after:${exchanges.at(-1)?.reply.id}`;
+  const pendingKey = `${PENDING_KEY_PREFIX}${exchanges.at(-1)?.reply.id}`;
   const newestKey = pendingQuestion === null ? exchanges.at(-1)?.reply.id : pendingKey;
   const isMeasured = viewportHeight > 0;
 
   useEffect(() => {
     if (!anchor || !isMeasured) return;
-    const animated = anchor.key.startsWith('after:') && !isMotionReduced;
+    const animated = anchor.key.startsWith(PENDING_KEY_PREFIX) && !isMotionReduced;
     scrollRef.current?.scrollTo({ y: anchor.y, animated });
   }, [anchor, isMeasured, isMotionReduced]);
 
@@ -46,7 +48,8 @@ export function Transcript(props: TranscriptProps): ReactElement {
     return {
       style: [styles.exchange, { minHeight: viewportHeight }],
       onLayout({ nativeEvent: { layout } }) {
-        setAnchor((previous) => (previous?.key === key ? previous : { key, y: layout.y }));
+        // A reply is scrolled to once; a pending question also when Retry shows it again.
+        if (anchor?.key !== key || key === pendingKey) setAnchor({ key, y: layout.y });
       },
     };
   }
@@ -57,10 +60,13 @@ export function Transcript(props: TranscriptProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       maintainVisibleContentPosition={{ minIndexForVisible: 1 }}
+      style={styles.transcript}
       contentContainerStyle={styles.content}
       onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
     >
-      <View collapsable={false}>{header}</View>
+      <View collapsable={false} style={header ? styles.header : null}>
+        {header}
+      </View>
       {exchanges.map(({ question, reply }) => (
         <View key={reply.id} collapsable={false} {...getExchangeProps(reply.id)}>
           {question && <QuestionBubble text={question.text} />}
@@ -78,6 +84,8 @@ export function Transcript(props: TranscriptProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  transcript: { borderTopWidth: borderWidths.hairline, borderTopColor: colors.cardOutline },
   content: { paddingHorizontal: spacing.gutter },
-  exchange: { gap: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  header: { paddingTop: spacing.md },
+  exchange: { gap: spacing.lg, paddingVertical: spacing.md },
 });
