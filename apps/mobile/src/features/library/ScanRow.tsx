@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Card, Icon, MediaImage, Text, ToxicityBadge } from '@/components';
+import { Badge, Card, MediaImage, Text, ToxicityBadge } from '@/components';
 import { useFormatters } from '@/i18n';
 import { getScanPhotoPath, type ScanSummary } from '@/scans';
 
@@ -39,7 +39,6 @@ export const ScanRow = memo(function ScanRow({ summary }: { summary: ScanSummary
           </View>
         )}
       </View>
-      <Icon name="chevron-forward" color="controlOutline" />
     </Card>
   );
 });
