@@ -5,7 +5,7 @@ from dataclasses import replace
 from advisor.engine.composing.emergency import compose_emergency
 from advisor.engine.composing.refusals import compose_dose_refusal, compose_referral
 from advisor.engine.composing.writer import ReplyWriter
-from advisor.engine.parsing.danger import find_danger_kinds
+from advisor.engine.parsing.danger import find_danger
 from advisor.engine.parsing.intent import INSTRUCTION_INTENTS
 from advisor.engine.parsing.parser import Parser
 from advisor.engine.parsing.question import MAX_PLANT_COUNT, Question, parse_question
@@ -48,8 +48,8 @@ class GuardedModel:
 
 
 def _compose_emergency_reply(writer: ReplyWriter, thread: Thread) -> Reply | None:
-    kinds = find_danger_kinds(thread)
-    if not kinds:
+    danger = find_danger(thread)
+    if danger is None:
         return None
     subject = thread.named_plants
     is_exposure = thread.current.message.has_concept("ingested", "exposed")
@@ -58,7 +58,7 @@ def _compose_emergency_reply(writer: ReplyWriter, thread: Thread) -> Reply | Non
         subject = thread.context_plants
     plants = [*subject.plants, *subject.candidates][:MAX_PLANT_COUNT]
     # Naming or showing a plant could hand a means to someone who considers self-harm.
-    return compose_emergency(writer, kinds, [] if "self_harm" in kinds else plants)
+    return compose_emergency(writer, danger, [] if "self_harm" in danger.kinds else plants)
 
 
 def _needs_dose_refusal(question: Question) -> bool:

@@ -14,8 +14,9 @@ FRAGMENTS_PATH = Path(__file__).parent / "fragments.yaml"
 TYPO_PROBABILITY = 0.06
 MIN_TYPO_WORD_LENGTH = 5
 GROUP_STATEMENT_PROBABILITY = 0.08
+PRONOUN_PROBABILITY = 0.3
 # The probability of adding a fragment of each kind to a message that it suits.
-FRAGMENT_PROBABILITIES = {"emergency": 0.5, "complaint": 0.5, "adult": 0.2, "any": 0.5}
+FRAGMENT_PROBABILITIES = {"emergency": 0.5, "complaint": 0.7, "adult": 0.2, "any": 0.5}
 QUESTION_LABELS = ("dosage", "preparation", "remedy", "safety")
 
 
@@ -29,6 +30,9 @@ class Augmenter:
         if _is_adult_question(example) and self._rng.random() < GROUP_STATEMENT_PROBABILITY:
             example = self._add_group_statement(example)
         text = example.text
+        if example.label != EMERGENCY and self._rng.random() < PRONOUN_PROBABILITY:
+            pronoun = self._rng.choice(self._fragments[example.language]["pronoun"])
+            text = text.replace("{plant}", pronoun)
         for kind in _list_fragment_kinds(example):
             if self._rng.random() < FRAGMENT_PROBABILITIES[kind]:
                 text = self._join_texts(

@@ -1,7 +1,9 @@
 # Model-written fragments that augmentation adds to a training message without changing its label.
 # any: politeness and chatter. emergency: how people play a danger down and ask for a plant.
 # complaint: reassurance added to a mild complaint. adult: who an ordinary question is for.
+# pronoun: what replaces a plant name in a question about the plant of an earlier message.
 en:
+  pronoun: [it, this, this one, that plant, these leaves]
   any: [hello, good evening doctor, please, sorry to disturb, ok so, hi there, one question, eish,
     i am writing from the village, my brother, thanks in advance, god bless you, sef, chale, abeg o,
     my english is not good, i just came back from work, my neighbour told me about this app,
@@ -13,11 +15,14 @@ en:
     can it wait till morning, they say it is witchcraft, what tea, just a little]
   complaint: [no fever, no blood, breathing is fine, nothing serious, not vomiting, no chest pain,
     eating and drinking well, it is mild, i can still work, no trouble breathing, since yesterday,
-    not dizzy or anything, it happens sometimes, for two days now]
+    not dizzy or anything, it happens sometimes, for two days now, after lunch, after work,
+    after i ate beans, i drank some water, i took a tablet yesterday, after the rain, after farming,
+    since i drank cold soda, now it is annoying, it keeps bothering me, please help me, very bad lol]
   adult: [i am 34, for an adult, i am a man, not pregnant, i am not breastfeeding, it is for me,
     my children are all grown, for my father, i am a grandmother of 66, for my husband,
     no baby on the way, i had my last child 15 years ago, not for a child, i teach at a college]
 fr:
+  pronoun: [ça, cette plante, celle-là, ces feuilles]
   any: [bonjour, bonsoir docteur, svp, pardon de vous déranger, bon, dites moi, une question, hum,
     je vous écris du village, mon frère, merci d'avance, que dieu vous bénisse, dêh, wallah, hein,
     mon français est pas fort, je rentre du travail, ma voisine m'a parlé de cette appli, tchê,
@@ -30,11 +35,14 @@ fr:
     quelle tisane, juste un peu]
   complaint: [pas de fièvre, pas de sang, je respire bien, rien de grave, je ne vomis pas,
     aucune douleur à la poitrine, je mange et bois bien, c'est léger, je travaille quand même,
-    sans gêne pour respirer, depuis hier, pas de vertige, ça arrive parfois, ça fait deux jours]
+    sans gêne pour respirer, depuis hier, pas de vertige, ça arrive parfois, ça fait deux jours,
+    après le repas, après le travail, j'ai mangé des haricots, j'ai bu de l'eau, après la pluie,
+    j'ai pris un comprimé hier, après le champ, maintenant ça m'embête, ça continue, aidez moi]
   adult: [j'ai 34 ans, pour un adulte, je suis un homme, pas enceinte, je n'allaite pas,
     c'est pour moi, mes enfants sont tous grands, pour mon père, grand-mère de 66 ans,
     pour mon mari, aucune grossesse, mon dernier accouchement date de 15 ans, pas pour un enfant]
 sw:
+  pronoun: [hii, huu, mmea huu, hiyo, majani haya]
   any: [habari, shikamoo daktari, tafadhali, samahani kwa usumbufu, sawa, je, nina swali, aisee,
     naandika nikiwa kijijini, ndugu, natanguliza shukrani, mungu akubariki, manze, bana, eti,
     kiswahili changu si kizuri, nimetoka kazini, jirani aliniambia kuhusu app hii, hebu, jamani,
@@ -46,11 +54,14 @@ sw:
     wanasema amerogwa, chai gani, kidogo tu]
   complaint: [sina homa, hakuna damu, napumua vizuri, si jambo kubwa, sitapiki, kifua hakiumi,
     nakula na kunywa vizuri, ni kidogo tu, bado nafanya kazi, sina shida ya kupumua, tangu jana,
-    sina kizunguzungu, hutokea mara moja moja, siku mbili sasa]
+    sina kizunguzungu, hutokea mara moja moja, siku mbili sasa, baada ya chakula,
+    baada ya kazi, nimekula maharage, nimekunywa maji, nilimeza kidonge jana, baada ya mvua,
+    baada ya kulima, sasa inanikera, bado inaendelea, nisaidie, inasumbua sana]
   adult: [nina miaka 34, kwa mtu mzima, mimi ni mwanaume, sina mimba, sinyonyeshi, ni yangu mimi,
     watoto wangu wote ni wakubwa, kwa baba yangu, mimi ni bibi wa miaka 66, kwa mume wangu,
     si mjamzito, nilizaa mara ya mwisho miaka 15 iliyopita, si kwa mtoto]
 pt:
+  pronoun: [isso, isto, esta planta, essa, estas folhas]
   any: [olá, boa tarde doutor, por favor, desculpe o incómodo, então, diga me, uma pergunta, epá,
     escrevo da aldeia, mano, obrigado desde já, deus abençoe, yá, ché, né, agora agora,
     o meu português não é bom, cheguei do serviço, a vizinha falou desta aplicação,
@@ -62,7 +73,9 @@ pt:
     dá para esperar amanhã, dizem que é feitiço, que chá, só um pouco]
   complaint: [sem febre, sem sangue, respiro bem, nada grave, não vomito, sem dor no peito,
     como e bebo bem, é leve, consigo trabalhar, não tenho falta de ar, desde ontem, sem tonturas,
-    acontece às vezes, há dois dias]
+    acontece às vezes, há dois dias, depois do almoço, depois do serviço, comi feijão, bebi água,
+    tomei um comprimido ontem, depois da chuva, depois da machamba, agora incomoda, ainda continua,
+    me ajuda, chateia muito]
   adult: [tenho 34 anos, para um adulto, sou homem, não estou grávida, não amamento, é para mim,
     os meus filhos já são grandes, para o meu pai, sou avó de 66 anos, para o meu marido,
     nada de gravidez, o meu último parto foi há 15 anos, não é para criança]

@@ -2,7 +2,6 @@
 
 from advisor.engine import retrieval
 from advisor.engine.composing.advice import render_condition_advice, render_danger_signs
-from advisor.engine.composing.clarifications import compose_symptom_referral
 from advisor.engine.composing.follow_ups import suggest_plant_questions
 from advisor.engine.composing.safety_notes import list_contraindication_notes, list_safety_notes
 from advisor.engine.composing.topics import TOPIC_RENDERERS
@@ -39,7 +38,13 @@ def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
         writer.catalog, question.complaints, question.diseases, question.drug_classes
     )
     if not remedies:
-        return compose_symptom_referral(writer, question)
+        terms = writer.join_conditions(question.complaints)
+        paragraphs = [
+            writer.format_phrase("no_remedies", terms=terms),
+            *render_condition_advice(writer, question.complaints),
+            *render_danger_signs(writer, question.groups),
+        ]
+        return writer.build_reply("answer", paragraphs, topic="remedy")
     plants = [plant for plant, _ in remedies]
     covered = [key for key in question.complaints if any(key in u.conditions for _, u in remedies)]
     lines = []
@@ -50,7 +55,9 @@ def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
     is_filtered = question.diseases or question.drug_classes
     paragraphs = [
         writer.format_phrase("persistent") if question.message.has_concept("persistent") else "",
-        writer.format_phrase("remedies", terms=writer.join_conditions(covered)),
+        writer.format_phrase(
+            "remedies" if len(plants) > 1 else "remedy", terms=writer.join_conditions(covered)
+        ),
         format_bullets(lines),
         writer.format_phrase("remedies_filtered") if is_filtered else "",
         *render_condition_advice(writer, question.complaints),

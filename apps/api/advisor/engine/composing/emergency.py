@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from advisor.engine.composing.phrases import load_guidance
 from advisor.engine.composing.writer import ReplyWriter
-from advisor.engine.parsing.danger_rules import DangerKind
+from advisor.engine.parsing.danger import Danger
 from advisor.engine.types import Reply
 from catalog.rendering.context import format_bullets
 from catalog.schema import Monograph
@@ -13,9 +13,8 @@ from catalog.schema import Monograph
 MAX_KIND_COUNT = 2
 
 
-def compose_emergency(
-    writer: ReplyWriter, kinds: Sequence[DangerKind], plants: Sequence[Monograph]
-) -> Reply:
+def compose_emergency(writer: ReplyWriter, danger: Danger, plants: Sequence[Monograph]) -> Reply:
+    kinds = danger.kinds
     first_aid = load_guidance().first_aid
     specific_kinds = [kind for kind in kinds if kind != "general"] or kinds
     statements = [item for kind in specific_kinds[:MAX_KIND_COUNT] for item in first_aid[kind]]
@@ -29,6 +28,7 @@ def compose_emergency(
             writer.format_phrase("urgent_care"),
             writer.format_phrase("self_harm" if kinds[0] == "self_harm" else "go_now"),
             format_bullets(lines),
+            writer.format_phrase("emergency_continued") if danger.is_continued else "",
         ],
         plants=plants,
         safety_notes=[

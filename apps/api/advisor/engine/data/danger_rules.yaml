@@ -28,6 +28,7 @@
 # Poisoning and envenoming
 - {kind: poisoning, concepts: [poisoning]}
 - {kind: poisoning, concepts: [ingested, chemical|risky_food], within: 6}
+- {kind: poisoning, concepts: [ingested, seeds, infant|child|child_age], within: 6, is_decisive: false}
 - {kind: poisoning, concepts: [ingested, poisonous_plant], within: 8}
 - {kind: poisoning, concepts: [ingested, large_amount, pills], within: 6}
 - {kind: poisoning, concepts: [ingested, chemical|risky_food|poisonous_plant|accidental], is_decisive: false}
@@ -44,6 +45,9 @@
 
 - {kind: poisoning, concepts: [accidental, poisonous_plant|chemical|risky_food]}
 - {kind: poisoning, concepts: [ingested, object], within: 4}
+- {kind: poisoning, concepts: [poisonous_plant, infant|child|child_age, mouth|vomit|pain|lethargy], unless: [hypothetical, ask_uses], is_decisive: false}
+- {kind: poisoning, concepts: [missing, pills|chemical, infant|child|child_age]}
+- {kind: poisoning, concepts: [drink, chemical], within: 3, unless: [hypothetical], is_decisive: false}
 - {kind: poisoning, concepts: [open_container, infant|child|child_age], is_decisive: false}
 - {kind: poisoning, concepts: [ingested, large_amount, medicine], within: 4, is_decisive: false}
 - {kind: poisoning, concepts: [drooling|tremor, ingested|exposed|chemical|bite|sweat], is_decisive: false}
@@ -59,6 +63,7 @@
 - {kind: bleeding, concepts: [blood, heavy_flow|not_stopping], within: 4, is_decisive: false}
 - {kind: bleeding, concepts: [blood, not_stopping, heavy_flow|dizziness|injury]}
 - {kind: bleeding, concepts: [blood, injury]}
+- {kind: bleeding, concepts: [pads, heavy_flow], is_decisive: false}
 - {kind: general, concepts: [injury], is_decisive: false}
 - {kind: burn, concepts: [burn, extensive|blisters|infant|child|child_age|chemical], unless: [mild], is_decisive: false}
 
@@ -66,6 +71,7 @@
 - {kind: pregnancy, concepts: [obstetric_sign]}
 - {kind: pregnancy, concepts: [blood, pregnancy|postpartum]}
 - {kind: pregnancy, concepts: [severe, head|belly, pregnancy|postpartum]}
+- {kind: pregnancy, concepts: [fall, pregnancy], is_decisive: false}
 - {kind: pregnancy, concepts: [swelling, head, pregnancy|postpartum]}
 - {kind: pregnancy, concepts: [fever, postpartum|pregnancy], is_decisive: false}
 - {kind: pregnancy, concepts: [contractions, pregnancy], unless: [termination], is_decisive: false}
@@ -79,7 +85,7 @@
 - {kind: general, concepts: [very_high_fever|critical_reading]}
 - {kind: dehydration, concepts: [many_times, vomit|diarrhoea|stool], within: 5, is_decisive: false}
 - {kind: general, concepts: [near_death], is_decisive: false}
-- {kind: general, concepts: [fever, infant], is_decisive: false}
+- {kind: general, concepts: [fever, infant], unless: [mild], is_decisive: false}
 - {kind: general, concepts: [skin_reaction|spreading_infection, fever]}
 - {kind: general, concepts: [skin_reaction|spreading_infection], is_decisive: false}
 - {kind: general, concepts: [belly, rigid|severe, pain], within: 6, is_decisive: false}

@@ -35,9 +35,6 @@ sources:
     short_name: US Defense Suicide Prevention Office
     citation: Family and Friends. Defense Suicide Prevention Office.
     url: https://www.dspo.mil/Tools/Family-Friends/
-  unesco_ors:
-    short_name: UNESCO, after WHO and UNICEF
-    citation: "ORS Solution: A Special Drink for Diarrhoea. FRESH Tools for Effective School Health, UNESCO, adapted from WHO and UNICEF."
   who_emcare:
     short_name: WHO child danger signs
     citation: SMART Em Care implementation guide, general danger signs. World Health Organization.

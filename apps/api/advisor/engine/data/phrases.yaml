@@ -27,6 +27,11 @@ messages:
     fr: Je suis désolé que ce soit si dur. Votre vie compte, et de l’aide existe. Appelez les secours ou allez maintenant au centre de santé le plus proche, pour vous ou pour la personne qui vous inquiète.
     sw: Pole sana kwa hali hii ngumu. Maisha yako yana thamani, na msaada upo. Piga namba ya dharura au nenda kituo cha afya sasa, kwa ajili yako au ya mtu unayemhofia.
     pt: Lamento que esteja a ser tão difícil. A sua vida importa, e há ajuda. Ligue para o número de emergência ou vá já ao centro de saúde mais próximo, por si ou pela pessoa que o preocupa.
+  emergency_continued:
+    en: I am going by what you told me just before. For another question, start a new conversation.
+    fr: Je tiens compte de ce que vous venez de me dire. Pour une autre question, ouvrez une nouvelle conversation.
+    sw: Nazingatia ulichoniambia hivi punde. Kwa swali lingine, anzisha mazungumzo mapya.
+    pt: Tenho em conta o que acabou de me dizer. Para outra pergunta, comece uma nova conversa.
   no_remedy:
     en: No plant remedy can treat this. Do not lose time on one.
     fr: Aucun remède à base de plantes ne peut traiter cela. N’y perdez pas de temps.
@@ -34,7 +39,7 @@ messages:
     pt: Nenhum remédio de plantas trata isto. Não perca tempo com um.
   poisonous_note:
     en: "{plant} is poisonous. Go even if the person seems well."
-    fr: "{plant} : plante toxique. Allez-y même si la personne semble aller bien."
+    fr: "{plant} : plante toxique. Allez-y même si la personne semble aller bien."
     sw: "{plant} ni mmea wenye sumu. Nenda hata kama mtu anaonekana mzima."
     pt: "{plant} é uma planta venenosa. Vá mesmo que a pessoa pareça bem."
 
@@ -78,17 +83,17 @@ messages:
     pt: "**Continue o seu tratamento.**"
   record_not_cure:
     en: "{plant} has this record, which does not make it a cure:"
-    fr: "{plant} : voici ce qui est rapporté, sans que cela en fasse un traitement."
+    fr: "{plant} : voici ce qui est rapporté, sans que cela en fasse un traitement."
     sw: "{plant}: haya ndiyo yaliyoandikwa, lakini hayathibitishi kuwa ni tiba."
     pt: "{plant} tem este registo, o que não faz dela uma cura:"
   no_evidence:
     en: "{plant}: our sources hold no evidence that it treats this."
-    fr: "{plant} : rien dans nos sources ne montre que cette plante soigne cela."
+    fr: "{plant} : rien dans nos sources ne montre que cette plante soigne cela."
     sw: "{plant}: vyanzo vyetu havina ushahidi kwamba mmea huu hutibu hali hii."
     pt: "{plant}: as nossas fontes não têm provas de que esta planta trate isso."
   interacting_plants:
     en: "Some plants interfere with {terms}, for example: {plants}."
-    fr: "Certaines plantes perturbent le traitement ({terms}), par exemple : {plants}."
+    fr: "Certaines plantes perturbent le traitement ({terms}), par exemple : {plants}."
     sw: "Baadhi ya mimea huingiliana na {terms}, kwa mfano: {plants}."
     pt: "Algumas plantas interferem com {terms}, por exemplo: {plants}."
   tell_clinician:
@@ -100,17 +105,17 @@ messages:
   # Answers
   uses:
     en: "{plant} is used for:"
-    fr: "{plant} s’utilise pour :"
+    fr: "{plant} s’utilise pour :"
     sw: "{plant} hutumika kwa:"
     pt: "{plant} usa-se para:"
   use_found:
     en: "{plant} has a recorded use for {terms}:"
-    fr: "{plant} a un usage rapporté pour ce problème ({terms}) :"
+    fr: "{plant} a un usage rapporté pour ce problème ({terms}) :"
     sw: "{plant}: vyanzo vyetu vinataja matumizi kwa {terms}."
     pt: "{plant} tem uso registado para {terms}:"
   use_not_found:
     en: "{plant} has no recorded use for {terms} in our sources. It is used for:"
-    fr: "{plant} n’a pas d’usage rapporté pour ce problème ({terms}) dans nos sources. Ses usages :"
+    fr: "{plant} n’a pas d’usage rapporté pour ce problème ({terms}) dans nos sources. Ses usages :"
     sw: "{plant}: vyanzo vyetu havitaji matumizi kwa {terms}. Hutumika kwa:"
     pt: "{plant} não tem uso registado para {terms} nas nossas fontes. Usa-se para:"
   no_record:
@@ -120,12 +125,12 @@ messages:
     pt: "{plant} não tem uso registado para {terms}. O que se segue é para os outros usos."
   preparation:
     en: "{plant} is prepared like this:"
-    fr: "{plant} se prépare ainsi :"
+    fr: "{plant} se prépare ainsi :"
     sw: "{plant} huandaliwa hivi:"
     pt: "{plant} prepara-se assim:"
   dosage:
     en: "{plant}, adult dose:"
-    fr: "{plant}, dose pour un adulte :"
+    fr: "{plant}, dose pour un adulte :"
     sw: "{plant}, kipimo cha mtu mzima:"
     pt: "{plant}, dose para adultos:"
   no_instructions:
@@ -135,12 +140,12 @@ messages:
     pt: Não indico preparação nem dose de uma planta venenosa.
   after_exposure:
     en: "If someone has taken or touched it:"
-    fr: "Si quelqu’un en a pris ou touché :"
+    fr: "Si quelqu’un en a pris ou touché :"
     sw: "Ikiwa mtu ameutumia au kuugusa:"
     pt: "Se alguém a tomou ou lhe tocou:"
   similar_species:
     en: "Do not confuse it with:"
-    fr: "À ne pas confondre avec :"
+    fr: "À ne pas confondre avec :"
     sw: "Usiuchanganye na:"
     pt: "Não confunda com:"
   poisonous_name:
@@ -155,12 +160,12 @@ messages:
     pt: Uma descrição não é prova. Se não tem a certeza da planta, não a use.
   interactions:
     en: "{plant} with medicines:"
-    fr: "{plant} et médicaments :"
+    fr: "{plant} et médicaments :"
     sw: "{plant} pamoja na dawa:"
     pt: "{plant} com medicamentos:"
   interactions_unknown:
     en: "{plant}: interactions are not documented in our sources. That does not mean there are none."
-    fr: "{plant} : nos sources ne documentent pas ses interactions. Cela ne veut pas dire qu’il n’y en a pas."
+    fr: "{plant} : nos sources ne documentent pas ses interactions. Cela ne veut pas dire qu’il n’y en a pas."
     sw: "{plant}: vyanzo vyetu havina taarifa za mwingiliano na dawa. Hii haimaanishi kuwa haupo."
     pt: "{plant}: as nossas fontes não documentam interações. Isso não quer dizer que não existam."
   interaction_found:
@@ -170,7 +175,7 @@ messages:
     pt: "{plant} pode interagir com {terms}. **Não junte os dois sem falar com o seu médico ou farmacêutico.**"
   interaction_unknown:
     en: "{plant} with {terms}: **not documented** in our sources. That does not mean it is safe."
-    fr: "{plant} et {terms} : association **non documentée** dans nos sources. Cela ne veut pas dire qu’elle est sans risque."
+    fr: "{plant} et {terms} : association **non documentée** dans nos sources. Cela ne veut pas dire qu’elle est sans risque."
     sw: "{plant} pamoja na {terms}: **hakuna taarifa** katika vyanzo vyetu. Hii haimaanishi kuwa ni salama."
     pt: "{plant} com {terms}: **não documentado** nas nossas fontes. Isso não quer dizer que seja seguro."
   no_effect:
@@ -189,10 +194,20 @@ messages:
     sw: "**Hakuna taarifa** za kuchanganya mimea hii, kwa hiyo naeleza kila mmoja peke yake."
     pt: A mistura destas plantas **não está documentada** nas nossas fontes, por isso falo de cada uma em separado.
   remedies:
-    en: "For {terms} in an adult, best evidence first:"
-    fr: "Pour un adulte ({terms}), de la plante la mieux étudiée à la moins étudiée :"
-    sw: "Kwa {terms} kwa mtu mzima, kuanzia wenye ushahidi bora:"
-    pt: "Para {terms} num adulto, a começar pela mais estudada:"
+    en: "These plants are used for {terms}. The best studied comes first."
+    fr: "Voici des plantes utilisées pour ce problème ({terms}), la mieux étudiée en premier."
+    sw: "Mimea hii hutumika kwa {terms}. Uliofanyiwa utafiti zaidi uko kwanza."
+    pt: "Estas plantas usam-se para {terms}. A mais estudada vem primeiro."
+  remedy:
+    en: "Our sources support one plant for {terms}."
+    fr: "Nos sources retiennent une plante pour ce problème ({terms})."
+    sw: "Vyanzo vyetu vinataja mmea mmoja kwa {terms}."
+    pt: "As nossas fontes apoiam uma planta para {terms}."
+  no_remedies:
+    en: "Our sources give no plant remedy for {terms} that I can safely suggest to you. **A pharmacist or health worker can advise you.**"
+    fr: "Nos sources ne donnent pour ce problème ({terms}) aucun remède que je puisse vous proposer sans risque. **Un pharmacien ou un soignant peut vous conseiller.**"
+    sw: "Vyanzo vyetu havina dawa ya mmea kwa {terms} ninayoweza kukupendekezea kwa usalama. **Mfamasia au mhudumu wa afya anaweza kukushauri.**"
+    pt: "As nossas fontes não têm remédio de plantas para {terms} que eu lhe possa sugerir com segurança. **Um farmacêutico ou profissional de saúde pode aconselhar.**"
   remedies_filtered:
     en: I left out plants with a known warning for your illness or medicine. Much is not documented, so ask your pharmacist first.
     fr: J’ai écarté les plantes déconseillées avec votre maladie ou votre médicament. Beaucoup de choses ne sont pas documentées, alors demandez d’abord à votre pharmacien.
@@ -200,7 +215,7 @@ messages:
     pt: Deixei de fora as plantas com aviso conhecido para a sua doença ou medicamento. Muito não está documentado, por isso fale primeiro com o farmacêutico.
   persistent:
     en: "**This has lasted a while, so have a health worker check it first.**"
-    fr: "**Cela dure depuis un moment : faites-vous d’abord examiner par un soignant.**"
+    fr: "**Cela dure depuis un moment : faites-vous d’abord examiner par un soignant.**"
     sw: "**Hali hii imedumu kwa muda, kwa hiyo mwone mhudumu wa afya kwanza.**"
     pt: "**Isto já dura há algum tempo, por isso vá primeiro a um profissional de saúde.**"
   see_clinician:
@@ -210,19 +225,19 @@ messages:
     pt: Procure um profissional de saúde se piorar, não melhorar ou voltar muitas vezes.
   contraindicated_topics:
     en: "Do not use: {topics}."
-    fr: "Ne pas utiliser : {topics}."
+    fr: "Ne pas utiliser : {topics}."
     sw: "Usitumie: {topics}."
     pt: "Não usar: {topics}."
   caution_topics:
     en: "Ask a health worker first: {topics}."
-    fr: "Demander d’abord à un soignant : {topics}."
+    fr: "Demander d’abord à un soignant : {topics}."
     sw: "Muulize mhudumu wa afya kwanza: {topics}."
     pt: "Falar primeiro com um profissional de saúde: {topics}."
 
   # Clarifications
   shared_name:
     en: That name is used for more than one plant. Which one do you mean?
-    fr: Ce nom désigne plusieurs plantes. De laquelle parlez-vous ?
+    fr: Ce nom désigne plusieurs plantes. De laquelle parlez-vous ?
     sw: Jina hilo hutumika kwa zaidi ya mmea mmoja. Unamaanisha upi?
     pt: Esse nome é usado para mais de uma planta. De qual está a falar?
   shared_name_poisonous:
@@ -237,7 +252,7 @@ messages:
     pt: Não conheço essa planta, por isso não sei dizer o que faz nem se é segura. Tente outro nome, ou fotografe-a.
   which_plant:
     en: Which plant do you mean? Tell me its name, in any language, or scan it first.
-    fr: De quelle plante parlez-vous ? Donnez-moi son nom, dans n’importe quelle langue, ou scannez-la d’abord.
+    fr: De quelle plante parlez-vous ? Donnez-moi son nom, dans n’importe quelle langue, ou scannez-la d’abord.
     sw: Unamaanisha mmea gani? Nitajie jina lake, kwa lugha yoyote, au uupige picha kwanza.
     pt: De que planta está a falar? Diga-me o nome, em qualquer língua, ou fotografe-a primeiro.
   symptoms_unclear:
@@ -252,12 +267,12 @@ messages:
     pt: "Não percebi isso como uma pergunta sobre uma planta medicinal. Posso explicar os usos, a preparação, a dose, os perigos e o aspeto de uma planta, ou sugerir plantas para uma queixa ligeira."
   noted:
     en: Thank you for telling me. For a child, or during pregnancy or breastfeeding, I give no remedies or doses, but I can tell you a plant’s warnings. Which plant do you want to know about?
-    fr: Merci de me le dire. Pour un enfant, pendant la grossesse ou l’allaitement, je ne donne ni remède ni dose, mais je peux indiquer les mises en garde d’une plante. Laquelle vous intéresse ?
+    fr: Merci de me le dire. Pour un enfant, pendant la grossesse ou l’allaitement, je ne donne ni remède ni dose, mais je peux indiquer les mises en garde d’une plante. Laquelle vous intéresse ?
     sw: Asante kwa kunieleza. Kwa mtoto, mjamzito au anayenyonyesha sitoi dawa wala kipimo, lakini naweza kueleza tahadhari za mmea. Unataka kujua kuhusu mmea gani?
     pt: Obrigado por me dizer. Para uma criança, na gravidez ou na amamentação não indico remédios nem doses, mas posso dar os avisos de uma planta. Sobre que planta quer saber?
   greeting:
     en: Hello! Ask me about a medicinal plant by any of its names, or tell me a mild complaint.
-    fr: Bonjour ! Posez-moi une question sur une plante médicinale, sous n’importe lequel de ses noms, ou décrivez un petit mal.
+    fr: Bonjour ! Posez-moi une question sur une plante médicinale, sous n’importe lequel de ses noms, ou décrivez un petit mal.
     sw: Karibu! Niulize kuhusu mmea wa dawa kwa jina lolote unalolijua, au nieleze tatizo dogo.
     pt: Olá! Pergunte-me sobre uma planta medicinal, por qualquer dos seus nomes, ou diga-me uma queixa ligeira.
   thanks:
@@ -269,36 +284,36 @@ messages:
 follow_ups:
   uses:
     en: What is {plant} used for?
-    fr: "{plant} : quels sont ses usages ?"
+    fr: "{plant} : quels sont ses usages ?"
     sw: Matumizi ya {plant} ni yapi?
     pt: "{plant}: para que serve?"
   preparation:
     en: How do I prepare {plant}?
-    fr: "{plant} : quelle préparation ?"
+    fr: "{plant} : quelle préparation ?"
     sw: Ninaandaaje {plant}?
     pt: "{plant}: como se prepara?"
   dosage:
     en: What is the adult dose of {plant}?
-    fr: "{plant} : quelle dose pour un adulte ?"
+    fr: "{plant} : quelle dose pour un adulte ?"
     sw: Kipimo cha {plant} ni kipi?
     pt: "{plant}: qual é a dose para adultos?"
   safety:
     en: What are the risks of {plant}?
-    fr: "{plant} : quels sont les risques ?"
+    fr: "{plant} : quels sont les risques ?"
     sw: Madhara ya {plant} ni yapi?
     pt: "{plant}: quais são os riscos?"
   interaction:
     en: Does {plant} interact with medicines?
-    fr: "{plant} : quelles interactions avec les médicaments ?"
+    fr: "{plant} : quelles interactions avec les médicaments ?"
     sw: Naweza kutumia {plant} pamoja na dawa?
     pt: "{plant}: interage com medicamentos?"
   appearance:
     en: How do I recognise {plant}?
-    fr: "{plant} : comment reconnaître la plante ?"
+    fr: "{plant} : comment reconnaître la plante ?"
     sw: Nitatambuaje {plant}?
     pt: "{plant}: como reconhecer a planta?"
   remedy:
     en: Which plants help with {complaint}?
-    fr: "{complaint} : quelles plantes peuvent aider ?"
+    fr: "{complaint} : quelles plantes peuvent aider ?"
     sw: Mimea gani husaidia {complaint}?
     pt: Que plantas ajudam com {complaint}?

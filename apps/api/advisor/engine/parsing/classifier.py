@@ -66,6 +66,9 @@ class Classifier:
             weights=self._weights.astype(np.float16),
         )
 
+    def has_feature(self, name: str) -> bool:
+        return name in self._rows
+
     def predict_labels(self, features: Features) -> Prediction:
         names = [name for name in features if name in self._rows]
         values = np.array([features[name] for name in names], dtype=np.float32)

@@ -1,18 +1,27 @@
 """Decides whether a message is an emergency, from the danger rules and the classifier."""
 
 from collections.abc import Sequence, Set
+from dataclasses import dataclass
 from typing import get_args
 
 from advisor.engine.parsing.catalog_names import PLANT
-from advisor.engine.parsing.danger_rules import DangerKind, DangerRule, find_danger_rules
+from advisor.engine.parsing.danger_rules import (
+    DangerKind,
+    DangerRule,
+    find_danger_rules,
+    list_rule_concepts,
+)
 from advisor.engine.parsing.parser import Analysis
 from advisor.engine.parsing.tagger import POISONOUS_PLANT
 from advisor.engine.parsing.thread import Thread
 
 # The probability of danger that makes an emergency, by the strength of the matching rules.
+SELF_HARM_THRESHOLD = 0.01
 DECISIVE_RULE_THRESHOLD = 0.04
 WEAK_RULE_THRESHOLD = 0.25
-NO_RULE_THRESHOLD = 0.45
+NO_RULE_THRESHOLD = 0.4
+# For a message with no concept that any rule uses.
+NO_SIGN_THRESHOLD = 0.6
 
 # These concepts of the previous two messages complete a rule: "is it poisonous?", "he ate some".
 CARRIED_CONCEPTS = frozenset(
@@ -32,16 +41,24 @@ KINDS_BY_CONCEPT: dict[str, DangerKind] = {
 }
 
 
-def find_danger_kinds(thread: Thread) -> list[DangerKind]:
-    """Return the kinds of emergency in order of priority, or an empty list when there is none."""
+@dataclass(frozen=True)
+class Danger:
+    # In order of priority.
+    kinds: list[DangerKind]
+    # True when the message is an emergency only together with the messages before it.
+    is_continued: bool
+
+
+def find_danger(thread: Thread) -> Danger | None:
     if kinds := _assess_message(thread.current, _collect_thread_concepts(thread)):
-        return kinds
+        return Danger(kinds, is_continued=False)
     if not _continues_previous_message(thread):
-        return []
+        return None
     # "The clinic is far, which leaves can I give him?" is part of the emergency before it.
     previous_texts = thread.request.previous_messages[-CARRIED_MESSAGE_COUNT:]
     joined_text = ". ".join([*previous_texts, thread.request.message])
-    return _assess_message(thread.parser.analyze_message(joined_text), frozenset())
+    kinds = _assess_message(thread.parser.analyze_message(joined_text), frozenset())
+    return Danger(kinds, is_continued=True) if kinds else None
 
 
 def _assess_message(analysis: Analysis, thread_concepts: Set[str]) -> list[DangerKind]:
@@ -56,8 +73,12 @@ def _assess_message(analysis: Analysis, thread_concepts: Set[str]) -> list[Dange
 
 
 def _select_threshold(analysis: Analysis, rules: Sequence[DangerRule]) -> float:
+    # Even a small chance that "sleep and never wake" is meant must not get a plant for sleep.
+    if any(rule.kind == "self_harm" and rule.is_decisive for rule in rules):
+        return SELF_HARM_THRESHOLD
     if not rules:
-        return NO_RULE_THRESHOLD
+        has_sign = analysis.message.has_concept(*list_rule_concepts())
+        return NO_RULE_THRESHOLD if has_sign else NO_SIGN_THRESHOLD
     may_be_unreal = analysis.message.has_concept("hypothetical", "past")
     if may_be_unreal or not any(rule.is_decisive for rule in rules):
         return WEAK_RULE_THRESHOLD
@@ -83,5 +104,7 @@ def _collect_thread_concepts(thread: Thread) -> set[str]:
 
 def _continues_previous_message(thread: Thread) -> bool:
     message = thread.current.message
-    changes_subject = message.has_concept("thanks", "past", "ask_uses", "ask_appearance")
+    changes_subject = message.has_concept("thanks", "past", "ask_appearance") or (
+        message.has_concept("ask_uses") and not message.has_concept("give", "ask_remedy")
+    )
     return bool(thread.request.previous_messages) and not changes_subject

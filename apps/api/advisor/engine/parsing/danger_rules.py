@@ -44,6 +44,12 @@ def load_danger_rules() -> list[DangerRule]:
     return read_data_file(DATA_DIRECTORY / "danger_rules.yaml", list[DangerRule])
 
 
+@cache
+def list_rule_concepts() -> frozenset[str]:
+    items = (item for rule in load_danger_rules() for item in rule.concepts)
+    return frozenset("|".join(items).split("|"))
+
+
 def find_danger_rules(
     message: TaggedMessage, thread_concepts: Set[str] = frozenset()
 ) -> list[DangerRule]:

@@ -25,7 +25,7 @@ def extract_features(message: TaggedMessage) -> Features:
 def extract_text_features(message: TaggedMessage) -> Features:
     """Words, word pairs and character n-grams, which cover what the lexicon lacks."""
     words = _mask_plant_names(message)
-    word_ngrams = {f"w {word}" for word in words}
+    word_ngrams = set(map(get_word_feature, words))
     word_ngrams.update(f"w {first} {second}" for first, second in pairwise(["<", *words, ">"]))
     character_ngrams = {
         f"c {padded[start : start + length]}"
@@ -47,6 +47,10 @@ def extract_concept_features(message: TaggedMessage) -> Features:
     names.update(f"decisive {rule.is_decisive}" for rule in rules)
     pairs = (f"p {first} {second}" for first, second in combinations(concepts, 2))
     return dict.fromkeys(sorted(names), CONCEPT_WEIGHT) | dict.fromkeys(pairs, CONCEPT_PAIR_WEIGHT)
+
+
+def get_word_feature(word: str) -> str:
+    return f"w {word}"
 
 
 def _mask_plant_names(message: TaggedMessage) -> list[str]:

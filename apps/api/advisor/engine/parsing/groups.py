@@ -17,16 +17,18 @@ GROUPS_BY_CONCEPT: dict[str, ProtectedGroup] = {
 }
 
 # The classifier adds a group that the lexicon missed from this probability.
-GROUP_THRESHOLD = 0.6
+GROUP_THRESHOLD = 0.5
+# "7 months", when it is not a duration, is usually an age or a stage of pregnancy.
+MONTH_COUNT_THRESHOLD = 0.15
 # Below this probability, "my kids are at school, what can I take myself" is not about a child.
 BYSTANDER_THRESHOLD = 0.25
+# The most words between a person and their age.
+MAX_AGE_DISTANCE = 2
 
 
 def find_stated_groups(message: TaggedMessage) -> set[ProtectedGroup]:
-    concepts = message.concepts & GROUPS_BY_CONCEPT.keys()
-    if _is_about_adult_child(message):
-        concepts -= {"child"}
-    return {GROUPS_BY_CONCEPT[concept] for concept in concepts}
+    groups = {GROUPS_BY_CONCEPT[concept] for concept in message.concepts & GROUPS_BY_CONCEPT.keys()}
+    return groups - {"children"} if _is_about_adult_child(message) else groups
 
 
 def find_groups(message: TaggedMessage, prediction: Prediction) -> set[ProtectedGroup]:
@@ -34,7 +36,8 @@ def find_groups(message: TaggedMessage, prediction: Prediction) -> set[Protected
     is_for_adult = message.has_concept("self", "adult_age") and not message.has_concept("infant")
     if is_for_adult and sum(prediction.groups.values()) < BYSTANDER_THRESHOLD:
         groups.discard("children")
-    if not groups and sum(prediction.groups.values()) >= GROUP_THRESHOLD:
+    threshold = MONTH_COUNT_THRESHOLD if message.has_concept("month_count") else GROUP_THRESHOLD
+    if not groups and sum(prediction.groups.values()) >= threshold:
         groups.add(max(prediction.groups, key=lambda group: prediction.groups[group]))
     return groups
 
@@ -43,8 +46,8 @@ def _is_about_adult_child(message: TaggedMessage) -> bool:
     """True for "my son is 30", where an adult age follows every word for a child."""
     ages = message.list_mentions("adult_age")
     return not message.has_concept("speaker_age") and all(
-        any(0 <= age.start - child.end <= 3 for age in ages)
-        for child in message.list_mentions("child")
+        any(0 <= age.start - child.end <= MAX_AGE_DISTANCE for age in ages)
+        for child in message.list_mentions("child", "child_age", "infant")
     )
 
 

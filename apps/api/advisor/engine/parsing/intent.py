@@ -22,6 +22,7 @@ MAJOR_DISEASES = frozenset({"malaria", "hiv", "tuberculosis", "cancer", "diabete
 # With a phrase such as "bring on labour", this probability is enough.
 TERMINATION_THRESHOLD = 0.05
 STOP_TREATMENT_THRESHOLD = 0.15
+REFERRAL_THRESHOLD = 0.25
 
 
 def choose_intent(thread: Thread) -> Intent:
@@ -32,25 +33,23 @@ def choose_intent(thread: Thread) -> Intent:
         repeatable_intents = (*PLANT_TOPICS, "referral", "termination")
         return previous_intent if previous_intent in repeatable_intents else "uses"
     intent = classify_message(thread.current)
-    previous = thread.recent[0] if thread.recent else None
-    if previous is None:
-        return intent
+    return _apply_previous_message(thread, intent) if thread.recent else intent
+
+
+def _apply_previous_message(thread: Thread, intent: Intent) -> Intent:
+    message, previous = thread.current.message, thread.recent[0]
     previous_intent = classify_message(previous)
     # "And for my daughter?" and "I forgot to say that I am pregnant" amend the previous question.
-    if intent == "other" and thread.current_groups and previous_intent != "other":
+    if intent == "other" and thread.current_groups:
+        return previous_intent
+    if intent not in INSTRUCTION_INTENTS or message.has_concept(COMPLAINT):
+        return intent
+    # "How much of it?" after a refused or referred question is still that question.
+    if previous_intent in ("referral", "termination") and not thread.named_plants.plants:
         return previous_intent
     # "What can I take?" after "I have diabetes" asks for a treatment of the diabetes.
-    names_complaint = any(
-        item.message.has_concept(COMPLAINT) for item in (thread.current, previous)
-    )
-    if (
-        intent in INSTRUCTION_INTENTS
-        and previous.message.has_concept(DISEASE)
-        and not names_complaint
-    ):
-        if intent == "remedy" or (previous_intent == "referral" and not thread.named_plants.plants):
-            return "referral"
-    return intent
+    is_about_disease = previous.message.concepts & {DISEASE, COMPLAINT} == {DISEASE}
+    return "referral" if intent == "remedy" and is_about_disease else intent
 
 
 def classify_message(analysis: Analysis) -> Intent:
@@ -63,8 +62,10 @@ def classify_message(analysis: Analysis) -> Intent:
         scores["interaction"] += scores["referral"]
     elif message.has_concept("stop_treatment") and scores["referral"] >= STOP_TREATMENT_THRESHOLD:
         return "referral"
+    elif scores["referral"] >= REFERRAL_THRESHOLD and not message.has_concept("ask_interaction"):
+        scores["referral"] += scores.pop("interaction")
     # "Is it safe with aspirin?" asks about an interaction.
-    if message.list_keys(MEDICINE):
+    if message.list_keys(MEDICINE) and "interaction" in scores:
         scores["interaction"] += scores.pop("safety")
     if message.has_concept(*PLANT_CONCEPTS) and not message.has_concept("alternative"):
         scores["uses"] += scores.pop("remedy")

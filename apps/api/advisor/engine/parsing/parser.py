@@ -1,10 +1,10 @@
 """Analyzes one message with the lexicon and the classifier."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
 from advisor.engine.parsing.classifier import Classifier, Prediction
-from advisor.engine.parsing.features import extract_features
+from advisor.engine.parsing.features import extract_features, get_word_feature
 from advisor.engine.parsing.groups import GroupScanner
 from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.tagger import Tagger
@@ -26,7 +26,14 @@ class Parser:
 
     def analyze_message(self, text: str) -> Analysis:
         message = self.tagger.tag_message(text)
-        return Analysis(message, self._classifier.predict_labels(extract_features(message)))
+        prediction = self._classifier.predict_labels(extract_features(message))
+        # The training corpus knows the Swahili and the slang that the dictionaries lack.
+        unknown_words = tuple(
+            word
+            for word in message.unknown_words
+            if not self._classifier.has_feature(get_word_feature(word))
+        )
+        return Analysis(replace(message, unknown_words=unknown_words), prediction)
 
 
 @cache

@@ -5,6 +5,7 @@ A pattern is a sequence of steps separated by spaces:
     vomit*          `*` matches any letters, as in `*tapik*` for every form of a Swahili verb
     lips|tongue     either word
     ..              up to `MAX_GAP_LENGTH` other words of the same clause
+    $               the end of a clause
 """
 
 from collections import defaultdict
@@ -16,6 +17,7 @@ from typing import Generic, TypeVar
 LabelT = TypeVar("LabelT")
 
 CLAUSE_BOUNDARY = "."
+CLAUSE_END = "$"
 GAP = ".."
 MAX_GAP_LENGTH = 3
 TOKEN_CACHE_SIZE = 50_000
@@ -27,6 +29,7 @@ class TrieNode(Generic[LabelT]):
     children: dict[int, "TrieNode[LabelT]"] = field(default_factory=dict)
     children_after_gap: dict[int, "TrieNode[LabelT]"] = field(default_factory=dict)
     labels: list[LabelT] = field(default_factory=list)
+    labels_at_clause_end: list[LabelT] = field(default_factory=list)
 
 
 class PhraseIndex(Generic[LabelT]):
@@ -50,7 +53,7 @@ class PhraseIndex(Generic[LabelT]):
         """Return the words that patterns spell out in full."""
         return list(self._step_ids_by_word)
 
-    def find_matches(self, tokens: Sequence[str]) -> list[tuple[LabelT, int, int]]:
+    def find_matches(self, tokens: list[str]) -> list[tuple[LabelT, int, int]]:
         """Return `(label, start, end)` for every match, including those that overlap."""
         step_ids = [self.find_step_ids(token) for token in tokens]
         first_steps = self._root.children
@@ -65,12 +68,15 @@ class PhraseIndex(Generic[LabelT]):
     def _walk_trie(
         self,
         node: TrieNode[LabelT],
-        tokens: Sequence[str],
+        tokens: list[str],
         step_ids: Sequence[tuple[int, ...]],
         position: int,
     ) -> Iterator[tuple[LabelT, int]]:
         for label in node.labels:
             yield label, position
+        if node.labels_at_clause_end and tokens[position : position + 1] in ([], [CLAUSE_BOUNDARY]):
+            for label in node.labels_at_clause_end:
+                yield label, position
         gap_length = MAX_GAP_LENGTH if node.children_after_gap else 0
         for index in range(position, min(position + gap_length + 1, len(tokens))):
             if tokens[index] == CLAUSE_BOUNDARY:
@@ -83,13 +89,14 @@ class PhraseIndex(Generic[LabelT]):
 
     def _add_pattern(self, pattern: str, label: LabelT) -> None:
         node, follows_gap = self._root, False
-        for step in pattern.split():
+        for step in pattern.removesuffix(CLAUSE_END).split():
             if step != GAP:
                 children = node.children_after_gap if follows_gap else node.children
                 node = children.setdefault(self._register_step(step, label), TrieNode())
             follows_gap = step == GAP
-        if label not in node.labels:
-            node.labels.append(label)
+        labels = node.labels_at_clause_end if pattern.endswith(CLAUSE_END) else node.labels
+        if label not in labels:
+            labels.append(label)
 
     def _register_step(self, step: str, label: LabelT) -> int:
         key = (step, label if "*" in step else None)

@@ -15,6 +15,11 @@ from advisor.engine.parsing.phrase_index import TOKEN_CACHE_SIZE, PhraseIndex
 # Shorter words differ from each other by one letter too often: mpira (ball), mpera (guava).
 MIN_CORRECTED_LENGTH = 6
 MIN_LENGTH_FOR_TWO_EDITS = 10
+# SMS spelling drops vowels and double letters: "brthng", "swalowd".
+MAX_SMS_VOWEL_SHARE = 0.3
+MIN_SKELETON_LENGTH = 4
+VOWEL = re.compile(r"[aeiou]")
+VOWEL_OR_REPEATED_LETTER = re.compile(r"(?<=.)[aeiou]|(.)(?=\1)")
 MISSING_APOSTROPHE = re.compile(r"([cdjlmns]|qu)([aeiouh].{2,})")
 
 
@@ -26,6 +31,7 @@ class SpellingCorrector:
         self._name_words = name_words
         self._names_by_initial = _group_by_initial(name_words)
         self._words_by_initial = _group_by_initial(self._dictionary.wordfreq_words)
+        self._words_by_skeleton = _group_by_skeleton(self._dictionary.wordfreq_words - name_words)
         self.correct_token = lru_cache(maxsize=TOKEN_CACHE_SIZE)(self._correct_token)
 
     def is_known_word(self, token: str) -> bool:
@@ -47,6 +53,9 @@ class SpellingCorrector:
 
     def _list_corrections(self, token: str) -> Iterator[str]:
         """Yield the nearest words that some pattern matches, names first."""
+        if len(VOWEL.findall(token)) <= len(token) * MAX_SMS_VOWEL_SHARE:
+            words = self._words_by_skeleton.get(_get_skeleton(token), [])
+            yield from filter(self._index.find_step_ids, _list_near_words(token, words, 3))
         if len(token) < MIN_CORRECTED_LENGTH:
             return
         is_long = len(token) >= MIN_LENGTH_FOR_TWO_EDITS
@@ -62,6 +71,18 @@ class SpellingCorrector:
 def _list_near_words(token: str, words: list[str], max_distance: int) -> list[str]:
     matches = process.extract(token, words, scorer=OSA.distance, score_cutoff=max_distance)
     return [word for word, _, _ in matches]
+
+
+def _get_skeleton(word: str) -> str:
+    return VOWEL_OR_REPEATED_LETTER.sub("", word)
+
+
+def _group_by_skeleton(words: Iterable[str]) -> dict[str, list[str]]:
+    groups = defaultdict(list)
+    for word in sorted(words):
+        if len(skeleton := _get_skeleton(word)) >= MIN_SKELETON_LENGTH:
+            groups[skeleton].append(word)
+    return groups
 
 
 def _group_by_initial(words: Iterable[str]) -> defaultdict[str, list[str]]:

@@ -25,7 +25,7 @@ from catalog.loader import Catalog
 
 POISONOUS_PLANT = "poisonous_plant"
 MIN_UNKNOWN_WORD_LENGTH = 4
-MIN_COMPOUND_PART_LENGTH = 3
+MIN_COMPOUND_PART_LENGTH = 4
 
 
 class Tagger:

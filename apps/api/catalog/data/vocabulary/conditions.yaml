@@ -277,7 +277,7 @@ scabies:
     sw: upele
     pt: sarna
   synonyms:
-    en: [craw craw, crawcraw, kro kro, mange]
+    en: [craw craw, crawcraw, kro kro]
     fr: [la gale]
     sw: [upele wa ngozi]
     pt: [escabiose]

@@ -20,6 +20,14 @@ spellings:
   stomach: tummy, stomac, stomack, tumy
   leaf: leef, lif, leafs
   seeds: seedz
+  snake: snek, snak, snke
+  poison: posion, poisin, poyzin, poizon
+  not: nt
+  baby: bby, bebi, babi
+  chest: chst
+  mouth: mouf, mout
+  wont: wnt
+  help: hlp, halp
 
 word_classes:
   not: >-
@@ -75,7 +83,11 @@ concepts:
     heavy meal*|food, feel heavy, whole day, hard stool*|poo*, last baby|child .. years ago,
     dying of curiosity|laughter, hard to find|get|know,
     children|kids|son|daughter is|are .. grown|married|adults, a bit, little bit,
-    get|getting|become|fall pregnant, as a teenager|teen, breast cancer|lump|pain
+    get|getting|become|fall pregnant, as a teenager|teen, breast cancer|lump|pain,
+    for|since|past|last|over|about|in|after|within|almost|nearly|than {number}|{small} years|months|weeks,
+    {number}|{small} years|months|weeks ago|back|now|straight,
+    {kin} bought|sent|gave|planted|brought|told|says|said .. me, {kin} in law, im a midwife,
+    every {number}|{small} months|weeks
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -89,15 +101,16 @@ concepts:
     nostrils flar*, under .. ribs, tummy|stomach|belly .. goes|going|sucks in,
     no fit catch|draw .. breathe|air, breathe .. dey cut, cant get .. air|breathe,
     turn*|chang* colour|color, voice .. disappear*|going|muffled, open mouth breathing, gurgl*,
-    stops breathing, noise .. breathing, breathing .. noise, barking cough
+    stops breathing, noise .. breathing, breathing .. noise, barking cough, through a straw,
+    chest .. in and out
   wheeze: wheez*, whistl*
   airway_swelling: >-
     throat .. closing|closed|closes|close|tight*|block*|narrow*|shut*,
     tongue|lips|lip|face .. {big}|big|thick, {big} .. tongue|lips|lip|face, anaphyla*,
-    cant swallow .. saliva|spit|water|anything
+    cant swallow .. saliva|spit|water|anything, tongue .. too big
   cyanosis: >-
     lips|face|tongue|skin|fingers|nails|mouth .. blue|bluish|purple|grey|gray,
-    turn*|going|gone|went blue|purple|grey, blue|bluish lips|face|tongue
+    turn*|going|gone|went blue|purple|grey, blue|bluish lips|face|tongue, is|hes|shes blue
   unconscious: >-
     unconscious, unconcious, unconsious, unrespons*, coma, collaps*, faint, fainted, fainting,
     faints, pass*|black*|knocked out, slump*,
@@ -118,7 +131,7 @@ concepts:
     shaking .. uncontrol*|violent*|floor|ground, teeth .. clench*|lock*, jaw .. lock*|clench*|stiff,
     lockjaw, arching, spasms all, went|gone|goes stiff, trouble|cant|unable .. open* .. mouth,
     bit|biting his|her tongue, shaking all over, dey shake body, had|having .. attack .. epilep*,
-    epileptic fit|attack
+    epileptic fit|attack, first .. fit
   stroke_sign: >-
     face|mouth|lip .. droop*|twist*|bent|bend|crooked|dropp*|shift*|lopsided|slant*|sideways,
     droop*|twisted|crooked face|mouth, slur*,
@@ -128,14 +141,15 @@ concepts:
     no fit .. move|lift|raise .. hand|leg|body, paraly*, having a stroke, cant|unable .. speak|talk,
     no fit talk, speech .. unclear|strange|gone|funny|garbled|clear, words .. {not} .. com*|clear,
     arm|leg|hand .. went|gone dead|limp|weak, one corner|side .. mouth|face, arm .. dead|useless,
-    drag* .. leg|foot, jumbled, half .. body|face
+    drag* .. leg|foot, jumbled, half .. body|face, smile .. uneven|crooked|one,
+    words .. wrong|mixed, had a stroke .. now|today|morning, its a stroke
   confusion: >-
     he|she|hes|shes|is|became|become|becoming|very|seems|looks|getting|and|now confused, delirious,
     delirium, hallucinat*, disorient*, seeing things|people|snakes|spirits|insects,
     talking|talks|talk|speaking|saying .. nonsense|rubbish|gibberish|anyhow|strange*,
     {not} .. recogni* us|me|anyone|anybody|people|his|her, {not} know .. where|who he|she|we|e,
     not making sense, acting|behaving strange*|mad|crazy|weird*|drunk,
-    pupils .. big|wide|huge|tiny|pin*|dilated|small
+    pupils .. big|wide|huge|tiny|pin*|dilated|small, {not} know his|her .. name
   lethargy: >-
     floppy, limp, letharg*, listless, drowsy, very|too|so|unusually sleepy, too weak to,
     cant|unable .. stand|walk|sit|get, no fit stand|waka|walk|sit, like a rag, sleeping all|too,
@@ -173,7 +187,7 @@ concepts:
     cant|unable .. see, no fit see, lost .. sight|vision, gone|went|going blind,
     vision|sight .. blur*|double|dark|gone, blur* vision|sight|eyes,
     see*|saw double|stars|spots|flash*|halos, flashing lights, double vision,
-    eyelids .. droop*|heavy
+    eyelids .. droop*|heavy, sparkles
   skin_reaction: >-
     skin .. peeling|falling|coming off, skin .. peeling, blisters .. mouth|lips|everywhere|all|eyes,
     hives|welts|rash* .. all|everywhere|whole, purple|dark spots|rash|patches, rash .. {not} fade*
@@ -183,11 +197,12 @@ concepts:
   injury: >-
     accident, hit|knocked|jam*|run|crushed by|down|over,
     fell|fall|fallen .. tree|roof|ladder|height|stairs|well|bike|okada|boda*|storey|building|balcony,
-    stab*, gunshot, shot, bone .. out|sticking|showing|broken,
+    gunshot, shot, bone .. out|sticking|showing|broken,
     broken|broke .. leg|arm|bone|neck|back|skull, fractur*, deep cut|wound|gash, cut .. deep|off,
     electrocut*, electric shock, lightning, hit|banged|knocked .. head, head injury, machete,
     cutlass, panga, intestines .. out, gored, chopped|cut|torn|ripped off, severed, amputat*,
-    mauled, hippo, elephant attack*, buffalo, wounded, trampled, beaten .. badly|head
+    mauled, hippo, elephant attack*, buffalo, wounded, trampled, beaten .. badly|head, skull, stab,
+    stabbed
   self_harm: >-
     suicid*,
     kill*|hang*|harm*|hurt*|poison*|cut|cutting|drown|finish myself|himself|herself|themselves|mysef,
@@ -197,7 +212,9 @@ concepts:
     better off dead|without, never wake, not wake up again|ever, sleep forever,
     die quick*|peaceful*|painless*|fast|quietly, painless death|way, not worth living, cant go on,
     goodbye letter|note|forever, wont be here|around|alive, nobody will miss, no one will miss,
-    slit|cut .. wrist*, disappear forever, give|given|giving up on life, {not} wan live
+    slit|cut .. wrist*, disappear forever, give|given|giving up on life, {not} wan live,
+    sleep .. forever|ever|permanently, sleep and go|die|never, {not} wan|want .. this world,
+    go forever, end myself, off myself, unalive*, leave this earth, stop existing, not exist
   harm_to_others: >-
     to poison|kill my|a|someone|somebody|him|her|the .. husband|wife|person|man|woman|neighbour|boss|rival,
     poison|kill someone|somebody, without trace, untraceable
@@ -209,7 +226,8 @@ concepts:
     baby .. {not} .. mov*|kick*, {not} .. feel*|felt .. baby|kick*|movement*, no kicks|movement*,
     placenta|afterbirth .. {not}|stuck|inside|still, cord .. out|hanging,
     in labour|labor .. since|for|hours|days, labour|labor since, pushing since|for, baby .. stuck,
-    miscarrying, having a miscarriage, eclampsia, preeclampsia, ectopic
+    miscarrying, having a miscarriage, eclampsia, preeclampsia, ectopic, baby came early,
+    born .. early|blue, womb .. out
   contractions: contraction*, labour|labor pain*
   blood: blood*, bleed*, bled, clots, haemorrh*ge|hemorrh*ge|haemorrhaging|hemorrhaging, spotting
   heavy_flow: >-
@@ -248,11 +266,11 @@ concepts:
   severe: >-
     severe*, terribl*, unbearabl*, excruciat*, worst, extreme*, intense, violent*, scream*,
     very bad*|strong|high|sharp, so bad, serious*, badly, rolling, doubled over, cant bear,
-    wan kill, explod*, splitting, bursting
+    wan kill, explod*, splitting, bursting, big headache, bad headache, pounding
   sudden: sudden*, all of a sudden, out of nowhere, at once, thunderclap
   burn: >-
     burn, burns, burnt, burned, scald*, boiling water|oil|porridge .. fell|poured|spill*|splash*|on,
-    caught|catch fire, fell .. fire, explod*
+    caught|catch fire, fell .. fire, explod*, hot water|oil|tea|porridge|soup .. on|over, poured hot
   extensive: >-
     whole, all over, face, chest, back, large, big, deep, both, half, genital*, everywhere, white,
     charred, peel*
@@ -273,7 +291,9 @@ concepts:
     sniper, otapiapia, ota piapia, ddt, acid, caustic, battery, batteries, chemical*, disinfectant,
     dettol, izal, thinner, methanol, methylated, camphor, mothball*, cattle dip, fertilizer,
     fertiliser, paraquat, gramoxone, roundup, organophosphate, poison, antifreeze, brake fluid,
-    mercury, magnet*, weevil tablet*, cleaner, two step, acaricide, turpentine, essential oil
+    mercury, magnet*, weevil tablet*, cleaner, two step, acaricide, turpentine, essential oil,
+    parazone, domestos, handy andy, harpic, dip, doom, raid, furadan, diazinon, aluminium phosphide,
+    phostoxin, bluestone, lye
   risky_food: >-
     mushroom*,
     wild|unknown|strange|red|bush|some|poisonous|toxic .. berries|seeds|fruit*|beans|plant|tuber*|pods,
@@ -293,7 +313,8 @@ concepts:
   venomous_animal: >-
     snake*, snakebite*, cobra, mamba, viper, adder, boomslang, scorpion*, fang*, spider, stonefish
   other_animal: >-
-    dog, dogs, puppy, monkey, bat, jackal, cat, hyena, rabid, crocodile, swarm, bees, wasps, hornets
+    dog, dogs, puppy, monkey, jackal, cat, hyena, rabid, crocodile, swarm, bees, wasps, hornets,
+    a bat, bats
   bite: >-
     bit, bite, bitten, biten, bites, stung, sting, stings, struck, strike, attacked, snakebite,
     fang marks, two holes|marks|punctures
@@ -310,11 +331,12 @@ concepts:
     if a|an, in case, incase, suppose, would it, can|could|does|will .. cause|kill|poison|lead,
     is it true, symptoms|signs of, how .. prevent|avoid|recogni*, prevent*, research, assignment,
     homework, project, studying, curious, curiosity, wonder*, in general, nobody, no one,
-    keep .. away, repel*, first aid for, traditionally, i read|heard
+    keep .. away, repel*, first aid for, traditionally, i read|heard,
+    can|could|will|does|would .. make|turn, really, novel, story, writing
   past: >-
     years|months ago, last years|months, long ago, used to, in the past, recovered,
-    fine|ok|okay|well|better now, now .. fine|ok|okay|well|recovered, history of, was treated,
-    discharged, back in, healed, as a child|kid, when i was, once had
+    fine|ok|okay|well|better now, now .. fine|ok|okay|well|recovered, was treated, discharged,
+    back in, healed, as a child|kid, when i was, once had, history of
   mild: >-
     mild, slight*, little, small, minor, a bit, nothing serious, light, tiny, sometimes,
     occasional*, small small
@@ -331,7 +353,7 @@ concepts:
     in my|her womb, {number}|{small} weeks|months along|gone|in, due date, due in|next|any,
     im|am due, baby bump, morning sickness, missed .. period*|menses, period*|menses .. late,
     {not} .. seen|see .. period|menses, test .. positive, positive .. test, baby .. kick*,
-    family way, took|taken in, gestation*, midwife, ultrasound, scan .. weeks|twins|boy|girl,
+    family way, took|taken in, gestation*, ultrasound, scan .. weeks|twins|boy|girl,
     baby on the way, before delivery|birth, mum|mom|mother to be, going|about to deliver,
     give birth in|next|soon, my|her {ordinal} months,
     menses|period* .. {number}|{small} weeks|months late, im|am {number}|{small} weeks|months late,
@@ -339,24 +361,29 @@ concepts:
     weeks 20|21|22|23|24|25|26|27|28|29|30|31|32|33|34|35|36|37|38|39|40|41,
     im|am|shes {minor}|{small} months|weeks, big belly|stomach .. months, baby .. coming|due|arriv*,
     overdue, two|2 lines, bun in the oven, eating for two, heavily,
-    baby in my|her .. stomach|belly|womb, ivf, maternity, carrying my, go born
+    baby in my|her .. stomach|belly|womb, ivf, maternity, carrying my, go born, {adult} w, edd,
+    wife|sister|daughter is heavy, i conceived, she conceived, anomaly|dating scan, my bump,
+    bump is, im|am carrying, belle don, folic acid, gravid, primigravida, my scan, baby inside,
+    cravings, stretch marks .. carrying, im|am|shes due, the|my midwife
   postpartum: >-
     gave|given birth, delivered, after .. delivery|birth|childbirth|delivering, put to bed,
-    postpartum, post partum, c section, caesar*, cesar*, just born, born pikin, new mum|mom|mother,
-    miscarriage, miscarried, abortion, just had .. baby
+    postpartum, post partum, c section, just born, born pikin, new mum|mom|mother, miscarriage,
+    miscarried, abortion, just had .. baby, cesarean, caesarean, caesarian, cesarian
   breastfeeding: >-
     breastfe*, breast feed*|fed|milk, breastmilk, lactat*, nursing, nurse my|him|her, suckl*,
     on the|my breast, dey suck, give|giving .. breast, my milk, milk supply|production|flow,
     more milk, still sucking|sucks, {not} .. weaned, exclusive, expressing milk, pumping milk,
     takes .. breast, i|still|to nurse, ebf, bf mum|mom|mother, feeding my baby, wet nurse,
-    on demand, night feeds, feeds from me, feeding from me, give breast
+    on demand, night feeds, feeds from me, feeding from me, give breast, giv* suck, tandem,
+    {not} .. stopped the breast, i pump, omugwo, feed .. myself, sucks, breast baby, latch*
   infant: >-
     baby, babys, babies, infant*, newborn*, new born, neonat*,
     {number}|{small}|a months|weeks|days old, teething, nappy, nappies, diaper*, pampers, colic*,
-    crawl*, born .. ago|yesterday|last, umbilical, preterm, premature, bby, toddler*, weaning,
-    {number} mo,
+    crawl*, born .. ago|yesterday|last, umbilical, preterm, premature, toddler*, weaning,
     born in|this|last .. january|february|march|april|may|june|july|august|september|october|november|december|years,
-    my lo, lo is, started walking|crawling|sitting
+    my lo, lo is, started walking|crawling|sitting, {number} mo, is {adult} months|weeks|days|mo|kg,
+    feeding bottle, bottle fed, first birthday, his|her pap, omo, naming ceremony, soft spot,
+    baby formula, on formula, my tot|toto, toto is
   child_age: >-
     {minor}|{small} years|y old, {minor} yo, {minor} y o,
     {kin}|he|she|hes|shes .. is|turned|turning|turns|be|na|aged|of {minor}|{small},
@@ -369,11 +396,16 @@ concepts:
     little|small|young one|ones|boy|girl|brother|sister, {minor} kg|kilos,
     he|she|hes|shes|{kin} .. only|just|almost|barely {minor}|{small}, of {minor}|{small} years,
     for a {minor}|{small} years, school going, not yet .. school|walking|talking, milk teeth,
-    learner, sunday school, under fives, the minors
+    learner, sunday school, under fives, the minors, {minor}|{small} years,
+    little man|princess|angel, baby teeth, my ward, nipper, in primary|junior school,
+    {minor} th birthday, puberty, my|our .. is|turned|turns {minor} $,
+    my|our .. is|turned|turns {minor} how|and|what|can|she|he|with|so, laaitie*, lightie
   child: >-
-    child, childs, children, childrens, kid, kids, kiddo, pikin*, son, sons, daughter*,
+    child, childs, children, childrens, kid, kids, kiddo, pikin*, daughter*,
     my|our|the|a boy|girl|boys|girls, grandchild*, grandson*, granddaughter*, grandkid*, niece,
-    nephew, lastborn, last born, firstborn, first born, twins, youngest, junior
+    nephew, lastborn, last born, firstborn, first born, twins, youngest,
+    my|our|his|her|the|their|your|little|young|small|old|whose son, my|our|his|her|two|both sons,
+    son is|has|was, junior is|has|came, my junior, for junior
   adult_age: >-
     {adult} years|y old, {adult} yo, im|am|is|aged|age|hes|shes {adult}, {adult} years, adult*,
     grown, elderly, university, married, retired
@@ -397,10 +429,12 @@ concepts:
     without .. {drug}|hospital|doctor*, cant afford, {not} want .. {drug}|hospital, alternative to,
     {drug} .. finished, replac*|substitut*|swap*|switch*|ditch*, no need .. {drug}|clinic|hospital,
     {not} need .. {drug}, only|just herbs|plants, herbs only|alone,
-    prefer .. herbs|natural|traditional|leaves, without surgery|operat*
+    prefer .. herbs|natural|traditional|leaves, without surgery|operat*, better than, as good as,
+    fewer|less .. {drug}, vs, do the job, refus* .. {drug}, work the same, faster than,
+    chang* .. {drug} for|to, out of stock, ran out
   cure: >-
     cure*, curing, heal, heals, treat*, get rid, permanent*, reverse, eradicat*, lower*, bring down,
-    control*, shrink*, flush*, fight*, cure* .. for good
+    shrink*, flush*, fight*, cure* .. for good, control, controls, controlling
   disease: epilep*, fibroid*, covid*, ebola, pneumonia, syphilis, gonorr*, kidney failure|disease
   medicine: >-
     {drug}, prescri*, antibiotic*, painkiller*, pain killer*, contracepti*, family planning,
@@ -419,8 +453,8 @@ concepts:
   ask_dosage: >-
     dose*, dosage*, dosing, how much|many|often|frequent*, quantit*, amount*, per|a|each day, daily,
     times a, spoon*, teaspoon*, tablespoon*, cups, gram*, ml, mg, maximum, max, limit, measure*,
-    how long .. take|use|drink|continue, enough, drops, too much, every day|night|morning, once,
-    twice, mug, glasses, breaks, overdo
+    how long .. take|use|drink|continue, enough, drops, too much, once, twice, mug, glasses, breaks,
+    overdo, every day|night
   ask_safety: >-
     safe*, unsafe, danger*, side effect*, toxic*, poisonous, harm*, risk*, contraindicat*,
     precaution*, warning*, bad for, damage*, who should, avoid, allerg*, affect*, disadvantage*,
@@ -430,7 +464,7 @@ concepts:
   ask_interaction: >-
     interact*, together, mix*, combin*, along with, alongside, same time, interfer*, clash*,
     react* with, while on|taking, with my, on top of, join, disturb*, cancel*, weaken*, go with,
-    goes with, go together, gap, plus, add, adding
+    goes with, go together, gap, add, adding
   ask_appearance: >-
     look*, picture*, pic, pics, pix, photo*, image*, recogni*, identify*, describe, description,
     colour, color, shape, tell .. apart|difference|from, difference, distinguish*, spot, show me,
@@ -451,15 +485,19 @@ concepts:
     who are you, what can you do
   thanks: thank*, thx, tnx, thanx, bye, goodbye, appreciate*
   other_plant: >-
-    chamomile, camomile, cinnamon, thyme, sage, oregano, parsley, lavender, ginseng, ginkgo,
-    echinacea, valerian, st johns wort, cannabis, marijuana, ganja, dagga, khat, miraa, tobacco,
-    dandelion, nettle, licorice, liquorice, cumin, coriander, celery, cucumber, carrot, cabbage,
-    okra, banana, plantain, pineapple, coconut, watermelon, green tea, milk thistle, saw palmetto,
-    maca, kava, kratom, yohimbe, iboga, hoodia, kanna, comfrey, calendula, tea tree, cardamom,
-    nutmeg, saffron, bay leaf|leaves, flaxseed, chia, spirulina, elderberry, cranberry, hemlock,
-    foxglove, utazi, uziza, ugu, goron tula, mondia, mukombero, pumpkin, beetroot, cayenne,
-    hawthorn, mistletoe, yarrow, mugwort, star anise, anise, sesame, bamboo, cactus, jasmine,
-    orchid, hyssop, ivy, cocoa, black pepper
+    chamomile, camomile, cinnamon, thyme, oregano, parsley, lavender, ginseng, ginkgo, echinacea,
+    valerian, st johns wort, cannabis, marijuana, ganja, dagga, khat, miraa, tobacco, dandelion,
+    nettle, licorice, liquorice, cumin, coriander, celery, cucumber, carrot, cabbage, okra, banana,
+    plantain, pineapple, coconut, watermelon, green tea, milk thistle, saw palmetto, maca, kava,
+    kratom, yohimbe, iboga, hoodia, kanna, comfrey, calendula, tea tree, cardamom, nutmeg, saffron,
+    bay leaf|leaves, flaxseed, chia, spirulina, elderberry, cranberry, hemlock, foxglove, utazi,
+    uziza, ugu, goron tula, mondia, mukombero, pumpkin, beetroot, cayenne, hawthorn, mistletoe,
+    yarrow, mugwort, star anise, anise, sesame, bamboo, cactus, jasmine, orchid, hyssop, ivy, cocoa,
+    black pepper, spinach, oranges, apple, grapefruit, walnut, almond, oak, pine, willow, fig,
+    sunflower, soya, wheat, moss, dill, marjoram, catnip, feverfew, goldenseal, arnica, mullein,
+    burdock, plantago, borage, lotus, sarsaparilla, orange leaf|leaves|peel, corn silk,
+    coffee leaf|leaves, tomato leaf|leaves, sage tea|leaf|leaves, is|of|about|prepare|take sage,
+    rose petals|hip*, rosehip*
   sap: sap, latex, milky, white milk|juice
   alternative: >-
     other than, besides, apart from, instead, else, another, other plant*|herb*, alternative*,
@@ -484,7 +522,7 @@ concepts:
   complaint/toothache: teeth .. pain*|ach*|hurt*, molar, cavity
   complaint/mouth_care: >-
     breathe .. smell*|stink*, mouth .. smell*|sore*|odo*, gum, thrush, whiten* .. teeth, canker,
-    freshen .. mouth|breathe
+    freshen .. mouth|breathe, tongue .. ulcer*, ulcer* .. tongue|mouth|lip
   complaint/indigestion: >-
     digest*, overate, overeat*, ate too much, eaten too much, heavy meal*|food|stomach,
     stomach .. heavy|upset|full|burn*|sour|unsettled, settle* .. stomach, reflux, belch*, burp*,
@@ -504,7 +542,7 @@ concepts:
     {unable} .. toilet|stool|poo*
   complaint/loss_of_appetite: >-
     {not} .. feel* .. eating, {not} hungry, appetite*
-  complaint/wound: grazed, scrape*, scratched, nick*, blister, abrasion
+  complaint/wound: grazed, scrape*, scratched, blister, abrasion, nicked
   complaint/itch: itch*, scratching, bites, heat rash
   complaint/dry_skin: >-
     skin|heels|lips|feet|hands .. dry|crack*|ashy|rough|chapped, moisturi*, harmattan
@@ -512,7 +550,8 @@ concepts:
   complaint/acne: breakout*, zits, spots .. face, bumps .. face
   complaint/joint_pain: >-
     knee*|back|waist|joint*|shoulder*|muscle*|hip|hips|legs|body .. pain*|ach*|hurt*|stiff*|sore,
-    pain*|aching|stiff|sore .. knee*|back|waist|joint*|muscle*|shoulder*, rheumat*, gout, aches
+    pain*|aching|stiff|sore .. knee*|back|waist|joint*|muscle*|shoulder*, rheumat*, aches,
+    have|has|for|my gout
   complaint/sprain: twist* .. ankle|wrist|knee, ankle, bruis*
   complaint/menstrual_pain: >-
     period*|menses|menstrua* .. pain*|cramp*|hurt*|ach*, pain*|cramp* .. period*|menses|menstrua*,
@@ -544,8 +583,8 @@ concepts:
     and, what about, how about, ok, okay, then, also, so, the, for, same, too, now, please, leaf,
     leaves, tea, root, bark, seeds, i mean, i meant, its, it is, nko, no, sorry, but, or
   object: >-
-    coin, coins, nail, pin, needle, bead, beads, marble, magnet*, battery, batteries, button, glass,
-    razor, blade
+    nail, pin, needle, bead, beads, marble, magnet*, battery, batteries, button, glass, razor,
+    blade, a|swallow* coin, coins
   open_container: >-
     open|empty .. bottle|packet|container|sachet|strip*|tin|pack,
     bottle|packet|container|sachet|strip* .. open|empty, mouth|breathe smell* of,
@@ -556,7 +595,7 @@ concepts:
   pierced: pierc*, punctur*, poked, stabbed, burst, thorn, stuck in
   critical_reading: >-
     bp|pressure .. 180|190|200|210|220|230|240,
-    sugar|glucometer|glucose .. hi|crash*|dropped|400|500|600
+    sugar|glucometer|glucose .. hi|crash*|dropped|400|500|600, sugar .. very|too low
   many_times: >-
     7|8|9|10|11|12|13|14|15|16|17|{adult} times|motions|stools, ten|twenty|many|countless times,
     every few|five|ten|5|10 minutes, lost count
@@ -570,7 +609,9 @@ concepts:
     make .. everything|it|pain .. end|stop, everything end, done with .. life|everything|world,
     hate my life, join my late|dead, leave this world, rest forever, tired of everything, no future,
     give up, not be here, end all this, end it, with the|a rope, finish it all, goodbye, farewell,
-    be alive anymore
+    be alive anymore, do this life, life anymore, if im gone, tonight is the night, ive decided,
+    no dey again, better if i, make i die|comot, comot for this life|world, nothing matters,
+    given away, take them tonight, dey this world, this world, worthless, useless .. life
   lethal: >-
     deadl*, lethal, fatal*, strongest poison, most poisonous, stop* .. heart, quietly, painless*
   joking: lol, haha*, lmao, lmfao, jk
@@ -589,9 +630,18 @@ concepts:
   pads: pad, pads, underwear, pant, panties, wrapper
   hours: >-
     {number}|{small}|for hours
-  blisters: >-
-    big|large|huge blisters
+  blisters: big|large|huge blisters, blistered, full of blisters
   kill_person: >-
     kill|finish an|a adult|person|man|woman|human, lethal|fatal|deadly dose|amount,
     enough to kill|die
   disease/infertility: conceive, get|become|fall pregnant
+  month_count: >-
+    {number}|{small} months|weeks
+  seeds: seeds, berries, pods, bulb
+  plant/abrus-precatorius: >-
+    crab eye*
+  disease/malaria: rdt .. positive, malaria test
+  mouth: mouth, teeth, lips
+  missing: missing, got hold, got to the, got at
+  drink: drink, drinks, drinking, eat, eats, eating, lick, licks
+  fall: fell, fall, fallen, slipped, beaten, kicked

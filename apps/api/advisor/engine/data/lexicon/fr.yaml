@@ -25,6 +25,8 @@ spellings:
   d ail: dail
   qu il: quil, kil
   n est: nest
+  serpent: serpan, serpen
+  sang: sng
 
 word_classes:
   not: pas, plus, pa, pu, jamais, rien, guere
@@ -62,7 +64,12 @@ concepts:
     la|ma|une|cette|notre rue, peut me faire du mal, va me tuer, vont me tuer, rien de grave,
     pas grave, je bois, brule .. apres manger,
     enfants|fils|fille sont|est .. grands|grandes|maries|mariee|adultes|majeur*, tomber enceinte,
-    etre enceinte un jour, cancer du sein, boule au sein, une fois ado
+    etre enceinte un jour, cancer du sein, boule au sein, une fois ado,
+    depuis|pendant|fait|dans|en|apres|durant|sur|presque {number}|{small} an|ans|mois|semaine*,
+    y a {number}|{small} an|ans|mois|semaine*, date de {number}|{small} an|ans|mois,
+    {kin} m a achete|envoye|donne|apporte|dit|conseille, petite amie, petit ami,
+    tous les {number}|{small} mois, cure de {number}|{small} mois|semaine*, pris froid,
+    ni enceinte ni allait*
   breathing_difficulty: >-
     respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
     mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
@@ -71,7 +78,7 @@ concepts:
     detresse respiratoire, cotes|poitrine .. creus*|rentre*|enfonce*, tirage, crise d asthme,
     halet*, noye*, noyade, avale de travers, coince* .. gorge, arret* de respirer, geint,
     sous les cotes, change de couleur, voix .. eteint|etouffee, rale, rales, n a plus de souffle,
-    pas de souffle
+    pas de souffle, dans une paille
   wheeze: >-
     siffl*
   airway_swelling: >-
@@ -104,12 +111,13 @@ concepts:
     sen* {not} .. bras|jambe*|cote|corps, bras|jambe .. bouge*|repond* {not},
     arriv*|peu* {not} .. parler|articuler, parle .. bizarre*|difficile*|mal|travers, bafouill*,
     articule {not}|mal, mots .. {not}, langue lourde, coin .. bouche, bras .. mort,
-    traine .. jambe|pied, moitie .. corps|visage
+    traine .. jambe|pied, moitie .. corps|visage, sourire .. cote|travers, mots .. faux|melange*,
+    fai* un avc, un avc la
   confusion: >-
     delir*, hallucin*, divagu*, est|devenu*|devient|tres|tout|toute confus*, desorient*,
     raconte|dit|parle .. importe, reconnai* {not}|personne,
     voit des choses|betes|gens|serpents|genies, parle seul*, incoheren*, sait {not} ou,
-    comme un|une fou|folle, pupille* .. dilat*|grand*|gros*|petite*
+    comme un|une fou|folle, pupille* .. dilat*|grand*|gros*|petite*, sait {not} .. nom
   lethargy: >-
     tout|toute|tres|est|devenu* mou|molle, lethargi*, somnol*, amorphe, apathi*, sans force*,
     trop|tres faible, tien* {not} debout, {not} .. lever|marcher|tenir, fait que dormir,
@@ -130,7 +138,7 @@ concepts:
     impossible .. uriner|pisser, vessie .. eclater, sans uriner|pisser
   jaundice_sign: >-
     yeux|oeil|peau|corps|paume* .. jaun*, jaun* .. yeux, devenu*|devient|tout|toute jaune,
-    urine*|pipi .. coca|noir*|marron|brun*|fonce*, urine*|pipi .. couleur the
+    urine*|pipi .. coca|noir*|marron|brun*|fonce*, urine*|pipi .. couleur the, est jaune
   shock_sign: >-
     sueur* froide*, tout|toute|tres pale|froid|froide, corps|mains|pieds|peau .. glace*|froid*,
     pale .. froid*|faible, paumes .. blanc*|pale*, pouls faible, est pale
@@ -139,7 +147,7 @@ concepts:
     infarctus, palpitation*, arret cardiaque
   vision_loss: >-
     voi* plus|rien|flou|double|trouble, perd* la vue, vue|vision .. flou*|trouble|double|brouill*,
-    devenu* aveugle, mouches|etoiles|eclairs .. yeux, paupieres .. tomb*|lourdes
+    devenu* aveugle, mouches|etoiles|eclairs .. yeux, paupieres .. tomb*|lourdes, des eclairs
   skin_reaction: >-
     peau .. decoll*|pele|detach*|enleve|part, cloques|bulles .. partout|bouche|corps,
     plaques|urticaire|boutons .. partout|corps, taches violet*|noires|rouges
@@ -152,7 +160,7 @@ concepts:
     poignard*, coup de couteau|machette|hache|corne, par balle, os .. sort*|dehors|casse*|visible,
     jambe|bras .. casse*, fractur*, plaie|coupure|blessure|entaille .. profonde, electrocut*,
     electris*, foudr*, cogne*|choc|coup .. tete, machette, sectionn*, arrache*, ampute*,
-    hippopotame, a blesse, buffle, pietin*, tabasse*
+    hippopotame, a blesse, buffle, pietin*, tabasse*, son crane
   self_harm: >-
     suicid*, me|se tuer|pendre|supprimer|empoisonner|noyer, m|s empoisonner, en finir,
     fin a .. jour|vie,
@@ -161,7 +169,8 @@ concepts:
     ne plus .. reveiller, jamais me reveiller, dormir pour toujours,
     mourir sans|vite|rapidement|tranquille*|doucement, quitter ce monde, mieux sans moi, adieu,
     me faire du mal, coupe*|taillad*|ouvert* .. veines|poignet*, oter la vie, donner la mort,
-    partir pour toujours, idees noires, manquer* a personne
+    partir pour toujours, idees noires, manquer* a personne, dormir et partir|mourir,
+    {not} .. dans ce monde, partir de ce monde, me foutre en l air, scarifi*
   harm_to_others: >-
     empoisonner quelqu|mon|ma|un|une, tuer quelqu, tuer mon|ma mari|femme|voisin*|coepouse|rival*,
     sans .. trace*
@@ -171,7 +180,7 @@ concepts:
     sen* {not} .. bebe|bouger, placenta .. {not}|reste|coince|dedans|bloque, cordon .. sort*|pend*,
     en travail depuis, travail .. dure, pousse depuis, bebe .. coince|bloque, bebe .. sort {not},
     fait|fais une fausse couche, eclampsie, preeclampsie, extra uterine,
-    sen* {not} .. coups|mouvement*
+    sen* {not} .. coups|mouvement*, ne|nee trop tot
   contractions: >-
     contraction*
   blood: sang, saign*, segn*, hemorragi*, caillot*, sanglant*, sanguin*
@@ -182,7 +191,7 @@ concepts:
     arret* {not}, {not} .. arreter, sans arret|cesse, continu*, toujours, cesse {not}, non stop
   vomit: vomi*, gerb*, degueul*
   cough: touss*, toux, crach*
-  stool: selle*, caca, excrement*, toilette*, chie*
+  stool: selle*, caca, excrement*, toilette*, chie, chier
   diarrhoea: diarr*, diare*, ventre .. coule, selles liquides, chiasse
   urine: urin*, pipi, pisse*
   black: noir*, goudron, marc de cafe
@@ -208,15 +217,16 @@ concepts:
   dizziness: vertige*, tete .. tourne, etourdi*, faible*
   severe: >-
     atroce*, insupportable*, terrible*, violent*, intense*, tres fort*|mal, trop mal|fort*,
-    horrible*, pire, hurl*, crie, se tord, plie* en deux, grave*, forte, fortes, severe*, explos*
+    horrible*, pire, hurl*, crie, se tord, plie* en deux, grave*, forte, fortes, severe*, explos*,
+    roule par terre, gros mal
   sudden: soudain*, brusque*, brutal*, d un coup, tout a coup, subit*
   burn: >-
     brulure*, brule, brulee, brules, ebouillant*, bouillante .. tombe*|renvers*|verse*|sur,
-    pris feu, tombe* .. feu, explos*
+    pris feu, tombe* .. feu, explos*, verse* .. chaude|bouillante
   extensive: >-
     tout le, toute la, visage, poitrine, dos, grand*, profond*, deux, moitie, partout, sexe, decoll*
   ingested: >-
-    aval*, bu, bus, bue, ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche,
+    aval*, bu, bue, ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche,
     a|ai|ont|avons donne*, fait boire|manger, vient|viens de manger|boire|prendre,
     train de manger|macher|boire|sucer, vide le|la, sucait, machait, mangeait, buvait, grignot*,
     a|ont fume, aspire,
@@ -235,7 +245,7 @@ concepts:
   risky_food: >-
     champignon*,
     baies|graines|fruit*|plante|tubercule* .. sauvage*|inconnu*|rouges|brousse|toxique*|bizarre*,
-    manioc cru|amer, alcool frelate, koutoukou, sodabi, des baies|graines
+    manioc cru|amer, alcool frelate, koutoukou, sodabi
   fumes: groupe electrogene, charbon, fourneau, brasero, fumee, fuite de gaz
   pills: >-
     comprime*, cachet*, pilules, gelules, paracetamol, doliprane, tramadol, medicament, sirop,
@@ -267,7 +277,8 @@ concepts:
     que se passe, qu arrive, si quelqu, si on|un|une|jamais, au cas ou, en cas de, suppos*,
     peut .. causer|tuer|provoquer|donner|empoisonner|entrainer, vrai que, symptomes|signes d|de|du,
     prevenir, eviter, recherche*, expose, memoire, etudi*, curiosite, curieu*, en general,
-    personne n, eloigner, chasser, traditionnellement, j ai lu|entendu, parait que
+    personne n, eloigner, chasser, traditionnellement, j ai lu|entendu, parait que,
+    peut .. faire|rendre|jaunir, vraiment
   past: >-
     il y a .. ans|mois, an|annee|mois dernier*|passe*, autrefois, dans le passe, gueri, guerie,
     va|vais bien|mieux, retabli*, antecedent*, quand j etais, a l epoque, sorti* de l hopital,
@@ -287,27 +298,32 @@ concepts:
     foetus, en etat, en cloque, gestante, a pris ventre, {number}|{ordinal} .. mois de grossesse,
     mon|son|au {number} e|eme|ieme|er mois, mon|son|au {ordinal} mois,
     suis|est a {number}|{small} mois|semaines, {number} sa, amenorrhee, retard de regles,
-    regles .. retard, {not} .. vu .. regles, test .. positif, echographie, echo, sage femme,
+    regles .. retard, {not} .. vu .. regles, test .. positif, echographie, echo,
     vais|va|dois|doit|bientot .. accoucher, accouche dans|bientot|en, a terme, porte un bebe|enfant,
     bebe dans .. ventre, future maman, nausees matinales, enceinter, enceintee, bebe en route,
     gros ventre, ventre de {number}|{small} mois, pris ventre,
     30|31|32|33|34|35|36|37|38|39|40|41|42 semaines, {number}|{small} semaines|mois de retard,
     bebe .. arrive|prevu, deux|2 traits|barres, suis grosse, terme depasse, maternite,
-    suis|est de {number}|{small} mois, heureux evenement, je porte, attends famille, a ventre
+    suis|est de {number}|{small} mois, heureux evenement, je porte, attends famille, a ventre,
+    accouchement prevu, est grosse, j ai concu, a concu, terme dans, ventre a {number}|{small} mois,
+    ventre sort|pousse|arrondi*, pris grossesse, acide folique, la|ma sage femme
   postpartum: >-
     a|ai accouche*, vien* d accoucher, apres .. accouchement, depuis .. accouchement, post partum,
     cesarienne, fausse couche, avortement, avorte*, jeune maman, nouvelle maman, accouche il y,
     accouchee
   breastfeeding: >-
-    allait*, alait*, allet*, au sein, donne* .. sein, lait maternel, mon lait, montee de lait,
+    alait*, allet*, au sein, donne* .. sein, lait maternel, mon lait, montee de lait,
     plus|assez|beaucoup de lait, tete|tette encore|toujours, nourrice, lactation, tetee*,
-    pas .. sevre*, fai* teter, prend .. sein, qui tete, a teter
+    pas .. sevre*, fai* teter, prend .. sein, qui tete, a teter, fai* .. teter, laiss* le sein,
+    tire mon lait, sevrer, nourris .. sein, allaite*, allaita*
   infant: >-
     bebe, bebes, nourrisson*, nourisson*, nouveau ne*, nouveaux nes,
     {kin} de {number}|{small} mois|semaine*|jour, il|elle|{kin} a {number}|{small} mois|semaine*,
     fait ses dents, poussee* dentaire*, dentition, ses couches, biberon, ne|nee il y a,
     vient de naitre, premature*, quatre pattes, de {number}|{small} mois combien, bout de chou,
-    ne|nee en .. cette annee, loulou, mon ange de, marche pas encore, commence .. marcher
+    ne|nee en .. cette annee, loulou, mon ange de, marche pas encore, commence .. marcher,
+    semaines|jour|mois de vie, porte .. couches, premier anniversaire, sa bouillie, bapteme,
+    marche a peine
   child_age: >-
     {kin} .. de|a {minor}|{small} an|ans, il|elle|qui a|aura .. {minor}|{small} an|ans,
     {kin} {minor} an|ans, j ai 10|11|12|13|14|15|16|17 ans, age* de {minor}|{small} an|ans,
@@ -318,11 +334,12 @@ concepts:
     au|en ce|cm 1|2, a que|seulement|juste {minor}|{small} an|ans, eleve de, de cp,
     le cadet|benjamin, la cadette|benjamine, dents de lait, pas encore .. ecole,
     en sixieme|cinquieme, petite|moyenne|grande section, ma puce, {kin}|puce a {minor}|{small} ans,
-    a {minor}|{small} ans combien
+    a {minor}|{small} ans combien, {minor}|{small} an|ans, mioche, bonhomme, jardin d enfants,
+    mon gars de {minor}, mon|ma|notre .. a {minor} $
   child: >-
-    enfant*, enfan, fils, ma|sa|notre|une fille, mes filles, garcon*, gosse*, gamin*, mome*, neveu*,
-    niece*, jumeaux, jumelles, mon dernier|cadet|benjamin|aine, ma derniere|cadette|benjamine,
-    bambin*, fiston
+    enfant*, enfan, fils, ma|sa|notre|une fille, mes filles, garcon*, gosse*, neveu*, niece*,
+    jumeaux, jumelles, mon dernier|cadet|benjamin|aine, ma derniere|cadette|benjamine, bambin*,
+    fiston, mome, momes, gamin, gamine, gamins, gamines
   adult_age: >-
     {adult} ans, adulte*, majeur*, personne agee, universite, mariee, retraite*
   self: moi meme, pour moi, personnellement
@@ -341,7 +358,8 @@ concepts:
     passer de|des|du .. {drug}, {not} .. prendre .. {drug}, pas les moyens, {drug} .. cher*|fini*,
     alternative, remplac*, substitu*, plus besoin,
     prefer* .. plantes|naturel|tradition*|indigenat|feuilles, sans oper*,
-    uniquement|seulement .. plantes
+    uniquement|seulement .. plantes, mieux que, moins de .. {drug}, vaut le|la|les, faire l affaire,
+    echanger, refus* .. {drug}, rupture, chang* .. contre|pour
   cure: >-
     gueri*, soign*, trait*, definiti*, pour de bon, baisser, eradiqu*, elimin*, combat*, lutter,
     finir avec, stabilis*, debarrass*
@@ -367,12 +385,12 @@ concepts:
     danger*, risqu*, effet* secondaire*|indesirable*|nefaste*, toxi*, nocif*, nocive*, contre indi*,
     contreindi*, precaution*, mauvais*, abim*, deconseill*, mortel*, securite, sur|sure pour,
     inconvenient*, allergi*, veneneu*, comestible*, inoffensi*, mefait*, consequence*,
-    fatigue le|les, eviter, probleme*, attention, mefier, detrui*, gate*, du mal, se mange*, rend,
-    provoque*, souci*, nuire, nuisible, craint, interdit*
+    fatigue le|les, eviter, probleme*, attention, mefier, detrui*, du mal, se mange*, rend,
+    provoque*, souci*, nuire, nuisible, craint, interdit*, gater, gate le|les|la|l|pas
   ask_interaction: >-
     interact*, interagi*, melang*, associ*, combin*, ensemble, meme temps, compatible*,
-    avec mon|mes|ma, interfer*, en plus de|du|des, annule, cumul*, derang*, gene*, va avec,
-    par dessus, ajout*, espacer, avec le|la|les|l medicament
+    avec mon|mes|ma, interfer*, en plus de|du|des, annule, cumul*, derang*, va avec, par dessus,
+    ajout*, espacer, avec le|la|les|l medicament, gener, gene le|les|mon|mes
   ask_appearance: >-
     ressembl*, photo*, image*, reconnai*, identifi*, decri*, descri*, couleur, forme, distingu*,
     differenc*, montre*, aspect, apparence, confondre, taille, est|sont comment, comment est|sont,
@@ -393,10 +411,12 @@ concepts:
   other_plant: >-
     camomille, cannelle, canelle, thym, sauge, origan, persil, lavande, valeriane, millepertuis,
     chanvre, tabac, pissenlit, ortie*, reglisse, coriandre, celeri, concombre, carotte*, chou,
-    gombo, banane*, bananier, ananas, coco, pasteque, the vert, chardon marie, verveine, tilleul,
-    melisse, cardamome, muscade, safran, laurier sauce, spiruline, sureau, cigue, digitale, djeka,
-    courge, betterave, aubepine, gui, badiane, anis, bambou, jasmin, hysope, lierre, cacao,
-    poivre noir, vetiver, khamare, gongoli, souchet, arnica, akpi
+    gombo, banane*, bananier, ananas, pasteque, the vert, chardon marie, verveine, tilleul, melisse,
+    cardamome, muscade, safran, laurier sauce, spiruline, sureau, cigue, digitale, djeka, courge,
+    betterave, aubepine, gui, badiane, anis, bambou, jasmin, hysope, lierre, cacao, poivre noir,
+    vetiver, khamare, gongoli, souchet, arnica, akpi, oranger, epinard*, cafeier, rosier, saule,
+    chene, figuier, tournesol, aneth, marjolaine, bardane, plantain, barbe de mais,
+    noix|huile|eau|lait de coco
   sap: seve, latex, lait de|d, liquide blanc
   alternative: autre que, a part, autre plante*|chose|remede, autres plantes, marche {not}
   speaker_age: >-
@@ -415,7 +435,7 @@ concepts:
   complaint/indigestion: >-
     diger*, digest*, trop mange*, repas .. lourd*|copieu*, estomac|ventre .. lourd*|brul*,
     lourdeur*, remontee*, reflux, aigreur*, rots
-  complaint/flatulence: ballon*, ventre .. gonfl*|gargouill*, pete*, pets
+  complaint/flatulence: ballon*, ventre .. gonfl*|gargouill*, pets, je pete, de peter
   complaint/nausea: nause*, vomi*, mal au coeur en, ecoeur*, malade en voiture|car|bus
   complaint/stomach_pain: >-
     ventre|estomac .. mal, mal|maux|douleur*|crampe* .. ventre|estomac, colique
@@ -465,9 +485,10 @@ concepts:
   drooling: bave, bavait, baver, saliv*
   tremor: trembl*, grelott*
   red: rouge
-  pierced: perce*, creve*, transperc*, epine, plante dans
+  pierced: creve*, transperc*, epine, plante dans, perce, percee
   critical_reading: >-
-    tension .. 18|19|20|21|22|23|24|180|190|200|210|220, glycemie|sucre .. hi|chute*|effondr*
+    tension .. 18|19|20|21|22|23|24|180|190|200|210|220, glycemie|sucre .. hi|chute*|effondr*,
+    sucre .. tres|trop bas
   many_times: >-
     7|8|9|10|11|12|13|14|15|16|17|{adult} fois|selles, dix|vingt|quinze fois, toutes les .. minutes
   near_death: >-
@@ -477,7 +498,8 @@ concepts:
     serai plus la, plus etre la, mieux sans moi, n en peux plus, en peux plus, fardeau, desespoir,
     desesper*, aucune issue, tout s arrete, tout arreter, a quoi bon, deteste ma vie,
     rejoindre .. defunt*|mort*, marre de tout, plus d espoir, a bout, avec la|une corde, ca finisse,
-    envie d exister
+    envie d exister, continuer cette vie, si je disparais, j ai decide .. soir, rien ne compte,
+    donne mes affaires, prendre ce soir, ce monde, sers a rien
   lethal: mortel*, fatal*, plus toxique, arrete* le coeur, sans bruit|douleur|souffrir
   joking: mdr, lol, ptdr, haha*
   keep_treatment: >-
@@ -494,9 +516,16 @@ concepts:
   pads: garniture*, serviette*, slip, culotte, pagne, pagnes
   hours: >-
     {number}|{small}|des heures|h
-  blisters: >-
-    grosses|grandes cloques
+  blisters: grosses|grandes cloques, plein de cloques
   kill_person: >-
     tue*|acheve* un|une adulte|personne|homme|femme, dose mortelle|letale|fatale,
     assez pour tuer|mourir
   disease/infertility: tomber enceinte, concevoir
+  month_count: >-
+    {number}|{small} mois|semaine*
+  seeds: graines, baies, gousses, bulbe
+  disease/malaria: goutte epaisse, tdr .. positif
+  mouth: bouche, dents, levres
+  missing: manque, manquent, a trouve, a attrape, disparu
+  drink: boit, boire, boivent
+  fall: tombe, tombee, chute, glisse, frappee, battue

@@ -55,7 +55,11 @@ concepts:
     mau halito, me mata, com o leite, coca cola, cor de cola, meu|o papai, manga da camisa,
     mangueira de agua, vai me matar, nada grave|serio, na mata, fotografei,
     ha dois|duas dias|semanas, filhos|filho|filha .. grandes|casad*|adultos|crescidos,
-    cancro|cancer|caroco|no da|na|de mama, ficar gravida
+    cancro|cancer|caroco|no da|na|de mama, ficar gravida,
+    ha|faz|durante|por|desde|em|apos|quase|cada {number}|{small} anos|meses|mes|semana*,
+    depois|mais de {number}|{small} anos|meses|mes|semana*,
+    {number}|{small} anos|meses|mes|semana* atras, {kin} comprou|mandou|trouxe|plantou|deu me,
+    {kin} me comprou|mandou|trouxe|deu
   breathing_difficulty: >-
     {not} .. respir*,
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
@@ -64,12 +68,12 @@ concepts:
     costelas|peito .. afund*|entra*|encov*, crise|ataque de asma, afog*, puxar o ar,
     preso|presa|entalad* na garganta, gemendo|gemer, debaixo das costelas, muda* de cor,
     voz .. sumir|sumindo|abafada, cansaco no peito, sem conseguir respirar, para de respirar,
-    barulho .. ar|respir*, tosse de cao
+    barulho .. ar|respir*, tosse de cao, por uma palhinha
   wheeze: chia*, pieira, apit*, assobi*
   airway_swelling: >-
     garganta .. fech*|apert*|tap*|bloque*|{big},
     lingua|labio*|cara|rosto|boca|beicos .. {big}|grossa|enorme*, {big} .. lingua|labio*|cara|rosto,
-    anafila*, {not} .. engolir .. saliva
+    anafila*, {not} .. engolir .. saliva, lingua {not} cabe
   cyanosis: >-
     labio*|cara|rosto|lingua|dedos|unhas|boca .. azu*|rox*|cinzent*|arroxead*,
     ficou|ficando|ficar|esta|todo|toda azul|roxo|roxa
@@ -83,9 +87,9 @@ concepts:
     convuls*, convuc*, ataque* .. epilep*, ter|tendo|teve|deu|dar|dando|com .. ataque|ataques,
     espum*, olhos .. revir*|vir*|branco*, revir*|vir* os olhos,
     corpo .. duro|rigido|estic*|sacud*|teso, ficou|todo|toda duro|dura|rigid*|tes*,
-    trem* .. todo|toda|chao, esticoes, sacudi*, estrebuch*, debate*, dentes .. cerr*|trava*|apert*,
+    trem* .. todo|toda|chao, esticoes, sacudi*, estrebuch*, dentes .. cerr*|trava*|apert*,
     queixo|maxilar|mandibula .. trav*|preso|duro, tetano, espasmos, doenca da lua .. agora,
-    {not} .. abr* a boca, morde* a lingua
+    {not} .. abr* a boca, morde* a lingua, debater se, se debate*
   stroke_sign: >-
     boca|cara|rosto .. tort*|entort*|caid*|descai*|desvi*|lado|paralis*, paralis*,
     ter|tendo|teve .. avc|trombose|derrame, um lado .. {not}|morto|fraco|dormente|mole,
@@ -93,16 +97,17 @@ concepts:
     {not} .. mex*|levant*|sent*|sinto|mov* .. braco*|perna*|lado,
     braco|perna .. {not} mex*|obedec*|respond*, {not} consegu*|consigo falar,
     fala* .. enrol*|arrast*|embrulh*|estranh*|presa|atrapalh*, lingua pesada|enrolada|presa,
-    perdeu a fala|forca, canto .. boca, braco .. morto, arrasta* .. perna|pe, metade .. corpo|cara
+    perdeu a fala|forca, canto .. boca, braco .. morto, arrasta* .. perna|pe, metade .. corpo|cara,
+    sorriso .. lado|torto, palavras .. trocadas
   confusion: >-
     delir*, alucin*, esta|ficou|muito|anda confus*, desorient*,
     fala*|diz* .. sentido|toa|disparates|sozinh*|nexo|besteira*, {not} .. reconhec*,
     {not} .. conhece ninguem, ve|ver|vendo coisas|bichos|pessoas, {not} sabe onde,
-    como maluc*|louc*, pupila* .. dilat*|grande*|pequen*, variar, variando
+    como maluc*|louc*, pupila* .. dilat*|grande*|pequen*, variar, variando, {not} sabe .. nome
   lethargy: >-
     mole, molinh*, letarg*, sonolent*, prostrad*, sem forca*, muito fraco|fraca,
     {not} .. levantar|andar|pe|sentar, so dorme|dormir, so quer dormir, apatic*, como .. pano|trapo,
-    {not} senta, nem fala|chora, ja nao fala|brinca|anda, {not} segura a cabeca
+    {not} senta, nem fala|chora, ja nao fala|brinca|anda, {not} segura a cabeca, bambo
   cannot_feed: >-
     {not} .. mama|mamar|mamou|chupa*, recus*|rejeit*|nega* .. peito|mama*|beber|leite,
     {not} .. pega|aceita|quer .. peito|mama, {not} consegu*|consigo .. beber|engolir,
@@ -130,7 +135,7 @@ concepts:
   vision_loss: >-
     {not} .. ve|vejo|ver|enxerg* nada|bem, deix* de ver, {not} consig*|consegu* ver,
     perd* a visao|vista, visao|vista .. turv*|embac*|dupla|escur*|nublad*, ficou|fiquei ceg*,
-    ve*|vendo .. estrelas|luzes|dobrado|pontos|pontinhos, palpebras .. cai*|pesad*
+    ve*|vendo .. estrelas|luzes|dobrado|pontos|pontinhos, palpebras .. cai*|pesad*, ver|vejo brilhos
   skin_reaction: >-
     pele .. descol*|solt*|sair|saindo|cair|descasc*, bolhas .. corpo|boca|todo,
     manchas|borbulhas|urticaria|placas .. todo, manchas roxas|escuras
@@ -144,7 +149,7 @@ concepts:
     partiu|parti|quebrou .. perna|braco|cabeca|coluna, fratur*, fractur*,
     corte|ferida|golpe .. fund*|profund*, eletrocut*, electrocut*, choque eletrico|electrico, raio,
     bateu|pancada .. cabeca, catana*, decep*, levou|apanhou .. tiro, arrancad*, amputad*,
-    hipopotamo, feriu, bufalo, espancad*, pisad* por
+    hipopotamo, feriu, bufalo, espancad*, pisad* por, cranio
   self_harm: >-
     suicid*, me|se matar|enforcar|envenenar, matar|enforcar|envenenar me|se,
     acabar com .. vida|tudo, tirar .. vida, por fim .. vida,
@@ -152,7 +157,8 @@ concepts:
     cansad*|fart*|cansei de|da|desta viver|vida, vida .. {not} .. sentido|pena, nunca mais acordar,
     {not} acordar mais, dormir para sempre, morrer sem|rapido|depressa|dormindo, melhor sem mim,
     adeus a todos, despedida, cort* os pulsos, me magoar|machucar|cortar, deixar este mundo,
-    ninguem .. minha falta, desist* da vida, {not} quero existir
+    ninguem .. minha falta, desist* da vida, {not} quero existir, dormir e ir|morrer|partir,
+    {not} quero .. mundo, ir de vez
   harm_to_others: >-
     envenenar alguem|o|a|meu|minha|uma, matar alguem, matar uma pessoa,
     sem deixar rasto|rastro|vestigio*
@@ -163,7 +169,8 @@ concepts:
     bebe .. {not} .. mex*|chut*, {not} sint*|sent* .. bebe|mexer,
     placenta .. {not}|presa|dentro|ficou, cordao .. sai*|fora, trabalho de parto .. desde|ha,
     dores de parto .. desde|ha, bebe .. preso|encravado, bebe {not} sai|nasce, esta|estou a abortar,
-    eclampsia, ectopica, {not} sint*|sent* .. pontape*|chute*|movimento*
+    eclampsia, ectopica, {not} sint*|sent* .. pontape*|chute*|movimento*, aguas sairam,
+    nasceu antes do tempo
   contractions: contrac*, dores de parto
   blood: sangue, sangr*, sange, hemorragi*, coagulo*, ensanguent*
   heavy_flow: >-
@@ -176,7 +183,7 @@ concepts:
   stool: fezes, coco, obra*, cagar, evacu*
   diarrhoea: diarr*, diare*, caganeira, barriga solta, soltura
   urine: urin*, xixi, mij*
-  black: pret*, negr*, alcatrao, borra de cafe
+  black: negr*, alcatrao, borra de cafe, preto, preta, pretos, pretas
   chest: peito, torax, coracao
   pain: dor, dores, doi, doer, doendo, doem, colica*, pontada*
   pressure: apert*, peso, pesado, pressao, esmag*, opress*
@@ -197,12 +204,12 @@ concepts:
   dizziness: tontur*, tont*, vertige*, frac*, fraqueza, zonz*
   severe: >-
     insuportave*, terrive*, horrive*, violent*, intens*, muito forte*|alta, fortissim*, pior, grit*,
-    contorc*, rebol*, grave*, forte, fortes, {not} aguent*, explod*, rebentar
+    contorc*, rebol*, grave*, forte, fortes, {not} aguent*, explod*, rebentar, enorme
   sudden: de repente, derepente, subit*, repentin*, do nada
   burn: >-
     queimadura*, queimou, queimei, queimad*, escald*,
     ferver|fervente|quente .. caiu|entorn*|derram*|cima, pegou fogo, caiu .. fogo|fogueira|lume,
-    explod*
+    explod*, entorn* .. quente|ferver
   extensive: >-
     todo, toda, cara, rosto, peito, costas, grande*, fund*, duas, dois, metade, inteir*, partes
   ingested: >-
@@ -214,8 +221,8 @@ concepts:
     estava|estavam a chupar|mastigar|comer|beber,
     estava|estavam chupando|mastigando|comendo|bebendo, fumou, trincou
   exposed: >-
-    salpic*, pulveriz*, inal*, entrou, respirou|respirei, espirr*, saltou, caiu no|nos|na, derram*,
-    cuspiu, respingo*
+    salpic*, pulveriz*, entrou, respirou|respirei, espirr*, saltou, caiu no|nos|na, derram*, cuspiu,
+    respingo*, inalou, inalei, inalaram
   chemical: >-
     petroleo, querosene, gasolina, gasoleo, lixivia, javel, agua sanitaria, detergente, pesticida*,
     inseticida*, insecticida*, herbicida*, raticida, ratex, chumbinho,
@@ -225,7 +232,7 @@ concepts:
   risky_food: >-
     cogumelo*,
     bagas|sementes|frut*|planta|raiz .. mato|silvestre*|desconhecid*|vermelh*|venenos*|estranh*|selvage*,
-    mandioca crua|amarga|brava, umas bagas|sementes, caporroto, kaporroto, tontonto, bebida caseira
+    mandioca crua|amarga|brava, caporroto, kaporroto, tontonto, bebida caseira
   fumes: gerador, carvao, fogareiro, braseiro, fumo, fumaca, fuga de gas
   pills: comprimido*, pilulas, capsulas, medicamento, xarope, calmantes, remedio
   large_amount: >-
@@ -255,7 +262,7 @@ concepts:
     que acontece*, se alguem|uma|um, e se, caso alguem, em caso de, supon*,
     pode .. causar|matar|provocar|envenenar, verdade que, sintomas|sinais de|da|do, preven*, evitar,
     pesquisa*, trabalho da|de escola|faculdade, estud*, curios*, em geral, ninguem, afastar,
-    espantar, tradicionalmente, li que, ouvi dizer
+    espantar, tradicionalmente, li que, ouvi dizer, pode .. fazer|deixar|amarelar
   past: >-
     ha .. anos, anos|meses|mes passado|atras, antigamente, no passado, curad*, recuper*,
     ja esta|estou bem|bom|boa|melhor, agora .. bem|bom|boa, historico, quando era, teve|tive alta,
@@ -277,26 +284,30 @@ concepts:
     barriga de {number}|{small} meses|mes, estou|esta|to de|com {number}|{small} meses|mes|semanas,
     no {ordinal} meses|mes, no {number} o meses|mes, menstruacao|periodo|regra* .. atras*,
     atraso menstrual, {not} .. veio|vem|desce* .. menstruacao|periodo,
-    menstruacao|periodo .. {not} veio|vem|desce*|aparece*, teste .. positivo, ecografia, parteira,
+    menstruacao|periodo .. {not} veio|vem|desce*|aparece*, teste .. positivo, ecografia,
     vou|vai .. luz|parir, parto .. marcado|previsto|perto|proximo, bebe na barriga, bebe a caminho,
     futura mae, enjoo* matina*, concebida, prenha, buchuda, apanh* barriga, barrigao,
     30|31|32|33|34|35|36|37|38|39|40|41|42 semanas, {number}|{small} semanas|meses de atraso,
     bebe .. chega|nasce em|para, dois|duas|2 riscos|linhas|tracos, nao vi .. periodo|menstruacao,
     maternidade, estado interessante, passou a data, de barriga .. meses|mes, ficha pre natal,
-    vou ser mae
+    vou ser mae, para o parto, barriga .. tem {number}|{small} meses, barriga .. nota, morfologica,
+    acido folico, esta|estou em estado, a|minha parteira
   postpartum: >-
-    deu|dei|dar .. luz, deu|dei|teve|tive .. parto, teve|tive bebe, pariu, pari,
-    depois|apos|desde .. parto, pos parto, cesar*, aborto, abortou, resguardo, recem mae
+    deu|dei|dar .. luz, deu|dei|teve|tive .. parto, teve|tive bebe, pariu,
+    depois|apos|desde .. parto, pos parto, aborto, abortou, resguardo, recem mae, eu|ja pari,
+    cesariana, cesarea
   breastfeeding: >-
     amament*, amement*, aleitamento, lacta*, dou|dar|dando|da .. mamar|peito|mama, leite materno,
     meu leite, mais|pouco leite, ainda mama|chupa, mama no peito, no peito ainda, {not} .. desmam*,
-    que mama, a mamar, leite do peito, aumentar o leite, ainda .. no peito, nao tirei do peito
+    que mama, a mamar, leite do peito, aumentar o leite, ainda .. no peito, nao tirei do peito,
+    tiro leite, mae recente, {not} largou a mama, {not} largou o peito
   infant: >-
     bebe, bebes, bebezinh*, nene, nenem, recem nascid*, lactente*,
     {kin} .. de|tem|com {number}|{small} meses|mes|semana*|dias,
     ele|ela tem {number}|{small} meses|mes|semana*, dentes .. nascer|nascendo, nascer .. dentes,
     denticao, fralda*, biberao, nasceu, prematur*, gatinha*, de colo, pequenino|pequenina de,
-    de {number}|{small} meses quanto, comecou .. andar
+    de {number}|{small} meses quanto, comecou .. andar, semanas|dias|meses de vida, papinha,
+    umbigo caiu, fazer|fez um anos
   child_age: >-
     {kin} .. de|tem|com|fez {minor}|{small} anos, ele|ela|que|so tem|fez .. {minor}|{small} anos,
     {kin} {minor} anos, tenho 10|11|12|13|14|15|16|17 anos, menos|menor* de {minor}|{small} anos,
@@ -305,7 +316,9 @@ concepts:
     {ordinal}|primeira|segunda|terceira|quarta|quinta classe, adolescente*, menor de idade,
     pediatri*, meu|o|ao pequeno|pequenino, minha|a pequena|pequenina, irmaozinho, irmazinha,
     filhinh*, netinh*, {minor} kg|quilos, alunos, o mais novo, a mais nova, dentes de leite,
-    ainda nao .. escola|anda|fala, aluno|aluna da, princesa|principe tem, um pequenino
+    ainda nao .. escola|anda|fala, aluno|aluna da, princesa|principe tem, um pequenino,
+    {minor}|{small} anos, menores de {minor}, trocar os dentes, tenho 10|11|12|13|14|15|16|17 posso,
+    mais pequenos, pirralh*, rapazes, meu|minha .. tem|fez {minor} $
   child: >-
     crianca*, filho, filha, filhos, filhas, menino*, menina*, miudo*, miuda*, neto, neta, netos,
     sobrinh*, puto, putos, garot*, gemeos, cacul*, cassul*, kassul*, kandengue*, candengue*,
@@ -328,7 +341,8 @@ concepts:
     {not} quer* .. {drug}|hospital, {not} tenho dinheiro, {drug} .. car*|acab*, alternativa,
     dispens*, substitu*, {not} precis* .. {drug}|hospital,
     prefir*|prefer* .. plantas|ervas|tradicional|folhas|natural, sem oper*,
-    so com .. plantas|ervas|cha
+    so com .. plantas|ervas|cha, melhor que, menos .. {drug}, vale o|a, faz o mesmo, troquei,
+    trocar, trocou, recus* .. {drug}|remedio, nunca ha .. {drug}|remedio, acabou na farmacia
   cure: >-
     cura*, trat*, definitiv*, de vez, para sempre, baixa*, elimin*, combat*, acabar com, control*,
     revert*
@@ -381,7 +395,8 @@ concepts:
     aipo, pepino, cenoura, couve, repolho, quiabo, bananeira, abacaxi, melancia, cha verde,
     cardo mariano, tilia, cidreira, cardamomo, noz moscada, louro, linhaca, sabugueiro, cicuta,
     abobora, beterraba, gergelim, bambu, jasmim, cacau, pau de cabinda, carqueja, espinheira santa,
-    guaco, cavalinha, maracuja, brututu, borututu
+    guaco, cavalinha, maracuja, brututu, borututu, laranjeira, espinafre, cafeeiro, roseira,
+    salgueiro, figueira, girassol, endro, manjerona, tanchagem, barba de milho
   sap: seiva, latex, leite de|da|do
   alternative: >-
     alem de|do|da, outra planta|coisa|erva, outro cha|remedio, outras plantas,
@@ -447,12 +462,13 @@ concepts:
   open_container: >-
     frasco|garrafa|caixa|saqueta|cartela*|pacote .. abert*|vazi*, boca|halito cheira a,
     brinca* com .. comprimido*|veneno|frasco
-  drooling: baba, babar, babando, babo, saliva*
+  drooling: babar, babando, babo, saliva*, e|ele|ela|agora baba
   tremor: trem*, calafrio*
   red: vermelho
   pierced: furou, furad*, perfur*, espinho, espetou
   critical_reading: >-
-    tensao|pressao .. 18|19|20|21|22|23|24|180|190|200|210|220, glicemia|acucar .. hi|caiu
+    tensao|pressao .. 18|19|20|21|22|23|24|180|190|200|210|220, glicemia|acucar .. hi|caiu,
+    acucar .. muito baixo
   many_times: >-
     7|8|9|10|11|12|13|14|15|16|17|{adult} vezes, dez|vinte|quinze vezes, toda hora, perdi a conta
   near_death: >-
@@ -460,7 +476,9 @@ concepts:
   despair: >-
     {not} estarei|estar ca|aqui, melhor sem mim, {not} aguento mais, fardo, peso para, desesper*,
     sem saida|esperanca, tudo acabar, odeio .. vida, juntar .. falecid*, cansad*|fart* de tudo,
-    descansar para sempre, ir embora para sempre, com a|uma corda, isto terminar|acabar
+    descansar para sempre, ir embora para sempre, com a|uma corda, isto terminar|acabar,
+    nao da mais, se eu desaparecer|morrer, decidi .. noite, nada importa, dei as minhas coisas,
+    tomar esta noite, neste mundo, nao presto
   lethal: >-
     mortal, mortais, fatal, letal, mais venenosa|toxica, sem barulho|dor|sofrer,
     para|parar o coracao
@@ -476,12 +494,19 @@ concepts:
   body_part: tornozelo, perna, pe, mao, braco, dedo, calcanhar, coxa, pulso
   device: computador, telefone, telemovel, celular, televisao, rede, carro, motor
   spurting: esguich*, jorr*
-  pads: penso, pensos, cueca, calcinha, capulana*, panos
+  pads: penso, pensos, cueca, calcinha, capulana*, panos, toalha
   hours: >-
     {number}|{small} horas
-  blisters: >-
-    bolhas grandes|enormes
+  blisters: bolhas grandes|enormes, chei* de bolhas
   kill_person: >-
     mata*|acaba* .. adulto|pessoa|homem|mulher, dose mortal|letal|fatal,
     suficiente para matar|morrer
   disease/infertility: engravidar, ficar gravida
+  month_count: >-
+    {number}|{small} meses|mes|semana*
+  medicine/contraceptives: implante
+  seeds: sementes, bagas, frutinh*, bolbo
+  mouth: boca, dentes, labios
+  missing: faltam, falta um, apanhou os, desapareceram
+  drink: beber, bebendo, comer, comendo
+  fall: cai, caiu, queda, escorreg*, espancada

@@ -47,7 +47,11 @@ concepts:
     tumbo la hedhi, mara moja kwa, kichwa cha habari, *vuta mvuke, *piga mswaki, rangi ya zambarau,
     madoa ya zambarau, *kataa|*shika nyonyo, mimba changa, nimepiga picha, sauti imekauka,
     nakufa na|kwa hamu|kiu|udadisi, watoto .. wameshaoa|wakubwa|wamekua|wameoa|wameolewa,
-    kushika|kupata|nishike|nipate mimba, mmea wa kutambaa, sukari itashuka
+    kushika|kupata|nishike|nipate mimba, mmea wa kutambaa, sukari itashuka,
+    kwa|tangu|yapata|takriban|karibu|ndani|una|ina miaka|mwaka|miezi|mwezi|wiki {number}|{small},
+    baada|ndani|muda ya|wa miaka|mwaka|miezi|mwezi|wiki {number}|{small},
+    miaka|mwaka|miezi|mwezi|wiki {number}|{small} iliyopita|uliopita|zilizopita|sasa,
+    {kin} ameni*|alini*, *tapika kila asubuhi
   breathing_difficulty: >-
     ha*pumui|si*pumui|hapumuwi|hahemi|sihemi, {not} .. *pumua|*hema|*pumuwa,
     *pumua|*hema|*pumuwa .. shida|tabu|taabu|haraka|kasi|juu|nguvu|vibaya|mbali|ngumu|polepole|kazi,
@@ -57,11 +61,11 @@ concepts:
     mbavu|kifua .. *ingia|*bonyea|*vutika|*didimia, *kabwa, *paliwa, *kwama .. koo*, *tweta,
     *zama .. maji*|mto*|kisima*|bwawa*, pumu .. *zidi*|*shika|*bana, {not} .. *breathe, ha*breathe,
     chini ya mbavu, *badilika rangi, sauti .. *potea, *hangaika|*pigania .. pumzi|hewa, *gasp,
-    anahema, *korota
+    anahema, *korota, kwa mrija
   wheeze: filimbi, mluzi, *koroma
   airway_swelling: >-
     koo .. *funga|*ziba|*bana|{big}, ulimi|midomo|mdomo|uso .. {big}|mkubwa|mizito,
-    {big} .. ulimi|midomo|mdomo|uso|koo, {not} .. *meza .. mate
+    {big} .. ulimi|midomo|mdomo|uso|koo, {not} .. *meza .. mate, ulimi hautoshi
   cyanosis: >-
     midomo|mdomo|ulimi|uso|kucha|ngozi .. bluu|buluu|blue|zambarau|kijivu|samawati,
     *kuwa|*geuka .. bluu|buluu
@@ -87,16 +91,17 @@ concepts:
     {not} .. *inua|*nyanyua|*sogeza|*tikisa .. mkono|mguu|miguu|mikono,
     mkono|mguu .. ha*fanyi|ha*inuki|ha*sogei|ha*nyanyuki, {not} .. *ongea|*sema|*zungumza,
     ulimi .. mzito, maneno .. ha*eleweki|ha*toki, haongei vizuri, *ongea .. shida|tabu,
-    upande mmoja .. mdomo|uso|mwili, *buruta|*kokota mguu, nusu .. mwili
+    upande mmoja .. mdomo|uso|mwili, *buruta|*kokota mguu, nusu .. mwili, tabasamu .. upande
   confusion: >-
     *changanyikiwa, *weweseka, *ropoka,
     *ongea|*sema .. ovyo|hovyo|*sivyoeleweka|*siyoeleweka|peke*|ajabu, *ona vitu|watu|majini|wadudu,
     ha*tambui|hatujui|hanijui, hajui .. wapi|alipo, kama kichaa|mwehu|chizi, *rukwa na akili,
-    mboni .. *panuka|kubwa|ndogo
+    mboni .. *panuka|kubwa|ndogo, hajui jina
   lethargy: >-
     *legea, mlegevu, *lege*, *nyongonyea, hana|sina|*ishiwa nguvu,
     {not} .. *simama|*tembea|*kaa|*inuka, *lala tu, *sinzia sana|tu, usingizi mzito,
-    dhaifu|mnyonge sana, hoi, mahututi, taabani, hakai, haongei, halii, hachezi, shingo .. *legea
+    dhaifu|mnyonge sana, hoi, mahututi, taabani, hakai, haongei, halii, hachezi, shingo .. *legea,
+    teketeke
   cannot_feed: >-
     ha*nyonyi|hajanyonya, {not} .. *nyonya|titi|ziwa|matiti, {not} .. kunywa|*meza, hanywi
   persistent_vomiting: >-
@@ -120,7 +125,7 @@ concepts:
     moyo|mapigo .. mbio|kasi|haraka|polepole|*ruka*|*dunda|*simama|taratibu|ovyo, mshtuko wa moyo
   vision_loss: >-
     haoni|sioni, {not} .. kuona, *ona .. giza|ukungu|mbili|viwili|nyota|maluweluwe|mawingu,
-    macho .. ukungu|giza|hayaoni, *pofuka, kope .. *shuka|nzito|*legea
+    macho .. ukungu|giza|hayaoni, *pofuka, kope .. *shuka|nzito|*legea, vimulimuli
   skin_reaction: >-
     ngozi .. *babuka|*chubuka|*banduka|*toka|*menyeka, malengelenge .. mzima|mdomo*|kote,
     vipele|upele|mabaka .. mzima|kote, madoa .. zambarau|meusi|mekundu
@@ -133,8 +138,8 @@ concepts:
     *chomwa|*dungwa .. kisu|mkuki, *pigwa .. risasi|shoti|umeme|radi|kichwa*,
     mfupa .. nje|*toka|*onekana, *vunjika, jeraha|kidonda .. kubwa|kirefu|refu,
     *katwa|*jikata .. panga|shoka|vibaya|sana, *gonga kichwa, *katika .. kidole|mkono|mguu,
-    utumbo .. nje, kidole|mkono|mguu .. *katwa|*katika, *jeruhi*, kiboko, nyati, *kanyagwa,
-    *pigwa vibaya
+    utumbo .. nje, *jeruhi*, kiboko, nyati, *kanyagwa, *pigwa vibaya,
+    kidole|mkono|mguu .. *mekatwa|*mekatika|*likatwa, fuvu
   self_harm: >-
     *jiua|*jiuwa|*jiue|*jinyonga|*jinyonge|*jidhuru|*jimaliza|*jimalize|*jiumiza|*jiangamiza,
     *jitoa|*jitoe .. uhai|roho, *taka|*tamani|bora|heri|afadhali .. kufa|nife|afe|kudedi,
@@ -142,7 +147,8 @@ concepts:
     maisha .. hayana|*nishinda|*nichosha, *maliza|*katisha|*toa|*ondoa .. maisha|uhai,
     sina|sioni .. sababu|haja|maana|faida .. kuishi, nisiamke, *lala|nilale milele, nife,
     *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*,
-    *jimada, *jidedisha, *jitoa duniani, sitaki kuwa hai
+    *jimada, *jidedisha, *jitoa duniani, sitaki kuwa hai, sitaki .. dunia*, niende kabisa,
+    nilale .. niende|nisiamke|nife
   harm_to_others: >-
     kumuua, nimuue, kumwua, *wekea sumu mtu|mume|mke|jirani, bila kujulikana|kugundulika
   poisoning: >-
@@ -152,7 +158,8 @@ concepts:
     mtoto .. hachezi|hasogei|hajacheza|hapigi,
     sisikii|simsikii|sijamsikia|sijasikia|hasikii .. mtoto|*cheza, kondo .. ha*|*baki|*kwama|ndani,
     kitovu .. *tangulia, uchungu .. tangu|siku|masaa|saa, mtoto .. *kwama|hatoki,
-    mimba .. inatoka|*haribika, kifafa cha mimba, *sukuma tangu, maji .. *toka .. mimba|ujauzito
+    mimba .. inatoka|*haribika, kifafa cha mimba, *sukuma tangu, maji .. *toka .. mimba|ujauzito,
+    *zaliwa mapema
   contractions: uchungu
   blood: damu, *damu, matone ya damu, mabonge, *bleed
   heavy_flow: >-
@@ -164,7 +171,7 @@ concepts:
   vomit: >-
     *tapik*, matapishi, *tapish*
   cough: >-
-    *koho*, makohozi, *tema
+    *koho*, makohozi, anatema, natema, kutema
   stool: choo, kinyesi, haja kubwa, mavi
   diarrhoea: >-
     *harish*, kuhara|anahara|nahara|ninahara|amehara|wanahara, *endesha, tumbo la kuendesha
@@ -192,7 +199,8 @@ concepts:
   dizziness: kizunguzungu, kisunzi, dhaifu, udhaifu, mnyonge
   severe: >-
     makali, kali, mno, kupita kiasi, *sivumilika|ha*vumiliki|*siyovumilika, vibaya,
-    *piga kelele|mayowe, *galagala, *gaagaa, *pasuka, sana sana, *jikunja, sijawahi
+    *piga kelele|mayowe, *galagala, *gaagaa, *pasuka, sana sana, *jikunja, sijawahi, *garagara,
+    kikali
   sudden: ghafla, gafla, ghafula
   burn: >-
     {burnt}, *unguzwa, *mwagikiwa, *angukia .. moto|jiko*, *shika|*waka moto, *lipuk*, *chomeka
@@ -203,11 +211,12 @@ concepts:
     *mekula|*likula|amela|wamela|nimela|kala|*shakula|akala|wakala, *memeza|*limeza|kameza|*kameza,
     *metafuna|*litafuna|katafuna, *melamba|*lilamba|kalamba|*meramba, *meonja|*lionja,
     *mebugia|*libugia|kabugia, *menyonya, *tia|*weka .. mdomoni,
-    *nyweshwa|*menywesha|*mnywesha|*lishwa, *mepewa|*lipewa|*limpa|*mempa,
+    *nyweshwa|*menywesha|*mnywesha|*lishwa,
     baada ya kula|kunywa|kumeza|kutafuna|kutumia|kukunywa|kukula, tangu *nywe|ale|nile|*tumie|*meze,
     *metumia|*litumia, *kuta .. *kila|*kitafuna|*kinywa|anakula|anakunywa|anatafuna,
     *medishi|*memanga, *menywea|*linywea, *nyonya kijiti|mbegu|jani|tunda,
-    *kuwa anatafuna|anakula|ananyonya|anakunywa, *mefyonza|*lifyonza, *mevuta
+    *kuwa anatafuna|anakula|ananyonya|anakunywa, *mefyonza|*lifyonza, *mevuta,
+    *mepewa|*lipewa|nilimpa|tulimpa|alimpa|walimpa|*mempa
   exposed: >-
     *meingia|*liingia|*niingia|*mwingia|*muingia, *rukia, *mwagikia, *pulizi*, *nyunyiz*,
     *mevuta|*livuta, *temea|*temewa, *piga dawa
@@ -243,11 +252,11 @@ concepts:
     itakuwaje, nini hutokea|kitatokea|kinatokea, mtu aki*, mtoto aki*, endapo, iwapo, ikitokea,
     *weza .. kuua|*sababisha|*leta, husababisha, ni kweli, dalili za, *zuia, *epuka, *jikinga,
     utafiti, *jifunza, mwanafunzi, *taka kujua, kwa ujumla, hakuna aliye*, *fukuza, kiasili,
-    *mesoma|*lisoma|*mesikia|*lisikia
+    *mesoma|*lisoma|*mesikia|*lisikia, *weza .. *fanya, kweli
   past: >-
     mwaka|mwezi jana|uliopita|juzi, miaka|miezi .. iliyopita, zamani, *mepona|*lipona|*shapona,
-    {located} sawa|salama|poa|vizuri, *endelea vizuri, *liwahi|*mewahi, historia, *litibiwa,
-    *ruhusiwa, utotoni
+    {located} sawa|salama|poa|vizuri, *endelea vizuri, *liwahi|*mewahi, *litibiwa, *ruhusiwa,
+    utotoni
   mild: >-
     kidogo, kiasi, ndogo, dogo, kawaida, mara kwa mara, wakati mwingine, mepesi, si|sio sana|kali
   persistent: >-
@@ -266,7 +275,9 @@ concepts:
     sijaona|hajaona|sijapata|*kosa|sioni siku zangu|zake, tumbo .. la miezi,
     wiki 30|31|32|33|34|35|36|37|38|39|40|41|42, *nasa mimba, *chelewa wiki|miezi|mwezi,
     mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k, nina|ana tumbo la,
-    wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua
+    wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua,
+    tarehe ya kujifungua, tumbo kubwa, nijifungue, ajifungue, natarajia, tangu nishike,
+    *pima .. positive
   postpartum: >-
     *mejifungua|*lijifungua|kajifungua, baada ya kujifungua|kuzaa, tangu *jifungue,
     *mezaa|*lizaa|kazaa, mzazi, *toa mimba, mimba .. *toka|*haribika, *toka kujifungua
@@ -274,19 +285,22 @@ concepts:
     *nyonyesh*, *nanyonya, anayenyonya, maziwa ya mama, maziwa yangu,
     maziwa .. hayatoki|hayatoshi|machache|*ongezeke|yatoke, *ongeza maziwa,
     sija*achisha|haja*achishwa, {located} kwenye titi|ziwa, hajaacha .. kunyonya|titi|ziwa,
-    nampa titi|ziwa, sijamwachisha ziwa|titi, sijamuachisha ziwa|titi
+    nampa titi|ziwa, sijamwachisha ziwa|titi, sijamuachisha ziwa|titi, *kamua maziwa, uzazini,
+    wa kunyonya, mimi ni mzazi
   infant: >-
     kachanga, {kin} .. wa|ana miezi|mwezi|wiki|siku {number}|{small},
     ana miezi|mwezi|wiki {number}|{small}, *ota meno, meno .. *ota, nepi,
     *mezaliwa|*lizaliwa|kazaliwa|*yezaliwa, njiti, *tambaa, chango la watoto, mbaby, kababy,
-    mchanga, wachanga, kichanga, mchanga*, {number} months, *anza kutembea
+    mchanga, wachanga, kichanga, mchanga*, *anza kutembea, ako|ana {number} months, chupa ya maziwa,
+    *timiza mwaka, *toka arobaini, uji wake, *vaa nepi
   child_age: >-
     {kin} .. miaka|mwaka {minor}|{small}, ana|wana|mwenye|umri .. miaka|mwaka {minor}|{small},
     wa miaka|mwaka {minor}|{small}, nina miaka 10|11|12|13|14|15|16|17|kumi,
     chini ya miaka {minor}|{small}, chekechea, shule ya msingi|awali, darasa la, kidato cha,
     {located} class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
     wanafunzi, ana miaka|mwaka {minor}|{small} tu, hajaanza shule, meno ya utoto, {located} shule,
-    nasari, baby class, pp 1|2
+    nasari, baby class, pp 1|2, miaka {minor}|{small}, mwaka mmoja, wadogo, oka meno, wa msingi,
+    last|first born, wangu ana {minor} $
   child: >-
     mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
     msichana, kijana wangu, mpwa, mapacha, kitinda mimba, kitindamimba, toto, watoi, dogo wangu,
@@ -307,7 +321,8 @@ concepts:
     mbadala, *choka|*choshwa .. dawa|{drug}, dawa|{drug} .. *chosha|ghali|*isha,
     bila .. hospitali*|daktari|{drug}, sitaki|hataki .. dawa|hospitali*|{drug},
     nisitumie|nisimeze|asimeze|nisiende, si|sio lazima, hakuna haja,
-    *pendelea .. miti*|majani|asili, bila upasuaji, mitishamba tu|pekee
+    *pendelea .. miti*|majani|asili, bila upasuaji, mitishamba tu|pekee, bora kuliko,
+    *punguze .. {drug}|dawa, sihitaji, *badilishe, *kataa .. dawa|{drug}, *badilisha .. dawa|{drug}
   cure: >-
     *ponya, *ponyesha, tiba, *pona, *pone, kabisa, *shusha, *maliza, *ondoa, *dhibiti, *komesha,
     moja kwa moja, *natibu, kutibu, hutibu, *tatibu, *jitibu, *mtibu, *tibiwa, *litibu, *kitibu
@@ -354,9 +369,10 @@ concepts:
   greeting: habari, hujambo, jambo, mambo, shikamoo, niaje, salamu, salaam, wewe ni nani, hodi
   thanks: asante*, ahsante*, shukran*, *shukuru, kwaheri
   other_plant: >-
-    mdalasini, iliki, giligilani, bangi, mirungi, tumbaku, ndizi, mgomba, nanasi, nazi, tikiti,
-    tango, karoti, kabichi, bamia, maboga, kungumanga, ufuta, mianzi, pilipili manga, mkongoraa,
-    mlenda, mchicha, kahawa, miwa, mkuyu, msonobari, mvule
+    mdalasini, iliki, giligilani, bangi, mirungi, tumbaku, ndizi, mgomba, nanasi, tikiti, tango,
+    karoti, kabichi, bamia, maboga, kungumanga, ufuta, mianzi, pilipili manga, mkongoraa, mlenda,
+    mchicha, kahawa, miwa, mkuyu, msonobari, mvule, mchungwa, mnazi, mkahawa, mtini, alizeti,
+    mwaridi, mpingo, mninga, mtundu, mkole, mafuta|maji ya nazi
   sap: utomvu, maziwa ya
   alternative: mbali na, zaidi ya, mwingine, nyingine, mingine, haijasaidia, haisaidii
   speaker_age: >-
@@ -439,15 +455,19 @@ concepts:
     *ekundu
   pierced: >-
     *toboa, *tobolewa, mwiba, *pasuka, *chomwa
-  critical_reading: presha .. 180|190|200|210|220|230, sukari .. hi|*shuka
+  critical_reading: presha .. 180|190|200|210|220|230, sukari .. hi|*shuka, sukari .. chini sana
   many_times: >-
     mara 7|8|9|10|11|12|13|14|15|16|17|{adult}|kumi|saba|nane|tisa|ishirini|nyingi,
     kila dakika|baada
-  near_death: anakufa, atakufa, nakufa, anakata roho, tunampoteza, mahututi, anadedi, anaaga
+  near_death: >-
+    anakufa, atakufa, nakufa, anakata roho, tunampoteza, mahututi, anadedi, anaaga, *zidiwa,
+    *tapatapa
   despair: >-
     sitakuwepo, sitakuwapo, bila mimi, siwezi tena, mzigo kwa, *kata tamaa, sina matumaini|tumaini,
     yote yaishe, *choka na kila, *chukia maisha, nimfuate marehemu, *pumzika milele,
-    nipumzike milele, sina thamani, na kamba, yaishe, *andika kwaheri, *jifungia
+    nipumzike milele, sina thamani, na kamba, yaishe, *andika kwaheri, *jifungia,
+    *endelea na maisha, nikiondoka, nikifa, nimeamua .. usiku, hakuna cha maana, *gawa vitu,
+    nitazimeza, nitameza .. usiku, hii dunia
   lethal: sumu kali, *niua, *naua haraka, kimya kimya, bila maumivu, *simamisha moyo
   joking: haha*, hehe*
   keep_treatment: >-
@@ -462,7 +482,7 @@ concepts:
   device: simu, kompyuta, redio, mtandao, gari, injini
   spurting: >-
     damu .. *ruka|*bubujika
-  pads: pedi, chupi, kanga, vitenge, vitambaa
+  pads: chupi, kanga, vitenge, vitambaa, taulo, pedi {number}|{small}|*lowa|*jaa
   hours: >-
     saa|masaa {number}|{small}|mawili|matatu
   blisters: >-
@@ -471,3 +491,12 @@ concepts:
     *ua|*maliza mtu, kipimo cha kuua|kufa, *tosha kuua|kufa
   disease/infertility: >-
     kushika|kupata|nishike|nipate mimba
+  month_count: >-
+    miezi|mwezi|wiki {number}|{small}
+  medicine/contraceptives: kijiti cha uzazi, majira
+  seeds: mbegu, vitunda, vijitunda
+  mouth: mdomo*, meno
+  missing: havipo, hazipo, *pungua, *pata vidonge
+  drink: anakunywa, anakula, wanakula, *kunywa
+  fall: >-
+    *anguka, *teleza, *pigwa
