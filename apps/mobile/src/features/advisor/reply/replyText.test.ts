@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createQuestion, createReply } from '../../../../dev/server/fixtures/messages';
 import { buildSpokenText, splitReply, splitStatements } from './replyText';
