@@ -8,7 +8,7 @@ export function formatCitations(sourceNumbers: readonly number[]): string {
   return sourceNumbers.map((number) => `[${number}]`).join('');
 }
 
-/** Sets source numbers such as "[2]" in small green type, so that none is read as an amount. */
+/** Sets "[1][2]" as a small green "[1, 2]", so that no source number is read as an amount. */
 export function styleCitations(text: string): ReactNode[] {
   // The no-break space keeps a source number or French punctuation with the word before it.
   return text
@@ -19,7 +19,7 @@ export function styleCitations(text: string): ReactNode[] {
         part
       ) : (
         <Text key={index} variant="citation" color="brand">
-          {part}
+          {part.replaceAll('][', ',\u00A0')}
         </Text>
       ),
     );

@@ -24,5 +24,5 @@ test('bold text in a list uses the bold font file', async () => {
 test('source numbers are set apart from an amount', async () => {
   await render(<Markdown>{'Take 2 g. [1][3]'}</Markdown>);
 
-  expect(screen.getByText('[1][3]')).toHaveStyle({ fontSize: 12 });
+  expect(screen.getByText('[1, 3]')).toHaveStyle({ fontSize: 12 });
 });
