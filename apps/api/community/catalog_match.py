@@ -1,24 +1,39 @@
 """Finds the catalog taxon that an entry's free-text plant name refers to."""
 
+import re
 from functools import cache
 
 from catalog.loader import get_catalog
 from catalog.schema import Monograph
 from core.text import normalize_text
 
+MAX_NAME_WORDS = 5
+
 
 def find_entry_monograph(plant_name: str) -> Monograph | None:
-    """Match the whole of `plant_name`, else its longest leading words that name a taxon.
+    """Match a scientific name anywhere in `plant_name`, else a local name between punctuation.
 
-    Leading words cover a botanical author ("Ricinus communis L.") and an unlisted species of a
-    listed genus ("Datura innoxia").
+    When `plant_name` names several taxa, the first poisonous one is returned, or else the first.
     """
-    normalized_name = normalize_text(plant_name)
-    local_names, scientific_names = build_name_indexes()
-    words = normalized_name.split()
-    leading_names = (" ".join(words[:word_count]) for word_count in range(len(words), 0, -1))
-    scientific_matches = (scientific_names.get(name) for name in leading_names)
-    return next(filter(None, scientific_matches), None) or local_names.get(normalized_name)
+    local_names, _ = build_name_indexes()
+    segments = (normalize_text(text) for text in (plant_name, *re.split(r"[(),;/+&]", plant_name)))
+    matches = find_scientific_matches(normalize_text(plant_name).split()) or [
+        local_names[segment] for segment in segments if segment in local_names
+    ]
+    return min(matches, key=lambda monograph: monograph.toxicity != "poisonous", default=None)
+
+
+def find_scientific_matches(words: list[str]) -> list[Monograph]:
+    """Return the taxon of the longest scientific name that starts at each of `words`.
+
+    A genus alone matches an unlisted species of a listed genus, such as "Datura innoxia".
+    """
+    _, scientific_names = build_name_indexes()
+    matches = []
+    for start in range(len(words)):
+        names = (" ".join(words[start:end]) for end in range(start + MAX_NAME_WORDS, start, -1))
+        matches += [scientific_names[name] for name in names if name in scientific_names][:1]
+    return matches
 
 
 @cache

@@ -4,6 +4,7 @@ from django.test.utils import CaptureQueriesContext
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from catalog.loader import get_catalog
 from community.catalog_match import find_entry_monograph
 from dev.testing import post_entry
 
@@ -66,10 +67,18 @@ def test_detail_carries_the_catalog_warnings(api_client, publish_entry):
         ("Thevetia peruviana", "Cascabela thevetia"),
         ("Datura innoxia", "Datura"),
         ("Mwarobaini", "Azadirachta indica"),
+        ("Seeds of the castor plant (Ricinus communis)", "Ricinus communis"),
+        ("Neem (mwarobaini)", "Azadirachta indica"),
+        ("Aloe vera with Datura stramonium", "Datura stramonium"),
     ],
 )
 def test_plant_name_matches_the_catalog(plant_name, expected_name):
     assert find_entry_monograph(plant_name).scientific_name == expected_name
+
+
+def test_every_accepted_name_matches_its_own_taxon():
+    for monograph in get_catalog().monographs.values():
+        assert find_entry_monograph(monograph.scientific_name).plant_id == monograph.plant_id
 
 
 def test_unknown_plant_name_matches_nothing():

@@ -106,7 +106,7 @@ describe('entry', () => {
     expect(screen.getAllByText(pattern).map((element) => element.children.join(''))).toEqual([
       'A member’s own account',
       'The author’s cautions',
-      'Warnings from the plant guide',
+      'Warnings from the guide',
       'Sample preparation.',
       expect.stringContaining('educational'),
     ]);

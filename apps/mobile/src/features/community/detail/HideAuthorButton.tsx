@@ -16,7 +16,7 @@ interface HideAuthorButtonProps {
 }
 
 export function HideAuthorButton({ entryId, author }: HideAuthorButtonProps): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'common']);
   const { getErrorMessage } = useErrorMessages();
   const api = useApi();
   const queryClient = useQueryClient();
@@ -45,7 +45,7 @@ export function HideAuthorButton({ entryId, author }: HideAuthorButtonProps): Re
       <ConfirmDialog
         isVisible={isDialogVisible}
         title={t('hideAuthor.title', { author: author.displayName })}
-        message={t('hideAuthor.message')}
+        message={t('hideAuthor.message', { tab: t('common:tabs.community') })}
         confirmLabel={t('hideAuthor.confirm')}
         isBusy={hiding.isPending}
         error={hiding.isError ? getErrorMessage(hiding.error) : undefined}

@@ -49,7 +49,7 @@ export function DecisionButton(props: DecisionButtonProps): ReactElement {
         isDestructive={isRefusal}
         isVisible={isDialogVisible}
         title={t(`${action}.title`)}
-        message={entry.title}
+        message={t('quotedTitle', { title: entry.title })}
         confirmLabel={t(`${action}.confirm`)}
         isBusy={decision.isPending}
         error={decision.isError ? getErrorMessage(decision.error) : undefined}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { EmptyState, Screen, Text } from '@/components';
@@ -16,7 +17,11 @@ export function ModerationQueueScreen(): ReactElement {
       <PagedList
         query={query}
         getKey={(entry) => entry.id}
-        renderItem={(entry) => <QueueCard entry={entry} />}
+        renderItem={(entry) => (
+          <View role="group" aria-label={entry.title}>
+            <QueueCard entry={entry} />
+          </View>
+        )}
         header={
           <Text variant="bodySmall" color="textSecondary">
             {t('caption')}

@@ -13,6 +13,8 @@ import { CatalogToxicity } from './CatalogToxicity';
 import { DecisionButton } from './DecisionButton';
 import { ReportList } from './ReportList';
 
+const TEXT_SECTIONS = ['uses', 'preparation'] as const;
+
 export function QueueCard({ entry }: { entry: Schemas['QueuedEntry'] }): ReactElement {
   const { t } = useTranslation(['moderation', 'community']);
   const isOwn = useIsOwnEntry(entry);
@@ -28,7 +30,7 @@ export function QueueCard({ entry }: { entry: Schemas['QueuedEntry'] }): ReactEl
       <SafetyPanel isCompact title={t('community:entry.cautions')}>
         <MemberText text={entry.cautions} />
       </SafetyPanel>
-      {(['uses', 'preparation'] as const).map((name) => (
+      {TEXT_SECTIONS.map((name) => (
         <View key={name}>
           <Text role="heading" variant="labelSmall" color="brand">
             {t(`community:fields.${name}.label`)}

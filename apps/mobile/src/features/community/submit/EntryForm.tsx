@@ -24,14 +24,21 @@ interface EntryFormProps {
   initialDraft: Draft;
   entryId?: string;
   onSent: () => void;
+  /** Keeps Retry in view when the failure notice appears above it. */
+  onScrollToEnd: () => void;
 }
 
-export function EntryForm({ store, initialDraft, entryId, onSent }: EntryFormProps): ReactElement {
+export function EntryForm(props: EntryFormProps): ReactElement {
+  const { store, initialDraft, entryId, onSent, onScrollToEnd } = props;
   const { t } = useTranslation(['community', 'common']);
   const { getErrorMessage } = useErrorMessages();
   const { form, storageError } = useDraftForm(store, initialDraft);
   const submission = useSubmission(form, store, entryId);
   const { error, isPending } = submission;
+  const hasFieldErrors = hasErrorCode(error, 'validation_failed');
+  const failureMessage = hasErrorCode(error, 'conflict')
+    ? t('submit.conflict')
+    : getErrorMessage(error);
 
   function submitForm(): void {
     // The form focuses its first invalid field, which scrolls into view only if it had no focus.
@@ -64,11 +71,9 @@ export function EntryForm({ store, initialDraft, entryId, onSent }: EntryFormPro
         <ConsentField />
       </View>
       {error && (
-        <Notice
-          severity="error"
-          title={t('submit.failed')}
-          message={hasErrorCode(error, 'conflict') ? t('submit.conflict') : getErrorMessage(error)}
-        />
+        <View onLayout={hasFieldErrors ? undefined : onScrollToEnd}>
+          <Notice severity="error" title={t('submit.failed')} message={failureMessage} />
+        </View>
       )}
       <Button
         icon={error ? 'refresh' : 'paper-plane-outline'}
@@ -76,9 +81,11 @@ export function EntryForm({ store, initialDraft, entryId, onSent }: EntryFormPro
         isBusy={isPending}
         onPress={submitForm}
       />
-      <Text variant="bodySmall" color="textSecondary" align="center">
-        {t('submit.footnote')}
-      </Text>
+      {storageError === null && (
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t('submit.footnote')}
+        </Text>
+      )}
     </FormProvider>
   );
 }

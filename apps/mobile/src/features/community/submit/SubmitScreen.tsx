@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, Notice, Screen } from '@/components';
+import { ErrorState, Notice, Screen, type ScreenScrollRef } from '@/components';
 import { useLanguage } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -18,6 +18,7 @@ export function SubmitScreen({ route, navigation }: RootScreenProps<'Submit'>): 
   const { t } = useTranslation('community');
   const language = useLanguage();
   const store = useDraftStore(entry?.id);
+  const scrollRef = useRef<ScreenScrollRef>(null);
   // The form owns the draft once it is read, so each visit reads it exactly once.
   const loaded = useQuery({
     queryKey: [...QUERY_KEYS.draft, route.key],
@@ -33,6 +34,7 @@ export function SubmitScreen({ route, navigation }: RootScreenProps<'Submit'>): 
     <Screen
       title={t(entry ? 'submit.editTitle' : 'submit.title')}
 
+      scrollRef={scrollRef}
       headerRight={<DiscardButton store={store} />}
     >
       {loaded.isError && <ErrorState error={loaded.error} onRetry={loaded.refetch} />}
@@ -45,6 +47,7 @@ export function SubmitScreen({ route, navigation }: RootScreenProps<'Submit'>): 
           store={store}
           initialDraft={loaded.data.draft}
           entryId={entry?.id}
+          onScrollToEnd={() => scrollRef.current?.scrollToEnd({ animated: false })}
           onSent={() => navigation.popTo('MySubmissions')}
         />
       )}
