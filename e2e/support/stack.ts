@@ -28,6 +28,7 @@ export function getServerVariables(classifier: Classifier = 'fake'): Variables {
     REDIS_KEY_PREFIX: `mizizi-e2e-${API_PORTS[classifier]}:`,
     MEDIA_DIRECTORY: path.join(STATE_DIRECTORY, 'media'),
     OUTBOX_DIRECTORY,
+    PASSKEY_BROWSER_ORIGINS: APP_URL,
     RATE_LIMIT_MULTIPLIER: '1000',
     USE_FAKE_CLASSIFIER: String(classifier === 'fake'),
   };

@@ -1,5 +1,10 @@
 """Accounts for trying each plan and role. They sign in by e-mail code, like any other."""
 
+from datetime import timedelta
+
+from django.utils import timezone
+
+from plans.entitlements import refresh_plan
 from users.models import Plan, Profile, Role
 from users.profiles import get_or_create_profile
 
@@ -14,9 +19,12 @@ TEST_LOGINS = {
 def create_test_login(*, email: str, display_name: str, plan: str, role: str) -> Profile:
     profile, _ = get_or_create_profile(email=email, language="en")
     profile.display_name = display_name
-    profile.plan = plan
     profile.role = role
     profile.save()
+    if plan != Plan.TRIAL:
+        last_day = timezone.now().date() + timedelta(days=365)
+        profile.plan_grants.create(plan=plan, last_day=last_day, note="Test login")
+        refresh_plan(profile, is_new_payment=True)
     return profile
 
 

@@ -26,7 +26,10 @@ export function DeleteAccountScreen(): ReactElement {
   return (
     <Screen title={t('deletion.title')}>
       <Card title={t('deletion.warning')} icon="trash-outline" iconTone="danger">
-        <BulletList items={CONSEQUENCES.map((key) => t(`deletion.consequences.${key}`))} />
+        <BulletList
+          color="danger"
+          items={CONSEQUENCES.map((key) => t(`deletion.consequences.${key}`))}
+        />
       </Card>
       <Notice
         severity={subscription?.willRenew ? 'warning' : 'info'}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ManageSubscriptionButton, usePlanTerm } from '@/billing';
 import { Button, Card, Notice, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useProfile } from '@/session';
+import { spacing } from '@/theme';
 
 import { UsageMeter } from './UsageMeter';
 
@@ -19,11 +20,11 @@ export function PlanSummaryCard(): ReactElement {
 
   const { plan, scans, queries, periodResetsAt } = planState;
   const isFairUse = plan === 'institution';
-  const hasVisibleLimit = !isFairUse || scans.remaining === 0 || queries.remaining === 0;
+  const hasReachedLimit = scans.remaining === 0 || queries.remaining === 0;
   const isInGrace = subscription?.status === 'grace';
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View>
         <Text variant="labelSmall" color="brand">
           {t('plan.title')}
@@ -44,16 +45,20 @@ export function PlanSummaryCard(): ReactElement {
       )}
       <UsageMeter label={t('plan.scans')} quota={scans} isFairUse={isFairUse} />
       <UsageMeter label={t('plan.queries')} quota={queries} isFairUse={isFairUse} />
-      {periodResetsAt && hasVisibleLimit && (
+      {periodResetsAt && (!isFairUse || hasReachedLimit) && (
         <Text variant="caption" color="textSecondary">
           {t('plan.resets', { date: formatDate(periodResetsAt) })}
         </Text>
       )}
       <Button
-        variant={plan === 'trial' ? 'filled' : 'tinted'}
+        variant={hasReachedLimit ? 'filled' : 'tinted'}
         label={t('plan.open')}
         onPress={() => navigation.navigate('Plans')}
       />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, padding: spacing.lg },
+});

@@ -24,8 +24,10 @@ export function PasskeysScreen(): ReactElement {
       </Screen>
     );
   }
+  // A change of the list clears the button's error, such as "already has a passkey".
+  const addButton = isSupported && <AddPasskeyButton key={passkeys.data?.length ?? 0} />;
   return (
-    <Screen title={t('title')} footer={isSupported && <AddPasskeyButton />}>
+    <Screen title={t('title')} footer={addButton}>
       <PasskeyIntroduction />
       {passkeys.isPending ? (
         <SkeletonList rowCount={1} />

@@ -39,7 +39,7 @@ export function usePasskeys(): UseQueryResult<Passkey[]> {
 }
 
 /** Resolves to null when the user cancels. */
-export function useAddPasskey(): UseMutationResult<Passkey | null, Error, void> {
+export function useAddPasskey(onAdded: () => void): UseMutationResult<Passkey | null, Error, void> {
   const api = useApi();
   const { passkeys } = useServices();
   const queryClient = useQueryClient();
@@ -50,6 +50,7 @@ export function useAddPasskey(): UseMutationResult<Passkey | null, Error, void> 
       const body: Schemas['PasskeyRegistrationRequest'] = { credential, name: passkeys.deviceName };
       return (await api.post<Passkey>('/auth/passkey/register', body)).data;
     },
+    onSuccess: (passkey) => passkey && onAdded(),
     // Also after an error: the server may have stored the passkey although its response was lost.
     onSettled: () => queryClient.invalidateQueries({ queryKey: PASSKEYS_QUERY_KEY }),
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge, BulletList, Card, Text } from '@/components';
-import { colors, spacing } from '@/theme';
+import { colors } from '@/theme';
 
 import type { PlanOffer } from './planQueries';
 
@@ -26,13 +26,11 @@ export function PlanCard({ offer, isCurrent, price, children }: PlanCardProps): 
 
   return (
     <Card style={isCurrent && styles.current}>
+      {isCurrent && <Badge tone="solid" icon="checkmark" label={t('current')} />}
       <View>
-        <View style={styles.titleRow}>
-          <Text role="heading" variant="title">
-            {t(`common:plans.${plan}`)}
-          </Text>
-          {isCurrent && <Badge tone="solid" icon="checkmark" label={t('current')} />}
-        </View>
+        <Text role="heading" variant="title">
+          {t(`common:plans.${plan}`)}
+        </Text>
         <Text variant="bodySmall" color="textSecondary">
           {t(`audience.${plan}`)}
         </Text>
@@ -49,11 +47,4 @@ export function PlanCard({ offer, isCurrent, price, children }: PlanCardProps): 
 
 const styles = StyleSheet.create({
   current: { borderColor: colors.brand },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
 });
