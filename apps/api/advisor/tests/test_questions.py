@@ -149,3 +149,12 @@ def test_message_text_stays_out_of_the_log(ask, caplog):
         ask()
 
     assert "moringa" not in caplog.text.lower()
+
+
+def test_reply_of_a_model_without_safety_notes_gets_a_caution_and_the_disclaimer(ask, settings):
+    settings.ADVISOR_MODEL = "dev.fake_advisor.FakeAdvisor"
+
+    caution, disclaimer = ask().json()["reply"]["safetyNotes"]
+
+    assert caution
+    assert "educational" in disclaimer
