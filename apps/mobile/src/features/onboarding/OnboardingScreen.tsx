@@ -7,9 +7,15 @@ import type { RootScreenProps } from '@/navigation/types';
 import { LanguageOptions } from '@/session/LanguageOptions';
 import { sizes, spacing } from '@/theme';
 
+/** The illustration takes the height that the text and the four languages leave. */
+const OTHER_CONTENT_HEIGHT = 512;
+const MIN_HERO_SIZE = 128;
+const MAX_HERO_SIZE = 256;
+
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>): ReactElement {
   const { t } = useTranslation(['onboarding', 'common']);
-  const isScreenTall = useWindowDimensions().height >= sizes.tallScreen;
+  const { height } = useWindowDimensions();
+  const heroSize = Math.min(MAX_HERO_SIZE, Math.max(MIN_HERO_SIZE, height - OTHER_CONTENT_HEIGHT));
   return (
     <Screen
       hasHeader={false}
@@ -21,8 +27,8 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
       }
     >
       <View style={styles.introduction}>
-        <Illustration name="hero" size={isScreenTall ? 256 : 128} />
-        <Wordmark isCompact={!isScreenTall} />
+        <Illustration name="hero" size={heroSize} />
+        <Wordmark isCompact={height < sizes.tallScreen} />
         <Text color="textMedium" align="center" style={styles.tagline}>
           {t('tagline')}
         </Text>
