@@ -7,6 +7,7 @@ import zipfile
 from collections.abc import Sequence
 from io import BytesIO
 from pathlib import Path
+from typing import Any, cast
 
 import numpy as np
 from ai_edge_litert.interpreter import Interpreter
@@ -28,17 +29,14 @@ class Backbone:
     """Google AIY Vision plants V1, a MobileNetV2, running on one thread."""
 
     def __init__(self, archive_path: Path) -> None:
-        tflite_content = _read_model(archive_path)
+        tflite_content = read_tflite_model(archive_path)
         # The TFLite file is also a zip archive. The last label stands for the background.
         with zipfile.ZipFile(BytesIO(tflite_content)) as archive:
             self.labels = archive.read(LABELS_MEMBER_NAME).decode().splitlines()
         self._model = convert_model(tflite_content)
-        self._interpreter = Interpreter(model_content=self._model.feature_extractor, num_threads=1)
+        self._interpreter = _create_interpreter(self._model.feature_extractor)
         self._input_index = self._interpreter.get_input_details()[0]["index"]
         self._output_index = self._interpreter.get_output_details()[0]["index"]
-        input_shape = [1, VIEW_EDGE_PIXELS, VIEW_EDGE_PIXELS, 3]
-        self._interpreter.resize_tensor_input(self._input_index, input_shape)
-        self._interpreter.allocate_tensors()
         # An interpreter is not thread-safe.
         self._interpreter_lock = threading.Lock()
 
@@ -61,9 +59,17 @@ class Backbone:
         return feature_map
 
 
-def _read_model(archive_path: Path) -> bytes:
+def read_tflite_model(archive_path: Path) -> bytes:
     with tarfile.open(archive_path) as archive:
         member = archive.extractfile(MODEL_MEMBER_NAME)
         if member is None:
             raise ValueError(f"{MODEL_MEMBER_NAME} in {archive_path} is not a regular file.")
         return member.read()
+
+
+def _create_interpreter(tflite_content: bytes) -> Any:
+    interpreter = cast(Any, Interpreter)(model_content=tflite_content, num_threads=1)
+    input_index = interpreter.get_input_details()[0]["index"]
+    interpreter.resize_tensor_input(input_index, [1, VIEW_EDGE_PIXELS, VIEW_EDGE_PIXELS, 3])
+    interpreter.allocate_tensors()
+    return interpreter

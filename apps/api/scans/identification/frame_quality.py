@@ -7,34 +7,28 @@ from scans.identification.types import FloatArray, PhotoTip
 from scans.identification.views import View
 
 # Each measure is a high percentile, so that a small or partly focused subject is sufficient.
-SUBJECT_PERCENTILE = 99.5
-# In levels of 8-bit luminance.
-MIN_BRIGHTNESS = 55
-MIN_COARSE_CONTRAST = 10
-# Fine contrast divided by coarse contrast.
-MIN_SHARPNESS = 0.24
+SUBJECT_PERCENTILE = 99.9
+# In 8-bit levels.
+MIN_BRIGHTNESS = 64
+MIN_SHAPE_CONTRAST = 12
+# Edges are sharp from this contrast, or from this share of the shapes' contrast.
+SHARP_EDGE_CONTRAST = 26
+SHARP_EDGE_RATIO = 0.28
 
 
 def find_frame_defect(view: View) -> PhotoTip | None:
-    brightness, coarse_contrast, fine_contrast = measure_frame(view)
-    if brightness < MIN_BRIGHTNESS:
+    if _get_peak(view.max(axis=2).astype(np.float32)) < MIN_BRIGHTNESS:
         return "dark"
-    if coarse_contrast < MIN_COARSE_CONTRAST:
-        return "blank"
-    if fine_contrast < MIN_SHARPNESS * coarse_contrast:
-        return "blurred"
-    return None
 
-
-def measure_frame(view: View) -> tuple[float, float, float]:
-    """Return the brightness, the contrast of shapes and the contrast of edges."""
     luminance = Image.fromarray(view).convert("L")
     original, denoised, background = (_blur_image(luminance, radius) for radius in (0, 1.5, 12))
-    return (
-        _get_peak(denoised),
-        _get_peak(np.abs(denoised - background)),
-        _get_peak(np.abs(original - denoised)),
-    )
+    shape_contrast = _get_peak(np.abs(denoised - background))
+    if shape_contrast < MIN_SHAPE_CONTRAST:
+        return "blank"
+    edge_contrast = _get_peak(np.abs(original - denoised))
+    if edge_contrast < min(SHARP_EDGE_CONTRAST, SHARP_EDGE_RATIO * shape_contrast):
+        return "blurred"
+    return None
 
 
 def _blur_image(image: Image.Image, radius: float) -> FloatArray:

@@ -52,13 +52,14 @@ def _build_taxon_features(
     regression_scores = scores.regression_scores[:, : len(taxa)]
     class_weights = scores.class_weights[:, : len(taxa)] + CLASS_WEIGHT_OFFSET
     # The regression gives lower scores to classes with fewer photos.
-    balanced_scores = regression_scores / np.sqrt(class_weights)
+    balanced_scores = np.sqrt(regression_scores.clip(min=0) / np.sqrt(class_weights))
     features = [
         regression_scores,
         balanced_scores,
-        np.sqrt(balanced_scores.clip(min=0)),
+        balanced_scores * _compute_collection_affinity(scores),
         np.log(class_weights),
         scores.nearest_similarities[:, : len(taxa)],
+        scores.independent_similarities[:, : len(taxa)],
     ]
     for index_groups in (
         [taxon.label_indices for taxon in taxa],
@@ -80,8 +81,20 @@ def _build_rejection_features(
         [
             scores.regression_scores[:, len(taxa) :],
             scores.nearest_similarities[:, len(taxa) :],
+            scores.independent_similarities[:, OTHER_PLANT_INDEX],
+            _compute_collection_affinity(scores),
             np.delete(species_probabilities, taxon_label_indices, axis=1).max(axis=1),
             background_probabilities,
             np.ones_like(background_probabilities),
         ]
     )
+
+
+def _compute_collection_affinity(scores: ClassScores) -> FloatArray:
+    """Return a column: how much more a photo resembles a collection than any independent photo.
+
+    A high value, typical of one leaf on paper, means that the background may explain the match.
+    """
+    nearest = scores.nearest_similarities[:, :NOT_PLANT_INDEX].max(axis=1)
+    nearest_independent = scores.independent_similarities[:, :NOT_PLANT_INDEX].max(axis=1)
+    return np.expand_dims(nearest - nearest_independent, axis=1)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from scans.identification.arrays import normalize_rows
-from scans.identification.types import FloatArray, IndexArray
+from scans.identification.types import FloatArray, IndexArray, Mask
 
 KERNEL_GAMMA = 2
 
@@ -18,6 +18,8 @@ class ClassScores:
     regression_scores: FloatArray
     # The cosine similarity to the nearest training photo of the class, at least 0.
     nearest_similarities: FloatArray
+    # The same among the independent photos, which share no specimen or background.
+    independent_similarities: FloatArray
     # The sum of the weights of the class's training photos.
     class_weights: FloatArray
 
@@ -26,21 +28,30 @@ class ClassScores:
 class KernelModel:
     embedding_mean: FloatArray
     projection: FloatArray
-    # These three arrays have a row for each training photo.
+    # These four arrays have a row for each training photo.
     support_vectors: FloatArray
     support_classes: IndexArray
+    independent_mask: Mask
     dual_coefficients: FloatArray
     class_weights: FloatArray
 
     def score_embeddings(self, embeddings: FloatArray) -> ClassScores:
         vectors = project_embeddings(embeddings, self.embedding_mean, self.projection)
         similarities = vectors @ self.support_vectors.T
-        class_count = len(self.class_weights)
         return ClassScores(
             regression_scores=compute_kernel(similarities) @ self.dual_coefficients,
-            nearest_similarities=find_class_maxima(similarities, self.support_classes, class_count),
+            nearest_similarities=self.find_class_maxima(similarities),
+            independent_similarities=self.find_class_maxima(similarities * self.independent_mask),
             class_weights=np.tile(self.class_weights, (len(embeddings), 1)),
         )
+
+    def find_class_maxima(self, similarities: FloatArray) -> FloatArray:
+        """Return each row's maximum, at least 0, over the training photos of each class."""
+        maxima = [
+            similarities[:, self.support_classes == class_index].max(axis=1, initial=0)
+            for class_index in range(len(self.class_weights))
+        ]
+        return np.stack(maxima, axis=1)
 
 
 def compress_embeddings(embeddings: FloatArray) -> FloatArray:
@@ -57,9 +68,3 @@ def project_embeddings(
 def compute_kernel(similarities: FloatArray) -> FloatArray:
     """Return the Gaussian kernel of unit vectors with the given cosine similarities."""
     return np.exp(KERNEL_GAMMA * (similarities - 1))
-
-
-def find_class_maxima(values: FloatArray, classes: IndexArray, class_count: int) -> FloatArray:
-    """Return each row's maximum, at least 0, over the columns of each class."""
-    maxima = [values[:, classes == index].max(axis=1, initial=0) for index in range(class_count)]
-    return np.stack(maxima, axis=1)

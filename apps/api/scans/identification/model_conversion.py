@@ -28,7 +28,8 @@ class ConvertedModel:
 
 
 def convert_model(tflite_content: bytes) -> ConvertedModel:
-    model = flatbuffer_utils.convert_bytearray_to_object(bytearray(tflite_content))
+    # The generated schema types make every field optional.
+    model: Any = flatbuffer_utils.convert_bytearray_to_object(bytearray(tflite_content))
     graph = model.subgraphs[0]
     for tensor in graph.tensors:
         _dequantize_tensor(tensor, model.buffers[tensor.buffer])

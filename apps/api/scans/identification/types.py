@@ -12,6 +12,7 @@ UNCERTAIN_THRESHOLD = 0.3
 
 FloatArray = NDArray[np.floating[Any]]
 IndexArray = NDArray[np.intp]
+Mask = NDArray[np.bool_]
 
 IdentificationStatus = Literal["identified", "uncertain", "no_plant"]
 PhotoTip = Literal["blank", "dark", "blurred", "not_plant", "unknown_plant"]

@@ -2,7 +2,7 @@
 
 import numpy as np
 from numpy.typing import NDArray
-from PIL import Image
+from PIL import Image, ImageOps
 
 VIEW_EDGE_PIXELS = 256
 
@@ -11,10 +11,18 @@ View = NDArray[np.uint8]
 
 
 def create_views(image: Image.Image) -> list[View]:
-    """Return the whole frame in its four rotations, the unrotated one first.
+    """Return two rotations of the whole frame, then the two other rotations of its centre.
 
-    A rotated photo gives the same set of views, and therefore the same embedding.
+    The rotations are relative to the long edge, so a rotated photo gives the same set of views.
     """
+    rgb_image = image.convert("RGB")
     size = (VIEW_EDGE_PIXELS, VIEW_EDGE_PIXELS)
-    frame = np.asarray(image.convert("RGB").resize(size, Image.Resampling.BICUBIC))
-    return [np.rot90(frame, quarter_turn_count) for quarter_turn_count in range(4)]
+    frame = np.asarray(rgb_image.resize(size, Image.Resampling.BICUBIC))
+    centre = np.asarray(ImageOps.fit(rgb_image, size, Image.Resampling.BICUBIC))
+    frame_turns, centre_turns = (0, 2), (1, 3)
+    if image.height > image.width:
+        frame_turns, centre_turns = centre_turns, frame_turns
+    return [
+        *(np.rot90(frame, turn_count) for turn_count in frame_turns),
+        *(np.rot90(centre, turn_count) for turn_count in centre_turns),
+    ]

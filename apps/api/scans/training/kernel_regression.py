@@ -11,7 +11,6 @@ from scans.identification.kernel_model import (
     KernelModel,
     compress_embeddings,
     compute_kernel,
-    find_class_maxima,
     project_embeddings,
 )
 from scans.identification.taxa import NOT_PLANT
@@ -48,10 +47,10 @@ def list_folds(photos: Sequence[Photo]) -> list[list[int]]:
 
 
 def fit_kernel_model(
-    embeddings: FloatArray, classes: IndexArray, weights: FloatArray, folds: Sequence[list[int]]
+    photos: Sequence[Photo], embeddings: FloatArray, classes: IndexArray
 ) -> tuple[KernelModel, ClassScores]:
     """Return the model, and each photo's scores from a model fitted without the photo's fold."""
-    class_count = int(classes.max()) + 1
+    weights = compute_photo_weights(photos)
     embedding_mean, projection = _fit_projection(embeddings, weights)
     vectors = project_embeddings(embeddings, embedding_mean, projection)
     similarities = vectors @ vectors.T
@@ -59,13 +58,13 @@ def fit_kernel_model(
     kernel[np.diag_indices_from(kernel)] += RIDGE_PENALTY / weights
     inverse_kernel = linalg.inv(kernel, overwrite_a=True, assume_a="pos")
 
-    targets = np.eye(class_count, dtype=np.float32)[classes]
+    targets = np.eye(classes.max() + 1, dtype=np.float32)[classes]
     dual_coefficients = inverse_kernel @ targets
     class_weights = weights @ targets
 
     held_out_scores = np.empty_like(targets)
     held_out_class_weights = np.empty_like(targets)
-    for fold in folds:
+    for fold in list_folds(photos):
         block = np.ix_(fold, fold)
         # The block inversion identity gives the residuals of a refit without the fold.
         residuals = np.linalg.solve(inverse_kernel[block], dual_coefficients[fold])
@@ -74,10 +73,20 @@ def fit_kernel_model(
         similarities[block] = 0
 
     model = KernelModel(
-        embedding_mean, projection, vectors, classes, dual_coefficients, class_weights
+        embedding_mean=embedding_mean,
+        projection=projection,
+        support_vectors=vectors,
+        support_classes=classes,
+        independent_mask=np.array([photo.collection == INDEPENDENT for photo in photos]),
+        dual_coefficients=dual_coefficients,
+        class_weights=class_weights,
     )
-    nearest_similarities = find_class_maxima(similarities, classes, class_count)
-    return model, ClassScores(held_out_scores, nearest_similarities, held_out_class_weights)
+    return model, ClassScores(
+        regression_scores=held_out_scores,
+        nearest_similarities=model.find_class_maxima(similarities),
+        independent_similarities=model.find_class_maxima(similarities * model.independent_mask),
+        class_weights=held_out_class_weights,
+    )
 
 
 def _fit_projection(embeddings: FloatArray, weights: FloatArray) -> tuple[FloatArray, FloatArray]:

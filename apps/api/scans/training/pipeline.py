@@ -2,18 +2,18 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from itertools import compress
 
 import numpy as np
-from numpy.typing import NDArray
 from sklearn.model_selection import KFold
 
 from scans.identification.fusion import build_features, compute_class_probabilities
 from scans.identification.head import Head
 from scans.identification.taxa import NOT_PLANT, OTHER_PLANT, REJECTION_CLASSES, Taxonomy
-from scans.identification.types import FloatArray, IndexArray
+from scans.identification.types import FloatArray, IndexArray, Mask
 from scans.training.calibration import compute_scan_weights, fit_fusion_weights
 from scans.training.embeddings import EmbeddedPhotos
-from scans.training.kernel_regression import compute_photo_weights, fit_kernel_model, list_folds
+from scans.training.kernel_regression import fit_kernel_model
 from scans.training.photos import INDEPENDENT, Photo, TrainingInputError
 
 FUSION_FOLD_COUNT = 5
@@ -26,30 +26,27 @@ class TrainingResult:
     held_out_probabilities: FloatArray
 
 
-def select_training_photos(photos: Sequence[Photo], licences: Collection[str]) -> NDArray[np.bool_]:
+def select_training_photos(photos: Sequence[Photo], licences: Collection[str]) -> Mask:
     """Return the mask of photos with one of `licences`, or of all photos when it is empty."""
     allowed = {licence.casefold() for licence in licences}
     if unused := allowed - {photo.licence.casefold() for photo in photos}:
         raise TrainingInputError(f"No photo has the licence {', '.join(sorted(unused))}.")
     mask = [not allowed or photo.licence.casefold() in allowed for photo in photos]
-    _check_classes([photo for photo, is_allowed in zip(photos, mask, strict=True) if is_allowed])
+    _check_classes(list(compress(photos, mask)))
     return np.array(mask)
 
 
 def train_head(
     embedded: EmbeddedPhotos,
     label_probabilities: FloatArray,
-    training_mask: NDArray[np.bool_],
+    training_mask: Mask,
     taxonomy: Taxonomy,
     seed: int,
 ) -> TrainingResult:
-    photos = [embedded.photos[index] for index in np.flatnonzero(training_mask)]
+    photos = list(compress(embedded.photos, training_mask))
     classes = np.array([taxonomy.class_names.index(photo.class_name) for photo in photos])
     kernel_model, held_out_scores = fit_kernel_model(
-        embedded.embeddings[training_mask],
-        classes,
-        compute_photo_weights(photos),
-        list_folds(photos),
+        photos, embedded.embeddings[training_mask], classes
     )
     features = build_features(held_out_scores, label_probabilities[training_mask], taxonomy.taxa)
     scan_weights = compute_scan_weights(photos)

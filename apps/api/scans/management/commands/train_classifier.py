@@ -1,4 +1,5 @@
 import json
+from itertools import compress
 from pathlib import Path
 from typing import Any
 
@@ -76,7 +77,7 @@ class Command(BaseCommand):
             for photo in list_photos(path, catalog, directory_licence)
         ]
         training_mask = select_training_photos(photos, licences)
-        training_photos = [photo for index, photo in enumerate(photos) if training_mask[index]]
+        training_photos = list(compress(photos, training_mask))
         embedded = embed_photos(photos, settings.BACKBONE_PATH, thread_count)
 
         self.stdout.write(f"Fitting and cross-validating on {len(training_photos)} photos.")
