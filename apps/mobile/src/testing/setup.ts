@@ -29,9 +29,10 @@ jest.mock('expo-speech', () => ({
   stop: jest.fn(async () => {}),
 }));
 
-// The tab navigator ends each transition on a real 32 ms timer, which no test can wrap in `act`.
+// These components update on their own real timers, which no test can wrap in `act`.
+const TIMER_COMPONENTS: unknown[] = ['BottomTabView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (...args: unknown[]) => {
-  const isTabTimerWarning = args[1] === 'BottomTabView' && String(args[0]).includes('act(...)');
-  if (!isTabTimerWarning) logError(...args);
+  const isTimerWarning = TIMER_COMPONENTS.includes(args[1]) && String(args[0]).includes('act(...)');
+  if (!isTimerWarning) logError(...args);
 };
