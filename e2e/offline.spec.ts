@@ -1,6 +1,7 @@
 import { generateEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { getReferencePhoto } from './support/photos';
 
 async function scanMoringa(phone: Phone) {
   await phone.press('scanner:shutter');
@@ -66,4 +67,26 @@ test('a new phone restores the results', async ({ openPhone }) => {
   await newPhone.openTab('library');
 
   await expect(newPhone.getText('Moringa oleifera')).toBeVisible();
+});
+
+test('a scan succeeds at its first attempt at 200 kbit/s and 400 ms', async ({ openPhone }) => {
+  const phone = await openPhone({ classifier: 'real' });
+  await phone.start();
+  const devTools = await phone.page.context().newCDPSession(phone.page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 400,
+    downloadThroughput: 25_000,
+    uploadThroughput: 25_000,
+  });
+  const firstAttempt = phone.page.waitForRequest(
+    (request) => request.method() === 'POST' && request.url().endsWith('/scans'),
+  );
+
+  await phone.choosePhoto(getReferencePhoto('carica-papaya-1.jpg'));
+
+  // A request that reaches the app's timeout is aborted, and has no response.
+  expect((await (await firstAttempt).response())?.status()).toBe(200);
+  await expect(phone.getControl('plant:askAdvisor')).toBeVisible();
 });
