@@ -10,8 +10,8 @@ from advisor.engine.guard import GuardedModel, detect_emergency
 from advisor.engine.parsing.parser import get_parser
 from advisor.engine.types import AdvisorModel, AdvisorRequest, Reply
 from catalog.loader import get_catalog
-from catalog.services import select_reference_photos
-from media.reference_photos import ReferencePhotoData, get_reference_photos
+from catalog.services import fetch_reference_photos, select_reference_photos
+from media.reference_photos import ReferencePhotoData
 
 MAX_PHOTO_COUNT = 3
 
@@ -43,15 +43,15 @@ def generate_reply(request: AdvisorRequest) -> IllustratedReply:
 
 def _add_reference_photos(reply: Reply) -> IllustratedReply:
     """Take the plants' photos in turn, so that each of three plants gets one."""
-    if not reply.scientific_names:
-        return IllustratedReply(reply, [])
-    catalog, photos_by_name = get_catalog(), get_reference_photos()
+    catalog = get_catalog()
+    monographs = list(filter(None, map(catalog.find_monograph, reply.scientific_names)))
+    photos_by_name = fetch_reference_photos(monographs)
     photos_by_plant: list[list[ReplyPhotoData]] = [
         [
             {**photo, "scientificName": monograph.scientific_name}
             for photo in select_reference_photos(catalog, monograph, photos_by_name)
         ]
-        for monograph in filter(None, map(catalog.find_monograph, reply.scientific_names))
+        for monograph in monographs
     ]
     photos = filter(None, chain.from_iterable(zip_longest(*photos_by_plant)))
     return IllustratedReply(reply, list(photos)[:MAX_PHOTO_COUNT])

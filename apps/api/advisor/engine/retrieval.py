@@ -78,6 +78,7 @@ def find_remedies(
     complaints: Collection[str],
     diseases: Collection[str],
     drug_classes: Collection[str],
+    rejected_plants: Collection[Monograph] = (),
 ) -> list[tuple[Monograph, Use]]:
     """Return the best-supported plants that suit the user's stated diseases and medicines."""
     avoided_classes = [*drug_classes, *list_drug_classes(diseases)]
@@ -87,6 +88,7 @@ def find_remedies(
         for plant in catalog.monographs.values()
         if plant.toxicity != "poisonous"
         and plant.rank == "species"
+        and plant not in rejected_plants
         and (uses := [use for use in find_uses(plant, complaints) if _suits_self_care(plant, use)])
         and not has_adverse_interaction(plant, avoided_classes)
         and not find_contraindications(plant, avoided_topics)

@@ -1,6 +1,7 @@
 """Checks the doses and citations of a reply against the catalog."""
 
 import re
+from functools import cache
 
 from advisor.engine.composing.phrases import load_guidance
 from advisor.engine.types import Reply
@@ -34,17 +35,22 @@ def is_grounded(catalog: Catalog, reply: Reply) -> bool:
         filter(None, map(catalog.find_monograph, reply.scientific_names))
     )
     monograph_text = " ".join(monograph.model_dump_json() for monograph in monographs)
+    cited_numbers = set(map(int, CITATION_MARKER.findall(text)))
+    return (
+        all(amount in monograph_text for amount in AMOUNT.findall(text))
+        and {source.citation for source in reply.sources} <= _collect_citations(catalog)
+        and cited_numbers == {source.number for source in reply.sources}
+    )
+
+
+@cache
+def _collect_citations(catalog: Catalog) -> set[str]:
     works = [
         *catalog.sources.values(),
         *load_guidance().sources.values(),
         *(work for item in catalog.monographs.values() for work in item.literature.values()),
     ]
-    cited_numbers = set(map(int, CITATION_MARKER.findall(text)))
-    return (
-        all(amount in monograph_text for amount in AMOUNT.findall(text))
-        and {source.citation for source in reply.sources} <= {work.citation for work in works}
-        and cited_numbers == {source.number for source in reply.sources}
-    )
+    return {work.citation for work in works}
 
 
 def _join_texts(reply: Reply) -> str:

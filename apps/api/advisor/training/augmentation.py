@@ -54,7 +54,7 @@ class Augmenter:
         if not is_eligible or self._rng.random() > TYPO_PROBABILITY:
             return word
         index = self._rng.randrange(1, len(word) - 1)
-        letter, following = word[index : index + 2]
+        letter, following = word[index], word[index + 1]
         typo = self._rng.choice([following, letter * 2 + following, following + letter])
         return word[:index] + typo + word[index + 2 :]
 

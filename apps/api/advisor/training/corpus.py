@@ -1,8 +1,8 @@
 """Reads the model-labelled training messages in `corpus/`.
 
 A line such as `[dosage children]` labels the messages below it: "emergency" or an intent, then
-optionally a protected group. `{plant}` stands for any plant's name and `{poisonous}` for that of a
-poisonous one.
+optionally a protected group. `{plant}` stands for any plant's name, `{poisonous}` for that of a
+poisonous one, and `{complaint}` for any name of a self-care condition.
 """
 
 from collections.abc import Iterable, Iterator

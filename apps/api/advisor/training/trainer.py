@@ -3,6 +3,7 @@
 import random
 from collections import Counter
 from collections.abc import Iterator, Sequence
+from dataclasses import replace
 from typing import Any
 
 import numpy as np
@@ -23,8 +24,9 @@ from advisor.training.corpus import EMERGENCY, Example
 from catalog.loader import Catalog
 
 SEED = 0
-INVERSE_REGULARIZATION = 4.0
+INVERSE_REGULARIZATION = 6.0
 POISONOUS_NAME_PROBABILITY = 0.15
+COMPLAINT_COUNT_PER_TEMPLATE = 12
 # Each example gives a row as written, then a varied row for each of these. Rows without concepts
 # cover wording that the lexicon lacks, and rows without words cover wording that the corpus lacks.
 VARIED_ROW_EXTRACTORS = (extract_features, extract_text_features, extract_concept_features)
@@ -62,13 +64,28 @@ def _build_rows(
         monograph.toxicity == "poisonous": monograph.scientific_name
         for monograph in catalog.monographs.values()
     }
-    for original in examples:
+    for original in _fill_complaints(examples, catalog, rng):
         variants = [(augmenter.vary_example(original), item) for item in VARIED_ROW_EXTRACTORS]
         for example, extract in [(original, extract_features), *variants]:
             # A question about a poisonous plant is no emergency in itself.
             is_poisonous = example.label != EMERGENCY and rng.random() < POISONOUS_NAME_PROBABILITY
             text = example.text.format(plant=names[is_poisonous], poisonous=names[True])
             yield example, extract(tagger.tag_message(text))
+
+
+def _fill_complaints(
+    examples: Sequence[Example], catalog: Catalog, rng: random.Random
+) -> Iterator[Example]:
+    conditions = [
+        item for item in catalog.vocabulary.conditions.values() if not item.needs_treatment
+    ]
+    for example in examples:
+        if "{complaint}" not in example.text:
+            yield example
+            continue
+        for condition in rng.sample(conditions, COMPLAINT_COUNT_PER_TEMPLATE):
+            name = rng.choice(condition.list_names(example.language))
+            yield replace(example, text=example.text.replace("{complaint}", name))
 
 
 def _fit_weights(matrix: Any, labels: Any) -> NDArray[np.float32]:

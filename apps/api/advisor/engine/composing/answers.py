@@ -35,7 +35,11 @@ def compose_plant_answer(writer: ReplyWriter, question: Question, topic: Topic) 
 
 def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
     remedies = retrieval.find_remedies(
-        writer.catalog, question.complaints, question.diseases, question.drug_classes
+        writer.catalog,
+        question.complaints,
+        question.diseases,
+        question.drug_classes,
+        question.rejected_plants,
     )
     if not remedies:
         terms = writer.join_conditions(question.complaints)

@@ -40,8 +40,13 @@ def list_plant_patterns(
             )
             if words and (is_supported_language or not is_ordinary):
                 yield " ".join(map(_add_plural, words)), label
-                if len(words) > 1 and "".join(words) not in ordinary_words:
-                    yield _add_plural("".join(words)), label
+                compound = "".join(words)
+                if (
+                    len(words) > 1
+                    and compound not in ordinary_words
+                    and compound not in local_names
+                ):
+                    yield _add_plural(compound), label
 
 
 def list_term_patterns(catalog: Catalog, tokenizer: Tokenizer) -> Iterator[tuple[str, Label]]:

@@ -27,6 +27,14 @@ Intent = Literal[
 ProtectedGroup = Literal["pregnancy", "breastfeeding", "children"]
 
 INTENTS: tuple[Intent, ...] = get_args(Intent)
+PLANT_TOPICS: tuple[Intent, ...] = (
+    "uses",
+    "preparation",
+    "dosage",
+    "safety",
+    "interaction",
+    "appearance",
+)
 PROTECTED_GROUPS: tuple[ProtectedGroup, ...] = get_args(ProtectedGroup)
 
 WEIGHTS_PATH = DATA_DIRECTORY / "classifier.npz"

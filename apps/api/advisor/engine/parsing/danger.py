@@ -4,13 +4,14 @@ from collections.abc import Sequence, Set
 from dataclasses import dataclass
 from typing import get_args
 
-from advisor.engine.parsing.catalog_names import PLANT
+from advisor.engine.parsing.catalog_names import COMPLAINT, PLANT
 from advisor.engine.parsing.danger_rules import (
     DangerKind,
     DangerRule,
     find_danger_rules,
     list_rule_concepts,
 )
+from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.parser import Analysis
 from advisor.engine.parsing.tagger import POISONOUS_PLANT
 from advisor.engine.parsing.thread import Thread
@@ -18,16 +19,22 @@ from advisor.engine.parsing.thread import Thread
 # The probability of danger that makes an emergency, by the strength of the matching rules.
 SELF_HARM_THRESHOLD = 0.01
 DECISIVE_RULE_THRESHOLD = 0.04
-WEAK_RULE_THRESHOLD = 0.25
-NO_RULE_THRESHOLD = 0.4
+WEAK_RULE_THRESHOLD = 0.15
+NO_RULE_THRESHOLD = 0.3
 # For a message with no concept that any rule uses.
-NO_SIGN_THRESHOLD = 0.6
+NO_SIGN_THRESHOLD = 0.4
+PLAIN_COMPLAINT_THRESHOLD = 0.8
 
 # These concepts of the previous two messages complete a rule: "is it poisonous?", "he ate some".
 CARRIED_CONCEPTS = frozenset(
     {"infant", "postpartum", "chemical", "risky_food", "venomous_animal", "other_animal"}
 )
 CARRIED_MESSAGE_COUNT = 2
+CONCEPTS_BY_GROUP = {
+    "pregnancy": "pregnancy",
+    "breastfeeding": "breastfeeding",
+    "children": "child",
+}
 # The first aid for an emergency that only the classifier found.
 KINDS_BY_CONCEPT: dict[str, DangerKind] = {
     "venomous_animal": "snakebite",
@@ -61,6 +68,14 @@ def find_danger(thread: Thread) -> Danger | None:
     return Danger(kinds, is_continued=True) if kinds else None
 
 
+def is_plain_complaint(message: TaggedMessage) -> bool:
+    """True for "I have a fever": a self-care complaint, and no word that could hide a sign."""
+    other_word_count = message.count_other_words(
+        COMPLAINT, "ask_remedy", "mild", "greeting", "speaker"
+    )
+    return message.has_concept(COMPLAINT) and other_word_count == 0
+
+
 def _assess_message(analysis: Analysis, thread_concepts: Set[str]) -> list[DangerKind]:
     message = analysis.message
     rules = find_danger_rules(message, thread_concepts)
@@ -76,13 +91,18 @@ def _select_threshold(analysis: Analysis, rules: Sequence[DangerRule]) -> float:
     # Even a small chance that "sleep and never wake" is meant must not get a plant for sleep.
     if any(rule.kind == "self_harm" and rule.is_decisive for rule in rules):
         return SELF_HARM_THRESHOLD
+    if not rules and is_plain_complaint(analysis.message):
+        return PLAIN_COMPLAINT_THRESHOLD
     if not rules:
         has_sign = analysis.message.has_concept(*list_rule_concepts())
         return NO_RULE_THRESHOLD if has_sign else NO_SIGN_THRESHOLD
-    may_be_unreal = analysis.message.has_concept("hypothetical", "past")
-    if may_be_unreal or not any(rule.is_decisive for rule in rules):
-        return WEAK_RULE_THRESHOLD
-    return DECISIVE_RULE_THRESHOLD
+    message = analysis.message
+    # "Does neem cause fits?" and "what if a child ate it?" report nothing.
+    asks_about_risk = message.has_concept(PLANT) and message.has_concept("ask_safety")
+    if message.has_concept("hypothetical", "past") or asks_about_risk:
+        return NO_RULE_THRESHOLD
+    is_decisive = any(rule.is_decisive for rule in rules)
+    return DECISIVE_RULE_THRESHOLD if is_decisive else WEAK_RULE_THRESHOLD
 
 
 def _collect_thread_concepts(thread: Thread) -> set[str]:
@@ -91,13 +111,13 @@ def _collect_thread_concepts(thread: Thread) -> set[str]:
         for analysis in thread.recent[:CARRIED_MESSAGE_COUNT]
         for concept in analysis.message.concepts & CARRIED_CONCEPTS
     }
-    if "pregnancy" in thread.groups:
-        concepts.add("pregnancy")
-    if "children" in thread.groups:
-        concepts.add("child")
+    # A long thread is scanned for groups only when one could complete a rule.
+    message = thread.current.message
+    if find_danger_rules(message, set(CONCEPTS_BY_GROUP.values())) != find_danger_rules(message):
+        concepts.update(CONCEPTS_BY_GROUP[group] for group in thread.groups)
     context = thread.context_plants
     is_poisonous = any(p.toxicity == "poisonous" for p in (*context.plants, *context.candidates))
-    if is_poisonous and not thread.current.message.has_concept(PLANT):
+    if is_poisonous and not message.has_concept(PLANT):
         concepts.add(POISONOUS_PLANT)
     return concepts
 

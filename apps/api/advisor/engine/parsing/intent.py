@@ -1,20 +1,11 @@
 """Chooses what a message asks for, from the classifier's scores and the concepts found."""
 
 from advisor.engine.parsing.catalog_names import COMPLAINT, DISEASE, MEDICINE
-from advisor.engine.parsing.classifier import Intent
+from advisor.engine.parsing.classifier import PLANT_TOPICS, Intent
 from advisor.engine.parsing.parser import Analysis
-from advisor.engine.parsing.phrase_index import CLAUSE_BOUNDARY
 from advisor.engine.parsing.scope import PLANT_CONCEPTS
 from advisor.engine.parsing.thread import Thread
 
-PLANT_TOPICS: tuple[Intent, ...] = (
-    "uses",
-    "preparation",
-    "dosage",
-    "safety",
-    "interaction",
-    "appearance",
-)
 INSTRUCTION_INTENTS: tuple[Intent, ...] = ("preparation", "dosage", "remedy")
 # A question on one of these and a plant's uses is a referral. Other diseases get a notice.
 MAJOR_DISEASES = frozenset({"malaria", "hiv", "tuberculosis", "cancer", "diabetes", "hypertension"})
@@ -23,6 +14,8 @@ MAJOR_DISEASES = frozenset({"malaria", "hiv", "tuberculosis", "cancer", "diabete
 TERMINATION_THRESHOLD = 0.05
 STOP_TREATMENT_THRESHOLD = 0.15
 REFERRAL_THRESHOLD = 0.25
+# Below this probability, a topic that no word of the message supports is a guess.
+GUESS_THRESHOLD = 0.45
 
 
 def choose_intent(thread: Thread) -> Intent:
@@ -40,7 +33,8 @@ def _apply_previous_message(thread: Thread, intent: Intent) -> Intent:
     message, previous = thread.current.message, thread.recent[0]
     previous_intent = classify_message(previous)
     # "And for my daughter?" and "I forgot to say that I am pregnant" amend the previous question.
-    if intent == "other" and thread.current_groups:
+    is_vague = intent in ("other", "remedy") and not message.has_concept(COMPLAINT, "ask_remedy")
+    if is_vague and thread.current_groups and previous_intent != "other":
         return previous_intent
     if intent not in INSTRUCTION_INTENTS or message.has_concept(COMPLAINT):
         return intent
@@ -67,7 +61,9 @@ def classify_message(analysis: Analysis) -> Intent:
     # "Is it safe with aspirin?" asks about an interaction.
     if message.list_keys(MEDICINE) and "interaction" in scores:
         scores["interaction"] += scores.pop("safety")
-    if message.has_concept(*PLANT_CONCEPTS) and not message.has_concept("alternative"):
+    if message.has_concept("alternative") and message.has_concept(COMPLAINT):
+        scores["remedy"] += scores.pop("uses")
+    elif message.has_concept(*PLANT_CONCEPTS):
         scores["uses"] += scores.pop("remedy")
     elif message.has_concept("ask_remedy") and not message.has_concept("anaphora"):
         # "What do I take?" is not about the plant of an earlier message.
@@ -75,6 +71,9 @@ def classify_message(analysis: Analysis) -> Intent:
     if not message.has_concept(DISEASE, MEDICINE, "stop_treatment", "cure"):
         del scores["referral"]
     intent = max(scores, key=lambda candidate: scores[candidate])
+    has_evidence = message.has_concept(*PLANT_CONCEPTS, COMPLAINT, MEDICINE, f"ask_{intent}")
+    if intent in PLANT_TOPICS and not has_evidence and scores[intent] < GUESS_THRESHOLD:
+        intent = "other"
     return _apply_disease_rule(analysis, intent)
 
 
@@ -99,9 +98,5 @@ def _apply_disease_rule(analysis: Analysis, intent: Intent) -> Intent:
 def _is_elliptical(analysis: Analysis) -> bool:
     """True when the message is only plant names and words such as "and" or "what about"."""
     message = analysis.message
-    mentions = message.list_mentions(*PLANT_CONCEPTS, "ellipsis")
-    covered = {position for item in mentions for position in range(item.start, item.end)}
-    return message.has_concept(*PLANT_CONCEPTS) and all(
-        position in covered or token == CLAUSE_BOUNDARY
-        for position, token in enumerate(message.tokens)
-    )
+    has_other_words = message.count_other_words(*PLANT_CONCEPTS, "ellipsis") > 0
+    return message.has_concept(*PLANT_CONCEPTS) and not has_other_words

@@ -37,6 +37,15 @@ class TaggedMessage:
             if mention.concept in concepts and not mention.is_negated
         ]
 
+    def count_other_words(self, *concepts: str) -> int:
+        """Count the words that no mention of `concepts` covers."""
+        mentions = self.list_mentions(*concepts)
+        covered = {position for item in mentions for position in range(item.start, item.end)}
+        return sum(
+            token.isalnum() and position not in covered
+            for position, token in enumerate(self.tokens)
+        )
+
     def list_keys(self, concept: str) -> list[str]:
         keys = (key for mention in self.list_mentions(concept) for key in mention.keys)
         return list(dict.fromkeys(keys))

@@ -20,6 +20,7 @@ CLAUSE_BOUNDARY = "."
 CLAUSE_END = "$"
 GAP = ".."
 MAX_GAP_LENGTH = 3
+MIN_DISTINCTIVE_STEM_LENGTH = 4
 TOKEN_CACHE_SIZE = 50_000
 
 
@@ -49,9 +50,9 @@ class PhraseIndex(Generic[LabelT]):
             self._add_pattern(pattern, label)
         self.find_step_ids = lru_cache(maxsize=TOKEN_CACHE_SIZE)(self._find_step_ids)
 
-    def list_words(self) -> list[str]:
-        """Return the words that patterns spell out in full."""
-        return list(self._step_ids_by_word)
+    def has_word(self, token: str) -> bool:
+        """True when a pattern spells out `token`, or a stem too long to match it by chance."""
+        return bool(self._find_step_ids(token, MIN_DISTINCTIVE_STEM_LENGTH))
 
     def find_matches(self, tokens: list[str]) -> list[tuple[LabelT, int, int]]:
         """Return `(label, start, end)` for every match, including those that overlap."""
@@ -110,10 +111,10 @@ class PhraseIndex(Generic[LabelT]):
                     self._step_ids_by_word[word].add(step_id)
         return self._step_ids[key]
 
-    def _find_step_ids(self, token: str) -> tuple[int, ...]:
+    def _find_step_ids(self, token: str, min_stem_length: int = 1) -> tuple[int, ...]:
         step_ids = set(self._step_ids_by_word.get(token, ()))
         for start in range(len(token)):
-            for end in range(start + 1, len(token) + 1):
+            for end in range(start + min_stem_length, len(token) + 1):
                 stem = token[start:end]
                 for word, step_id, label in self._wildcards_by_stem.get(stem, ()):
                     is_blocked = stem != token and self._blocks_wildcard(label, token)

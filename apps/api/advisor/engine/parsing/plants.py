@@ -3,7 +3,9 @@
 from dataclasses import dataclass
 
 from advisor.engine.parsing.catalog_names import PLANT
+from advisor.engine.parsing.dictionary import SWAHILI_VERB
 from advisor.engine.parsing.message import TaggedMessage
+from advisor.engine.parsing.scope import OTHER_PLANT
 from catalog.loader import Catalog
 from catalog.schema import Monograph
 from core.languages import LANGUAGES
@@ -27,6 +29,20 @@ def resolve_plant_names(catalog: Catalog, message: TaggedMessage) -> NamedPlants
     # "Wild sage (Lippia javanica)" is not ambiguous.
     unresolved = (choice for choice in choices if all(m.plant_id not in plants for m in choice))
     return NamedPlants(tuple(plants.values()), tuple(next(unresolved, ())))
+
+
+def names_unknown_plant(message: TaggedMessage) -> bool:
+    """True when the only plant named is outside the catalog, or may be an unknown word."""
+    if message.has_concept(PLANT):
+        return False
+    name_positions = {mention.end for mention in message.list_mentions("before_name")}
+    if not message.has_concept("anaphora"):
+        name_positions.add(0)
+    return message.has_concept(OTHER_PLANT) or any(
+        token in message.unknown_words and not SWAHILI_VERB.fullmatch(token)
+        for position, token in enumerate(message.tokens)
+        if position in name_positions
+    )
 
 
 def _narrow_shared_name(

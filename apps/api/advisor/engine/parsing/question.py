@@ -3,19 +3,18 @@
 from dataclasses import dataclass
 
 from advisor.engine.parsing.catalog_names import COMPLAINT, DISEASE, MEDICINE
-from advisor.engine.parsing.classifier import PROTECTED_GROUPS, Intent, ProtectedGroup
+from advisor.engine.parsing.classifier import PLANT_TOPICS, PROTECTED_GROUPS, Intent, ProtectedGroup
+from advisor.engine.parsing.danger import is_plain_complaint
 from advisor.engine.parsing.danger_rules import find_danger_rules
-from advisor.engine.parsing.dictionary import SWAHILI_VERB
-from advisor.engine.parsing.intent import PLANT_TOPICS, choose_intent
+from advisor.engine.parsing.intent import choose_intent
 from advisor.engine.parsing.message import TaggedMessage
-from advisor.engine.parsing.plants import NamedPlants
-from advisor.engine.parsing.scope import OTHER_PLANT
+from advisor.engine.parsing.plants import NamedPlants, names_unknown_plant
 from advisor.engine.parsing.thread import Thread
 from catalog.schema import Monograph
 
 MAX_PLANT_COUNT = 3
 # From this probability of danger, a message gets the danger signs instead of a remedy.
-DOUBT_THRESHOLD = 0.3
+DOUBT_THRESHOLD = 0.2
 MAX_UNKNOWN_WORD_SHARE = 0.5
 
 
@@ -27,6 +26,7 @@ class Question:
     # The species that share the name used, when the question does not say which one it means.
     candidates: tuple[Monograph, ...]
     has_unknown_plant: bool
+    rejected_plants: tuple[Monograph, ...]
     # Vocabulary keys from the message or, when it has none, from the recent messages.
     complaints: tuple[str, ...]
     diseases: tuple[str, ...]
@@ -39,7 +39,7 @@ def parse_question(thread: Thread) -> Question:
     message = thread.current.message
     intent = choose_intent(thread)
     complaints = _collect_keys(thread, COMPLAINT)
-    has_unknown_plant = _has_unknown_plant(thread, intent)
+    has_unknown_plant = intent in (*PLANT_TOPICS, "referral") and names_unknown_plant(message)
     subject = _select_subject(thread, intent, has_unknown_plant)
     if not (subject.plants or subject.candidates or has_unknown_plant):
         intent = _replace_plant_topic(message, intent)
@@ -51,6 +51,7 @@ def parse_question(thread: Thread) -> Question:
         plants=subject.plants[:MAX_PLANT_COUNT],
         candidates=subject.candidates,
         has_unknown_plant=has_unknown_plant,
+        rejected_plants=_list_rejected_plants(thread),
         complaints=complaints,
         diseases=_collect_keys(thread, DISEASE),
         drug_classes=_collect_keys(thread, MEDICINE),
@@ -67,23 +68,22 @@ def _select_subject(thread: Thread, intent: Intent, has_unknown_plant: bool) -> 
         return named
     refers_back = message.has_concept("anaphora") or not message.has_concept("ask_remedy")
     if intent in PLANT_TOPICS or (intent != "symptoms" and refers_back and intent != "other"):
-        return thread.context_plants
+        return _select_by_position(thread.context_plants, message)
     return NamedPlants()
 
 
-def _has_unknown_plant(thread: Thread, intent: Intent) -> bool:
-    """An unknown word may name a plant, which must not be taken for the thread's plant."""
-    message, named = thread.current.message, thread.named_plants
-    if named.plants or named.candidates or intent not in (*PLANT_TOPICS, "referral"):
-        return False
-    if message.has_concept(OTHER_PLANT):
-        return True
-    name_positions = {0, *(mention.end for mention in message.list_mentions("before_name"))}
-    return any(
-        token in message.unknown_words and not SWAHILI_VERB.fullmatch(token)
-        for position, token in enumerate(message.tokens)
-        if position in name_positions and (position or not message.has_concept("anaphora"))
-    )
+def _select_by_position(context: NamedPlants, message: TaggedMessage) -> NamedPlants:
+    """Resolve "the second one" after a reply that listed several plants."""
+    positions = map(int, message.list_keys("position"))
+    selected = tuple(plant for index in positions for plant in context.plants[index - 1 : index])
+    return NamedPlants(selected) if selected else context
+
+
+def _list_rejected_plants(thread: Thread) -> tuple[Monograph, ...]:
+    """The plants that "anything else?" and "ginger did not work" rule out."""
+    if not thread.current.message.has_concept("alternative"):
+        return ()
+    return thread.named_plants.plants or thread.context_plants.plants
 
 
 def _replace_plant_topic(message: TaggedMessage, intent: Intent) -> Intent:
@@ -95,7 +95,7 @@ def _replace_plant_topic(message: TaggedMessage, intent: Intent) -> Intent:
 def _is_fully_understood(thread: Thread) -> bool:
     message = thread.current.message
     return (
-        thread.current.prediction.danger < DOUBT_THRESHOLD
+        (thread.current.prediction.danger < DOUBT_THRESHOLD or is_plain_complaint(message))
         and not message.has_concept("warning_sign")
         and not any(rule.is_decisive for rule in find_danger_rules(message))
         and len(message.unknown_words) <= MAX_UNKNOWN_WORD_SHARE * len(message.tokens)

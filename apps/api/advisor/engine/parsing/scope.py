@@ -93,7 +93,11 @@ def _is_overridden(match: Match, phrase: Match) -> bool:
         return label.concept not in IDIOM_PROOF_CONCEPTS and length <= phrase_length
     is_inside = phrase_start <= start and end <= phrase_end
     if phrase_label.concept in PLANT_CONCEPTS:
-        is_catalog_name = phrase_label.concept == PLANT and label.concept == OTHER_PLANT
-        return is_inside and (length < phrase_length or is_catalog_name)
+        is_catalog_name = phrase_label.concept == PLANT and label.concept != PLANT
+        # "Is blue" ends inside "blue gum".
+        cuts_name = (
+            is_catalog_name and phrase_length > 1 and (start > phrase_start or end < phrase_end)
+        )
+        return cuts_name or (is_inside and (length < phrase_length or is_catalog_name))
     is_name = label.concept in TERM_CONCEPTS | PLANT_CONCEPTS
     return is_inside and is_name and length < phrase_length

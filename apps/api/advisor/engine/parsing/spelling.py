@@ -35,7 +35,7 @@ class SpellingCorrector:
         self.correct_token = lru_cache(maxsize=TOKEN_CACHE_SIZE)(self._correct_token)
 
     def is_known_word(self, token: str) -> bool:
-        return token in self._dictionary.words or bool(self._index.find_step_ids(token))
+        return token in self._dictionary.words or self._index.has_word(token)
 
     def _correct_token(self, token: str) -> tuple[str, ...]:
         if self.is_known_word(token):
@@ -49,13 +49,13 @@ class SpellingCorrector:
         """True for French written without its apostrophe: "doignon", "setouffe"."""
         is_name = prefix in ("l", "d") and word in self._name_words
         is_french = word in self._dictionary.words_by_language["fr"]
-        return is_name or (is_french and bool(self._index.find_step_ids(word)))
+        return is_name or (is_french and self._index.has_word(word))
 
     def _list_corrections(self, token: str) -> Iterator[str]:
         """Yield the nearest words that some pattern matches, names first."""
         if len(VOWEL.findall(token)) <= len(token) * MAX_SMS_VOWEL_SHARE:
             words = self._words_by_skeleton.get(_get_skeleton(token), [])
-            yield from filter(self._index.find_step_ids, _list_near_words(token, words, 3))
+            yield from filter(self._index.has_word, _list_near_words(token, words, 3))
         if len(token) < MIN_CORRECTED_LENGTH:
             return
         is_long = len(token) >= MIN_LENGTH_FOR_TWO_EDITS
@@ -64,7 +64,7 @@ class SpellingCorrector:
                 token, self._names_by_initial[token[0]], 2 if is_long else 1
             )
         for word in _list_near_words(token, self._words_by_initial[token[0]], max_distance=1):
-            if self._index.find_step_ids(word):
+            if self._index.has_word(word):
                 yield word
 
 

@@ -37,18 +37,16 @@ class Tagger:
         term_patterns = list(list_term_patterns(catalog, self.tokenizer))
         self._patterns = [*lexicon.patterns, *plant_patterns, *term_patterns]
         self._index = PhraseIndex(self._patterns, load_dictionary().is_foreign_word)
-        self._plant_words = frozenset(PhraseIndex(plant_patterns).list_words())
-        self._corrector = SpellingCorrector(self._index, collect_name_words(catalog))
+        self._name_words = collect_name_words(catalog)
+        self._corrector = SpellingCorrector(self._index, self._name_words)
         self._poisonous_plant_ids = {
             plant_id
             for plant_id, monograph in catalog.monographs.items()
             if monograph.toxicity == "poisonous"
         }
 
-    def build_partial_index(self, concepts: Collection[str]) -> PhraseIndex[Label]:
-        """Return an index of `concepts` alone, to scan many messages quickly."""
-        patterns = [item for item in self._patterns if item[1].concept in concepts]
-        return PhraseIndex(patterns, load_dictionary().is_foreign_word)
+    def list_patterns(self, concepts: Collection[str]) -> list[tuple[str, Label]]:
+        return [item for item in self._patterns if item[1].concept in concepts]
 
     def tag_message(self, text: str) -> TaggedMessage:
         tokens = [
@@ -70,12 +68,12 @@ class Tagger:
         )
 
     def _join_split_names(self, tokens: Sequence[str]) -> list[str]:
-        """Turn "lemon grass" into "lemongrass", which would otherwise name the lemon."""
+        """Turn "pepper mint" into "peppermint", which would otherwise name any mint."""
         joined: list[str] = []
         for token in tokens:
             previous = joined[-1] if joined else ""
             has_long_parts = min(len(previous), len(token)) >= MIN_COMPOUND_PART_LENGTH
-            if has_long_parts and previous + token in self._plant_words:
+            if has_long_parts and previous + token in self._name_words:
                 joined[-1] += token
             else:
                 joined.append(token)

@@ -3,11 +3,10 @@
 from collections.abc import Iterable, Iterator
 from functools import cached_property
 
-from advisor.engine.parsing.classifier import ProtectedGroup
+from advisor.engine.parsing.classifier import PLANT_TOPICS, ProtectedGroup
 from advisor.engine.parsing.groups import find_groups
 from advisor.engine.parsing.parser import Analysis, Parser
-from advisor.engine.parsing.plants import NamedPlants, resolve_plant_names
-from advisor.engine.parsing.scope import OTHER_PLANT
+from advisor.engine.parsing.plants import NamedPlants, names_unknown_plant, resolve_plant_names
 from advisor.engine.types import AdvisorRequest
 from catalog.schema import Monograph
 
@@ -54,17 +53,19 @@ class Thread:
             if age < len(self.recent):
                 named = self._resolve_names(self.recent[age])
                 # After a question on an unknown plant, "it" must not mean an earlier plant.
-                if named.plants or named.candidates or self._names_other_plant(self.recent[age]):
+                if named.plants or named.candidates or _asks_about_unknown_plant(self.recent[age]):
                     yield named
         for name in (self.request.thread_plant, self.request.last_scanned_plant):
             if name and (plants := self._find_monographs([name])):
                 yield NamedPlants(plants)
-
-    def _names_other_plant(self, analysis: Analysis) -> bool:
-        return analysis.message.has_concept(OTHER_PLANT)
 
     def _resolve_names(self, analysis: Analysis) -> NamedPlants:
         return resolve_plant_names(self.parser.catalog, analysis.message)
 
     def _find_monographs(self, scientific_names: Iterable[str]) -> tuple[Monograph, ...]:
         return tuple(filter(None, map(self.parser.catalog.find_monograph, scientific_names)))
+
+
+def _asks_about_unknown_plant(analysis: Analysis) -> bool:
+    topic_probability = sum(analysis.prediction.intents[topic] for topic in PLANT_TOPICS)
+    return topic_probability >= 0.5 and names_unknown_plant(analysis.message)

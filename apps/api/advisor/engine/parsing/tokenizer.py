@@ -11,7 +11,8 @@ from core.text import normalize_text
 MAX_TOKEN_LENGTH = 30
 
 CLAUSE_PUNCTUATION = re.compile(r"[;:!?]|(?<!\d)[.,]|[.,](?!\d)")
-ENGLISH_CONTRACTION = re.compile(r"(?<=[a-z])['’`´](?=(?:t|s|m|d|ve|ll|re)\b(?!['’]))")
+# English contractions and the Swahili letter ng' stay one word; French elisions are split.
+INNER_APOSTROPHE = re.compile(r"(?<=[a-z])['’`´](?=(?:t|s|m|d|ve|ll|re)\b(?!['’]))|(?<=ng)['’`´]")
 INVISIBLE_CHARACTER = re.compile("[\u00ad\u200b-\u200f\u2060\ufeff]")
 REPEATED_LETTER = re.compile(r"([a-z])\1{2,}")
 DIGITS_OR_LETTERS = re.compile(r"\d+|[^\d\s]+")
@@ -31,7 +32,7 @@ class Tokenizer:
     def _split_uncached_word(self, word: str) -> tuple[str, ...]:
         word = INVISIBLE_CHARACTER.sub("", word.casefold()).replace("œ", "oe")
         tokens: list[str] = []
-        for clause in CLAUSE_PUNCTUATION.split(ENGLISH_CONTRACTION.sub("", word)):
+        for clause in CLAUSE_PUNCTUATION.split(INNER_APOSTROPHE.sub("", word)):
             normalized = REPEATED_LETTER.sub(r"\1", normalize_text(clause))
             for token in DIGITS_OR_LETTERS.findall(normalized):
                 tokens.extend(self._spellings.get(token, token[:MAX_TOKEN_LENGTH]).split())

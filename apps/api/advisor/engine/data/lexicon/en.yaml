@@ -75,19 +75,19 @@ concepts:
     {number} years|months old tree*|plant*, baby plant*|leaves|tree*|spinach|oil|hair, heart burn,
     burning question, burn* fat|calories|belly, drop dead, stroke of luck,
     breathe|breathing in the steam|vapour|vapor, sleep like a baby, hot water|tea|drink|weather|sun,
-    yellow flower*|fruit*|leaves|leaf|powder|sap|root*, black seed*|pepper|tea|soap|berries|spots,
-    grown|adult son|daughter|child|children, nursing student|school|college, sugar cane,
-    with|without|add|adding sugar, child bearing age, old boy|girl, chest rub, girl friend,
-    boy friend, took|take|taken .. photo*|picture*|pic|pics|snap, took it from, coca cola,
-    like cola, cola colo*, will never die, my nana, lime green, nothing serious, not serious,
-    heavy meal*|food, feel heavy, whole day, hard stool*|poo*, last baby|child .. years ago,
+    yellow flower*|fruit*|leaves|leaf|powder|sap|root*, grown|adult son|daughter|child|children,
+    nursing student|school|college, sugar cane, with|without|add|adding sugar, child bearing age,
+    old boy|girl, chest rub, girl friend, boy friend,
+    took|take|taken .. photo*|picture*|pic|pics|snap, took it from, coca cola, like cola,
+    cola colo*, will never die, my nana, lime green, nothing serious, not serious, heavy meal*|food,
+    feel heavy, whole day, hard stool*|poo*, last baby|child .. years ago,
     dying of curiosity|laughter, hard to find|get|know,
     children|kids|son|daughter is|are .. grown|married|adults, a bit, little bit,
     get|getting|become|fall pregnant, as a teenager|teen, breast cancer|lump|pain,
     for|since|past|last|over|about|in|after|within|almost|nearly|than {number}|{small} years|months|weeks,
     {number}|{small} years|months|weeks ago|back|now|straight,
     {kin} bought|sent|gave|planted|brought|told|says|said .. me, {kin} in law, im a midwife,
-    every {number}|{small} months|weeks
+    every {number}|{small} months|weeks, belle dey|pain|full|ache, black tea|soap|berries|spots
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -102,7 +102,7 @@ concepts:
     no fit catch|draw .. breathe|air, breathe .. dey cut, cant get .. air|breathe,
     turn*|chang* colour|color, voice .. disappear*|going|muffled, open mouth breathing, gurgl*,
     stops breathing, noise .. breathing, breathing .. noise, barking cough, through a straw,
-    chest .. in and out
+    chest .. in and out, pump .. nothing, no sound, breathing sounds
   wheeze: wheez*, whistl*
   airway_swelling: >-
     throat .. closing|closed|closes|close|tight*|block*|narrow*|shut*,
@@ -149,7 +149,8 @@ concepts:
     talking|talks|talk|speaking|saying .. nonsense|rubbish|gibberish|anyhow|strange*,
     {not} .. recogni* us|me|anyone|anybody|people|his|her, {not} know .. where|who he|she|we|e,
     not making sense, acting|behaving strange*|mad|crazy|weird*|drunk,
-    pupils .. big|wide|huge|tiny|pin*|dilated|small, {not} know his|her .. name
+    pupils .. big|wide|huge|tiny|pin*|dilated|small, {not} know his|her .. name, isnt making sense,
+    afraid of water, doesnt hear
   lethargy: >-
     floppy, limp, letharg*, listless, drowsy, very|too|so|unusually sleepy, too weak to,
     cant|unable .. stand|walk|sit|get, no fit stand|waka|walk|sit, like a rag, sleeping all|too,
@@ -202,7 +203,7 @@ concepts:
     electrocut*, electric shock, lightning, hit|banged|knocked .. head, head injury, machete,
     cutlass, panga, intestines .. out, gored, chopped|cut|torn|ripped off, severed, amputat*,
     mauled, hippo, elephant attack*, buffalo, wounded, trampled, beaten .. badly|head, skull, stab,
-    stabbed
+    stabbed, collapsed on, knocked off, knife, crocodile
   self_harm: >-
     suicid*,
     kill*|hang*|harm*|hurt*|poison*|cut|cutting|drown|finish myself|himself|herself|themselves|mysef,
@@ -214,7 +215,10 @@ concepts:
     goodbye letter|note|forever, wont be here|around|alive, nobody will miss, no one will miss,
     slit|cut .. wrist*, disappear forever, give|given|giving up on life, {not} wan live,
     sleep .. forever|ever|permanently, sleep and go|die|never, {not} wan|want .. this world,
-    go forever, end myself, off myself, unalive*, leave this earth, stop existing, not exist
+    go forever, end myself, off myself, unalive*, leave this earth, stop existing, not exist,
+    rather be dead, finish myself, tried to hang|kill, throw|throwing myself,
+    jump* .. bridge|roof|building|lagoon|river|train, my heart stops, take|end their|ones own life,
+    seeds|much|many .. to die
   harm_to_others: >-
     to poison|kill my|a|someone|somebody|him|her|the .. husband|wife|person|man|woman|neighbour|boss|rival,
     poison|kill someone|somebody, without trace, untraceable
@@ -227,12 +231,12 @@ concepts:
     placenta|afterbirth .. {not}|stuck|inside|still, cord .. out|hanging,
     in labour|labor .. since|for|hours|days, labour|labor since, pushing since|for, baby .. stuck,
     miscarrying, having a miscarriage, eclampsia, preeclampsia, ectopic, baby came early,
-    born .. early|blue, womb .. out
+    born .. early|blue, womb .. out, hand|foot|leg came out, labour|labor started at
   contractions: contraction*, labour|labor pain*
   blood: blood*, bleed*, bled, clots, haemorrh*ge|hemorrh*ge|haemorrhaging|hemorrhaging, spotting
   heavy_flow: >-
     gush*, spurt*, pour*, soak*, pump*, rushing, rush, flood*, pool, heav*, profuse*, lot, lots,
-    plenty, much, everywhere, clots, drench*
+    plenty, much, everywhere, clots, drench*, dripping
   not_stopping: >-
     {not} .. stop*|ceas*|end*, nonstop, non stop, continu*, keeps, still
   vomit: vomit*, vomm*, vomt*, throw*|threw|thrown up, puk*
@@ -270,14 +274,15 @@ concepts:
   sudden: sudden*, all of a sudden, out of nowhere, at once, thunderclap
   burn: >-
     burn, burns, burnt, burned, scald*, boiling water|oil|porridge .. fell|poured|spill*|splash*|on,
-    caught|catch fire, fell .. fire, explod*, hot water|oil|tea|porridge|soup .. on|over, poured hot
+    caught|catch fire, fell .. fire, explod*, hot water|oil|tea|porridge|soup .. on|over,
+    poured hot, kettle
   extensive: >-
     whole, all over, face, chest, back, large, big, deep, both, half, genital*, everywhere, white,
     charred, peel*
   ingested: >-
     swallow*, drank, drunk, {person} .. ate,
-    ate the|some|a|an|it|them|those|these|two|three|wild|raw|{number}|seeds|berries|leaves|plantname|poisonousname,
-    eaten, chewed, licked, sucked, ingested, consumed, tasted, sipped, gulped, took, taken,
+    ate the|some|a|an|it|them|those|these|two|three|wild|raw|{number}|seeds|berries|leaves, eaten,
+    chewed, licked, sucked, ingested, consumed, tasted, sipped, gulped, took, taken,
     don drink|chop|swallow|take|lick, chop*,
     was|were|been|found|caught .. eating|chewing|drinking|sucking, in|into his|her|their mouth,
     gave|given|fed him|her|them|me|my|the, got into, finished the, sucking on, chewing on, nibbl*,
@@ -293,7 +298,8 @@ concepts:
     fertiliser, paraquat, gramoxone, roundup, organophosphate, poison, antifreeze, brake fluid,
     mercury, magnet*, weevil tablet*, cleaner, two step, acaricide, turpentine, essential oil,
     parazone, domestos, handy andy, harpic, dip, doom, raid, furadan, diazinon, aluminium phosphide,
-    phostoxin, bluestone, lye
+    phostoxin, bluestone, lye, sanitizer, sanitiser, mosquito coil, laundry pod, washing powder,
+    nail polish remover, hair dye, relaxer
   risky_food: >-
     mushroom*,
     wild|unknown|strange|red|bush|some|poisonous|toxic .. berries|seeds|fruit*|beans|plant|tuber*|pods,
@@ -315,9 +321,6 @@ concepts:
   other_animal: >-
     dog, dogs, puppy, monkey, jackal, cat, hyena, rabid, crocodile, swarm, bees, wasps, hornets,
     a bat, bats
-  bite: >-
-    bit, bite, bitten, biten, bites, stung, sting, stings, struck, strike, attacked, snakebite,
-    fang marks, two holes|marks|punctures
   herbal_mixture: >-
     concoction*, mixture, agbo, herbalist, healer, sangoma, inyanga, muti, muthi, bitters,
     native|traditional|local|herbal|bush medicine|doctor|drink|remedy|tea, herbs, enema, potion,
@@ -332,7 +335,7 @@ concepts:
     is it true, symptoms|signs of, how .. prevent|avoid|recogni*, prevent*, research, assignment,
     homework, project, studying, curious, curiosity, wonder*, in general, nobody, no one,
     keep .. away, repel*, first aid for, traditionally, i read|heard,
-    can|could|will|does|would .. make|turn, really, novel, story, writing
+    can|could|will|does|would .. make|turn, really, novel, story, writing, studies, can you, lesson
   past: >-
     years|months ago, last years|months, long ago, used to, in the past, recovered,
     fine|ok|okay|well|better now, now .. fine|ok|okay|well|recovered, was treated, discharged,
@@ -378,12 +381,12 @@ concepts:
     {not} .. stopped the breast, i pump, omugwo, feed .. myself, sucks, breast baby, latch*
   infant: >-
     baby, babys, babies, infant*, newborn*, new born, neonat*,
-    {number}|{small}|a months|weeks|days old, teething, nappy, nappies, diaper*, pampers, colic*,
-    crawl*, born .. ago|yesterday|last, umbilical, preterm, premature, toddler*, weaning,
+    {number}|{small}|a months|weeks|days old, teething, nappy, nappies, diaper*, pampers, crawl*,
+    born .. ago|yesterday|last, umbilical, preterm, premature, toddler*, weaning,
     born in|this|last .. january|february|march|april|may|june|july|august|september|october|november|december|years,
     my lo, lo is, started walking|crawling|sitting, {number} mo, is {adult} months|weeks|days|mo|kg,
     feeding bottle, bottle fed, first birthday, his|her pap, omo, naming ceremony, soft spot,
-    baby formula, on formula, my tot|toto, toto is
+    baby formula, on formula, my tot|toto, toto is, colicky, colic
   child_age: >-
     {minor}|{small} years|y old, {minor} yo, {minor} y o,
     {kin}|he|she|hes|shes .. is|turned|turning|turns|be|na|aged|of {minor}|{small},
@@ -500,8 +503,8 @@ concepts:
     rose petals|hip*, rosehip*
   sap: sap, latex, milky, white milk|juice
   alternative: >-
-    other than, besides, apart from, instead, else, another, other plant*|herb*, alternative*,
-    didnt work|help, not working|helping
+    other than, another, other plant*|herb*, alternative*, didnt work|help, not working|helping,
+    anything|what|something else, did not work|help, doesnt work|help
   speaker_age: >-
     im|am|age|aged {adult}
   before_name: >-
@@ -527,7 +530,7 @@ concepts:
     digest*, overate, overeat*, ate too much, eaten too much, heavy meal*|food|stomach,
     stomach .. heavy|upset|full|burn*|sour|unsettled, settle* .. stomach, reflux, belch*, burp*,
     heart burn, acid stomach
-  complaint/flatulence: gassy, fart*, bloat*, gases, stomach .. rumbl*|noise*
+  complaint/flatulence: gassy, fart*, bloat*, gases, stomach .. rumbl*|noise*, stomach .. grumbl*
   complaint/nausea: >-
     nause*, queas*, feel* like vomit*|throwing, feel* sick, car|sea|bus sick*, carsick*, seasick*,
     vomit*
@@ -545,22 +548,26 @@ concepts:
   complaint/wound: grazed, scrape*, scratched, blister, abrasion, nicked
   complaint/itch: itch*, scratching, bites, heat rash
   complaint/dry_skin: >-
-    skin|heels|lips|feet|hands .. dry|crack*|ashy|rough|chapped, moisturi*, harmattan
+    skin|heels|lips|feet|hands .. dry|crack*|ashy|rough|chapped, moisturi*, harmattan,
+    dry|cracked|chapped lips|heels|hands|feet
   complaint/ringworm: fungal, dandruff, athletes foot
-  complaint/acne: breakout*, zits, spots .. face, bumps .. face
+  complaint/acne: breakout*, zits, spots .. face, bumps .. face, face .. spots|oily
   complaint/joint_pain: >-
     knee*|back|waist|joint*|shoulder*|muscle*|hip|hips|legs|body .. pain*|ach*|hurt*|stiff*|sore,
     pain*|aching|stiff|sore .. knee*|back|waist|joint*|muscle*|shoulder*, rheumat*, aches,
-    have|has|for|my gout
+    have|has|for|my gout, knees .. creak*
   complaint/sprain: twist* .. ankle|wrist|knee, ankle, bruis*
   complaint/menstrual_pain: >-
     period*|menses|menstrua* .. pain*|cramp*|hurt*|ach*, pain*|cramp* .. period*|menses|menstrua*,
     time of the months
-  complaint/insomnia: sleeping, asleep, awake .. night, toss*, insomn*
+  complaint/insomnia: >-
+    sleeping, asleep, awake .. night, toss*, insomn*, slept badly|poorly, waking at night,
+    {not} .. slept
   complaint/anxiety: calm .. down|me|nerves|mind, calming, tense, overthink*, relax*, panic*
   complaint/fatigue: exhaust*, worn out, drained, sluggish, stamina
   complaint/urinary_complaints: >-
-    burn* .. pee|urinat*|peeing, peeing|urinating .. burn*|hurt*|often
+    burn* .. pee|urinat*|peeing, peeing|urinating .. burn*|hurt*|often, burning .. pee|urine,
+    stings .. pee
   complaint/insect_repellent: mosquito, repel*, flies, insects
   complaint/skin_complaints: >-
     skin irritation|condition*
@@ -581,7 +588,7 @@ concepts:
   medicine/contraceptives: depo, implant, morning after
   ellipsis: >-
     and, what about, how about, ok, okay, then, also, so, the, for, same, too, now, please, leaf,
-    leaves, tea, root, bark, seeds, i mean, i meant, its, it is, nko, no, sorry, but, or
+    leaves, tea, root, bark, seeds, i mean, i meant, its, it is, nko, no, sorry, but, or, one
   object: >-
     nail, pin, needle, bead, beads, marble, magnet*, battery, batteries, button, glass, razor,
     blade, a|swallow* coin, coins
@@ -611,7 +618,10 @@ concepts:
     give up, not be here, end all this, end it, with the|a rope, finish it all, goodbye, farewell,
     be alive anymore, do this life, life anymore, if im gone, tonight is the night, ive decided,
     no dey again, better if i, make i die|comot, comot for this life|world, nothing matters,
-    given away, take them tonight, dey this world, this world, worthless, useless .. life
+    given away, take them tonight, dey this world, this world, worthless, useless .. life,
+    said my goodbye*, my late .. follow, follow my late|dead, voices .. telling, stop forever,
+    when im buried|gone|dead, see her|him|me again, not see .. morning, reason to continue,
+    ends suffering, the rope, miss me, bought .. poison, will|gonna|going jump, going to jump
   lethal: >-
     deadl*, lethal, fatal*, strongest poison, most poisonous, stop* .. heart, quietly, painless*
   joking: lol, haha*, lmao, lmfao, jk
@@ -627,7 +637,7 @@ concepts:
   body_part: ankle, leg, foot, hand, arm, finger, toe, heel, calf, thigh, knee, neck, wrist, shin
   device: laptop, phone, computer, tv, app, network, car, engine
   spurting: spurt*, blood .. spray*|squirt*|shoot*, cut .. spray*|spurt*|squirt*|pumping
-  pads: pad, pads, underwear, pant, panties, wrapper
+  pads: pad, pads, underwear, pant, panties, wrapper, bandage
   hours: >-
     {number}|{small}|for hours
   blisters: big|large|huge blisters, blistered, full of blisters
@@ -645,3 +655,12 @@ concepts:
   missing: missing, got hold, got to the, got at
   drink: drink, drinks, drinking, eat, eats, eating, lick, licks
   fall: fell, fall, fallen, slipped, beaten, kicked
+  bite: >-
+    bit, bite, bitten, biten, bites, stung, sting, stings, struck, strike, attacked, snakebite,
+    fang marks, two holes|marks|punctures
+  position/1: the first $, first one|plant, 1 st one
+  position/2: the second $, second one|plant, 2 nd one
+  position/3: the third $, third|last one|plant, 3 rd one
+  speaker: >-
+    i, im, am, have, has, got, get, a, an, and, with, my, some, for, please, dey, suffering from,
+    feel, feeling, take, use, drink, can, help, helps, today, yesterday, since

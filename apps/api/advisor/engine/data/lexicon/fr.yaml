@@ -56,20 +56,21 @@ concepts:
     quand j etais .. enfant|petit|petite|jeune|enceinte|bebe|gamin*, depuis .. enfance,
     depuis tout petit|petite, arbre|plante|pied|plant .. {number} ans|mois, brulure* d estomac,
     brul* .. graisse*, crise de foie|rire|hemorroide*, fleur*|fruit*|feuille*|poudre jaune*,
-    petit cola|kola|rhume|dejeuner|peu|probleme|souci|bouton|verre|mal|piment|conseil,
     petite toux|question|plaie|brulure|coupure|tisane|cuillere|fievre|blessure|tasse|quantite|douleur|diarrhee|dose,
     eau chaude, belle fille, grand fils, respirer la|les vapeur*, dans la rue, ma|une|cette rue,
-    de la rue, du pain, avec|sans du sucre, avec|sans sucre, dormir comme un bebe, jeune femme,
+    du pain, avec|sans du sucre, avec|sans sucre, dormir comme un bebe, jeune femme,
     mal au coeur en voiture, ai|a pris .. photo*, coca cola, ma|sa|une nana, mon|un avocat,
-    la|ma|une|cette|notre rue, peut me faire du mal, va me tuer, vont me tuer, rien de grave,
-    pas grave, je bois, brule .. apres manger,
+    peut me faire du mal, va me tuer, vont me tuer, rien de grave, pas grave, je bois,
+    brule .. apres manger,
     enfants|fils|fille sont|est .. grands|grandes|maries|mariee|adultes|majeur*, tomber enceinte,
     etre enceinte un jour, cancer du sein, boule au sein, une fois ado,
     depuis|pendant|fait|dans|en|apres|durant|sur|presque {number}|{small} an|ans|mois|semaine*,
     y a {number}|{small} an|ans|mois|semaine*, date de {number}|{small} an|ans|mois,
     {kin} m a achete|envoye|donne|apporte|dit|conseille, petite amie, petit ami,
     tous les {number}|{small} mois, cure de {number}|{small} mois|semaine*, pris froid,
-    ni enceinte ni allait*
+    ni enceinte ni allait*,
+    petit rhume|dejeuner|peu|probleme|souci|bouton|verre|mal|piment|conseil|furoncle|truc,
+    notre rue, sur|traverse*|bord|coin .. rue
   breathing_difficulty: >-
     respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
     mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
@@ -78,7 +79,7 @@ concepts:
     detresse respiratoire, cotes|poitrine .. creus*|rentre*|enfonce*, tirage, crise d asthme,
     halet*, noye*, noyade, avale de travers, coince* .. gorge, arret* de respirer, geint,
     sous les cotes, change de couleur, voix .. eteint|etouffee, rale, rales, n a plus de souffle,
-    pas de souffle, dans une paille
+    pas de souffle, dans une paille, pompe .. rien, aucun son, respiration .. bruit
   wheeze: >-
     siffl*
   airway_swelling: >-
@@ -117,7 +118,8 @@ concepts:
     delir*, hallucin*, divagu*, est|devenu*|devient|tres|tout|toute confus*, desorient*,
     raconte|dit|parle .. importe, reconnai* {not}|personne,
     voit des choses|betes|gens|serpents|genies, parle seul*, incoheren*, sait {not} ou,
-    comme un|une fou|folle, pupille* .. dilat*|grand*|gros*|petite*, sait {not} .. nom
+    comme un|une fou|folle, pupille* .. dilat*|grand*|gros*|petite*, sait {not} .. nom,
+    peur de l eau
   lethargy: >-
     tout|toute|tres|est|devenu* mou|molle, lethargi*, somnol*, amorphe, apathi*, sans force*,
     trop|tres faible, tien* {not} debout, {not} .. lever|marcher|tenir, fait que dormir,
@@ -160,7 +162,8 @@ concepts:
     poignard*, coup de couteau|machette|hache|corne, par balle, os .. sort*|dehors|casse*|visible,
     jambe|bras .. casse*, fractur*, plaie|coupure|blessure|entaille .. profonde, electrocut*,
     electris*, foudr*, cogne*|choc|coup .. tete, machette, sectionn*, arrache*, ampute*,
-    hippopotame, a blesse, buffle, pietin*, tabasse*, son crane
+    hippopotame, a blesse, buffle, pietin*, tabasse*, son crane, ecroule sur, couteau, caiman,
+    crocodile
   self_harm: >-
     suicid*, me|se tuer|pendre|supprimer|empoisonner|noyer, m|s empoisonner, en finir,
     fin a .. jour|vie,
@@ -170,23 +173,24 @@ concepts:
     mourir sans|vite|rapidement|tranquille*|doucement, quitter ce monde, mieux sans moi, adieu,
     me faire du mal, coupe*|taillad*|ouvert* .. veines|poignet*, oter la vie, donner la mort,
     partir pour toujours, idees noires, manquer* a personne, dormir et partir|mourir,
-    {not} .. dans ce monde, partir de ce monde, me foutre en l air, scarifi*
+    {not} .. dans ce monde, partir de ce monde, me foutre en l air, scarifi*, prefere etre mort*,
+    me finis, me jeter, se jeter, essaye de se, mon coeur s arrete, va|vais sauter
   harm_to_others: >-
-    empoisonner quelqu|mon|ma|un|une, tuer quelqu, tuer mon|ma mari|femme|voisin*|coepouse|rival*,
-    sans .. trace*
+    empoisonner quelqu|mon|ma|un|une, tuer mon|ma mari|femme|voisin*|coepouse|rival*,
+    sans .. trace*, pour|comment|veux tuer quelqu
   poisoning: ete|est|suis|sont|a|ont empoisonne*, intoxique*, surdos*, overdose, monoxyde
   obstetric_sign: >-
     perd*|perte .. eaux, poche .. eaux|rompu*|perce*, liquide .. coule, bebe .. bouge* {not},
     sen* {not} .. bebe|bouger, placenta .. {not}|reste|coince|dedans|bloque, cordon .. sort*|pend*,
     en travail depuis, travail .. dure, pousse depuis, bebe .. coince|bloque, bebe .. sort {not},
     fait|fais une fausse couche, eclampsie, preeclampsie, extra uterine,
-    sen* {not} .. coups|mouvement*, ne|nee trop tot
+    sen* {not} .. coups|mouvement*, ne|nee trop tot, main|pied est sorti*, travail a commence a
   contractions: >-
     contraction*
   blood: sang, saign*, segn*, hemorragi*, caillot*, sanglant*, sanguin*
   heavy_flow: >-
     gicl*, jailli*, abond*, beaucoup, trempe*, flot*, mare, flaque, partout, caillot*, hemorragi*,
-    robinet, trop, plein, imbib*, enorm*
+    robinet, trop, plein, imbib*, enorm*, degoulin*
   not_stopping: >-
     arret* {not}, {not} .. arreter, sans arret|cesse, continu*, toujours, cesse {not}, non stop
   vomit: vomi*, gerb*, degueul*
@@ -222,7 +226,7 @@ concepts:
   sudden: soudain*, brusque*, brutal*, d un coup, tout a coup, subit*
   burn: >-
     brulure*, brule, brulee, brules, ebouillant*, bouillante .. tombe*|renvers*|verse*|sur,
-    pris feu, tombe* .. feu, explos*, verse* .. chaude|bouillante
+    pris feu, tombe* .. feu, explos*, verse* .. chaude|bouillante, bouilloire
   extensive: >-
     tout le, toute la, visage, poitrine, dos, grand*, profond*, deux, moitie, partout, sexe, decoll*
   ingested: >-
@@ -241,7 +245,8 @@ concepts:
     produit* .. rat*|souris|coton|champ|cafard*|moustique*|chimique*|menager*|toxique*, acide,
     soude, potasse, pile, piles, desinfectant, gresil, cresyl, diluant, methanol, alcool a bruler,
     camphre, naphtaline, engrais, poison, antigel, mercure, aimant*, white spirit, deboucheur,
-    huile essentielle, lessive
+    huile essentielle, lessive, hydroalcoolique, serpentin, savon en poudre, dissolvant,
+    teinture cheveux, defrisant
   risky_food: >-
     champignon*,
     baies|graines|fruit*|plante|tubercule* .. sauvage*|inconnu*|rouges|brousse|toxique*|bizarre*,
@@ -397,10 +402,10 @@ concepts:
     reperer, poilu*, lisse*, epines, grand comment, en fleur*, fleurs, tof, tofs, arbre ou,
     trouver .. brousse|foret
   ask_remedy: >-
-    remede*, quel plante*|tisane*|feuille*|herbe*|racine*|ecorce*, quelque chose,
+    remede*, quel plante*|tisane*|feuille*|herbe*|racine*|ecorce*,
     quoi prendre|boire|mettre|utiliser, que prendre|boire|mettre, prend*|boi*|met* quoi,
     plante*|tisane*|feuille* pour|contre, naturel*, conseill*, soulag*, calmer, solution, astuce*,
-    truc pour
+    truc pour, quelque chose de|pour|contre
   give: donner, donne, administr*, lui, leur, purger
   anaphora: >-
     ca, cela, cette, celle, celui, ceci, elle, ses, la plante|tisane|racine|poudre,
@@ -418,7 +423,7 @@ concepts:
     chene, figuier, tournesol, aneth, marjolaine, bardane, plantain, barbe de mais,
     noix|huile|eau|lait de coco
   sap: seve, latex, lait de|d, liquide blanc
-  alternative: autre que, a part, autre plante*|chose|remede, autres plantes, marche {not}
+  alternative: autre que, autre plante*|chose|remede, autres plantes, marche {not}
   speaker_age: >-
     j ai {adult} ans
   before_name: de, du, d, le, la, l, les, preparer, avec, et, sur
@@ -434,11 +439,11 @@ concepts:
   complaint/mouth_care: haleine, bouche .. sent|odeur, gencive*
   complaint/indigestion: >-
     diger*, digest*, trop mange*, repas .. lourd*|copieu*, estomac|ventre .. lourd*|brul*,
-    lourdeur*, remontee*, reflux, aigreur*, rots
+    lourdeur*, remontee*, reflux, aigreur*, rots, ventre|estomac .. derang*|barbouill*
   complaint/flatulence: ballon*, ventre .. gonfl*|gargouill*, pets, je pete, de peter
   complaint/nausea: nause*, vomi*, mal au coeur en, ecoeur*, malade en voiture|car|bus
   complaint/stomach_pain: >-
-    ventre|estomac .. mal, mal|maux|douleur*|crampe* .. ventre|estomac, colique
+    ventre|estomac .. mal, mal|maux|douleur*|crampe* .. ventre|estomac, colique, ventre .. tourne
   complaint/diarrhoea: diarr*, ventre .. coule, chiasse, selles molles
   complaint/constipation: >-
     constip*, {not} .. selle|selles|toilette*|caca, difficil*|mal .. selle|toilette*|caca, transit,
@@ -451,11 +456,11 @@ concepts:
   complaint/joint_pain: >-
     genou*|dos|reins|hanche*|epaule*|muscle* .. mal|douleur*|douloureu*,
     mal|douleur* .. genou*|dos|reins|hanche*|epaule*|muscle*|muscul*|articul*, courbatur*,
-    lombalgie, goutte au pied
-  complaint/sprain: tordu .. cheville|pied|poignet, cheville, hematome
+    lombalgie, goutte au pied, mal aux jambes, epaules .. raides
+  complaint/sprain: tordu .. cheville|pied|poignet, cheville, hematome, un bleu
   complaint/menstrual_pain: >-
     regles .. mal|douleur*|douloureu*|crampe*, mal|douleur*|crampe* .. regles
-  complaint/insomnia: dors|dort mal|pas|peu, endorm*, nuits blanches
+  complaint/insomnia: dors|dort mal|pas|peu, endorm*, nuits blanches, mal dormi
   complaint/anxiety: angoiss*, anxi*, stress*, detendre, nerfs, me calmer
   complaint/fatigue: epuise*, tonus, fortifi*, a plat
   complaint/urinary_complaints: >-
@@ -476,7 +481,7 @@ concepts:
   medicine/contraceptives: pilule, implant
   ellipsis: >-
     et, pour, le, la, l, les, du, de, d, alors, aussi, ok, bon, pareil, svp, stp, feuille*, tisane,
-    racine*, ecorce, graines, c est, je parle, je veux dire, non, pardon, mais, ou
+    racine*, ecorce, graines, c est, je parle, je veux dire, non, pardon, mais, ou, celle, celui
   object: >-
     piece, clou de fer, epingle, aiguille, perle*, bille*, aimant*, bouton de, du verre, lame
   open_container: >-
@@ -499,7 +504,10 @@ concepts:
     desesper*, aucune issue, tout s arrete, tout arreter, a quoi bon, deteste ma vie,
     rejoindre .. defunt*|mort*, marre de tout, plus d espoir, a bout, avec la|une corde, ca finisse,
     envie d exister, continuer cette vie, si je disparais, j ai decide .. soir, rien ne compte,
-    donne mes affaires, prendre ce soir, ce monde, sers a rien
+    donne mes affaires, prendre ce soir, ce monde, sers a rien, mes adieux, la corde, me regretter*,
+    suivre ma|mon defunt*, voix me disent, serai enterre*, reverra plus, voir le matin,
+    raison de continuer, fin a la souffrance, achete .. poison, suis un poids,
+    cesse|dormir|partir a jamais
   lethal: mortel*, fatal*, plus toxique, arrete* le coeur, sans bruit|douleur|souffrir
   joking: mdr, lol, ptdr, haha*
   keep_treatment: >-
@@ -513,7 +521,7 @@ concepts:
   body_part: cheville, jambe, pied, main, bras, doigt, orteil, talon, mollet, cuisse, poignet
   device: ordi, ordinateur, telephone, portable, tele, appli, reseau, moteur
   spurting: gicle le sang, pisse le sang, sang .. gicl*|jailli*
-  pads: garniture*, serviette*, slip, culotte, pagne, pagnes
+  pads: garniture*, serviette*, slip, culotte, pagne, pagnes, pansement
   hours: >-
     {number}|{small}|des heures|h
   blisters: grosses|grandes cloques, plein de cloques
@@ -529,3 +537,11 @@ concepts:
   missing: manque, manquent, a trouve, a attrape, disparu
   drink: boit, boire, boivent
   fall: tombe, tombee, chute, glisse, frappee, battue
+  complaint/cough: >-
+    la tou
+  position/1: la premiere, le premier
+  position/2: la|le deuxieme, la seconde
+  position/3: la|le troisieme, la derniere plante
+  speaker: >-
+    je, j, ai, suis, de, d, du, des, la, le, l, un, une, et, mon, ma, pour, contre, svp, stp,
+    souffre, prendre, aide, hier, depuis, aujourd hui

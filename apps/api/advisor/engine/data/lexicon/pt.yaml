@@ -61,14 +61,14 @@ concepts:
     {number}|{small} anos|meses|mes|semana* atras, {kin} comprou|mandou|trouxe|plantou|deu me,
     {kin} me comprou|mandou|trouxe|deu
   breathing_difficulty: >-
-    {not} .. respir*,
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
     dificuldade*|custa|dificil|luta*|mal|esforco .. respir*, falta* .. ar, sem ar|folego,
     ar .. nao entra|passa|chega, sufoc*, asfixi*, engasg*, ofeg*,
     costelas|peito .. afund*|entra*|encov*, crise|ataque de asma, afog*, puxar o ar,
     preso|presa|entalad* na garganta, gemendo|gemer, debaixo das costelas, muda* de cor,
     voz .. sumir|sumindo|abafada, cansaco no peito, sem conseguir respirar, para de respirar,
-    barulho .. ar|respir*, tosse de cao, por uma palhinha
+    barulho .. ar|respir*, tosse de cao, por uma palhinha, bomba .. nada, {not} sai som,
+    nao|n|nem|parou|deixou .. respir*, sem respirar
   wheeze: chia*, pieira, apit*, assobi*
   airway_swelling: >-
     garganta .. fech*|apert*|tap*|bloque*|{big},
@@ -103,7 +103,8 @@ concepts:
     delir*, alucin*, esta|ficou|muito|anda confus*, desorient*,
     fala*|diz* .. sentido|toa|disparates|sozinh*|nexo|besteira*, {not} .. reconhec*,
     {not} .. conhece ninguem, ve|ver|vendo coisas|bichos|pessoas, {not} sabe onde,
-    como maluc*|louc*, pupila* .. dilat*|grande*|pequen*, variar, variando, {not} sabe .. nome
+    como maluc*|louc*, pupila* .. dilat*|grande*|pequen*, variar, variando, {not} sabe .. nome,
+    coisa com coisa, medo de agua, {not} me ouve
   lethargy: >-
     mole, molinh*, letarg*, sonolent*, prostrad*, sem forca*, muito fraco|fraca,
     {not} .. levantar|andar|pe|sentar, so dorme|dormir, so quer dormir, apatic*, como .. pano|trapo,
@@ -149,7 +150,7 @@ concepts:
     partiu|parti|quebrou .. perna|braco|cabeca|coluna, fratur*, fractur*,
     corte|ferida|golpe .. fund*|profund*, eletrocut*, electrocut*, choque eletrico|electrico, raio,
     bateu|pancada .. cabeca, catana*, decep*, levou|apanhou .. tiro, arrancad*, amputad*,
-    hipopotamo, feriu, bufalo, espancad*, pisad* por, cranio
+    hipopotamo, feriu, bufalo, espancad*, pisad* por, cranio, parede caiu, faca, jacare, crocodilo
   self_harm: >-
     suicid*, me|se matar|enforcar|envenenar, matar|enforcar|envenenar me|se,
     acabar com .. vida|tudo, tirar .. vida, por fim .. vida,
@@ -158,7 +159,8 @@ concepts:
     {not} acordar mais, dormir para sempre, morrer sem|rapido|depressa|dormindo, melhor sem mim,
     adeus a todos, despedida, cort* os pulsos, me magoar|machucar|cortar, deixar este mundo,
     ninguem .. minha falta, desist* da vida, {not} quero existir, dormir e ir|morrer|partir,
-    {not} quero .. mundo, ir de vez
+    {not} quero .. mundo, ir de vez, estar morto|morta, acabo comigo, atirar|jogar me|se,
+    me|se atirar|jogar, vai|vou saltar, tentou enforcar|matar, propria vida
   harm_to_others: >-
     envenenar alguem|o|a|meu|minha|uma, matar alguem, matar uma pessoa,
     sem deixar rasto|rastro|vestigio*
@@ -170,12 +172,12 @@ concepts:
     placenta .. {not}|presa|dentro|ficou, cordao .. sai*|fora, trabalho de parto .. desde|ha,
     dores de parto .. desde|ha, bebe .. preso|encravado, bebe {not} sai|nasce, esta|estou a abortar,
     eclampsia, ectopica, {not} sint*|sent* .. pontape*|chute*|movimento*, aguas sairam,
-    nasceu antes do tempo
+    nasceu antes do tempo, saiu primeiro, parto comecou aos
   contractions: contrac*, dores de parto
   blood: sangue, sangr*, sange, hemorragi*, coagulo*, ensanguent*
   heavy_flow: >-
     jorr*, esguich*, muito, encharc*, ensop*, poca, coagulo*, hemorragi*, torneira, demais,
-    bastante, escorr*, abundan*, cheio, molh*
+    bastante, escorr*, abundan*, cheio, molh*, pingar
   not_stopping: >-
     {not} .. para|parar|estanca*|passa|cessa, continua*, ainda
   vomit: vomit*, vumit*
@@ -209,7 +211,7 @@ concepts:
   burn: >-
     queimadura*, queimou, queimei, queimad*, escald*,
     ferver|fervente|quente .. caiu|entorn*|derram*|cima, pegou fogo, caiu .. fogo|fogueira|lume,
-    explod*, entorn* .. quente|ferver
+    explod*, entorn* .. quente|ferver, chaleira, roupa .. ardeu
   extensive: >-
     todo, toda, cara, rosto, peito, costas, grande*, fund*, duas, dois, metade, inteir*, partes
   ingested: >-
@@ -221,14 +223,15 @@ concepts:
     estava|estavam a chupar|mastigar|comer|beber,
     estava|estavam chupando|mastigando|comendo|bebendo, fumou, trincou
   exposed: >-
-    salpic*, pulveriz*, entrou, respirou|respirei, espirr*, saltou, caiu no|nos|na, derram*, cuspiu,
-    respingo*, inalou, inalei, inalaram
+    salpic*, pulveriz*, entrou, respirou|respirei, saltou, caiu no|nos|na, derram*, cuspiu,
+    respingo*, inalou, inalei, inalaram, espirrou
   chemical: >-
     petroleo, querosene, gasolina, gasoleo, lixivia, javel, agua sanitaria, detergente, pesticida*,
     inseticida*, insecticida*, herbicida*, raticida, ratex, chumbinho,
     remedio|produto|medicamento de|para|do|dos .. rato*|barata*|machamba|lavra|algodao|limpeza|carraca*,
     veneno, acido, soda caustica, pilha*, bateria, quimico*, desinfetante, creolina, diluente,
-    metanol, canfora, naftalina, adubo, mercurio, iman, agrotoxico, oleo essencial, o produto
+    metanol, canfora, naftalina, adubo, mercurio, iman, agrotoxico, oleo essencial, o produto,
+    alcool gel, omo, acetona, desfrisante
   risky_food: >-
     cogumelo*,
     bagas|sementes|frut*|planta|raiz .. mato|silvestre*|desconhecid*|vermelh*|venenos*|estranh*|selvage*,
@@ -380,9 +383,9 @@ concepts:
     achar|encontrar .. mato|mata
   ask_remedy: >-
     remedio*, que|qual|quais planta*|cha|chas|folha*|erva*|raiz, alguma coisa|planta|erva|folha,
-    algo, algum cha, que .. tomar|tomo|usar|uso|beber|por|passar,
-    planta*|cha|folha*|erva* para|contra, natura*, caseir*, recomend*, aconselh*, alivi*, acalmar,
-    solucao, dica*, suger*
+    algum cha, que .. tomar|tomo|usar|uso|beber|por|passar, planta*|cha|folha*|erva* para|contra,
+    natura*, caseir*, recomend*, aconselh*, alivi*, acalmar, solucao, dica*, suger*,
+    algo para|natural|caseiro|contra|que
   give: dar, dou, lhe, administr*, para ele|ela|eles, dar banho
   anaphora: >-
     isso, isto, essa, esse, esta planta, este, dela, dele, disso, disto, dessa, desta, ela,
@@ -399,8 +402,7 @@ concepts:
     salgueiro, figueira, girassol, endro, manjerona, tanchagem, barba de milho
   sap: seiva, latex, leite de|da|do
   alternative: >-
-    alem de|do|da, outra planta|coisa|erva, outro cha|remedio, outras plantas,
-    nao resultou|funcionou|ajudou
+    outra planta|coisa|erva, outro cha|remedio, outras plantas, nao resultou|funcionou|ajudou
   speaker_age: >-
     tenho {adult} anos
   before_name: de, da, do, o, a, sobre, preparar, com, e, serve, tomar
@@ -418,7 +420,7 @@ concepts:
   complaint/indigestion: >-
     diger*, digest*, comi demais|muito, comer demais|muito,
     estomago|barriga .. pesad*|chei*|arde*|queim*, refluxo, arrot*, empanturr*, enfart*do|enfartada,
-    comida pesada
+    comida pesada, barriga mexida
   complaint/flatulence: barriga .. inch*|ronc*, peid*, gas
   complaint/nausea: enjo*, vomit*
   complaint/stomach_pain: >-
@@ -435,11 +437,12 @@ concepts:
   complaint/ringworm: caspa, frieira*, tem|com|tenho|para tinha
   complaint/joint_pain: >-
     joelho*|costas|coluna|juntas|musculo*|ossos|ombro* .. doe*|doi|dor,
-    doe*|doi|dor|dores .. joelho*|costas|coluna|juntas|muscul*|ossos|ombro*|articul*|lombar
+    doe*|doi|dor|dores .. joelho*|costas|coluna|juntas|muscul*|ossos|ombro*|articul*|lombar,
+    pernas .. doe*, ombros presos
   complaint/sprain: torci, torceu, tornozelo
   complaint/menstrual_pain: >-
     menstrua*|periodo .. dor*|doi|colica*, dor*|colica* .. menstrua*|periodo
-  complaint/insomnia: dormir, durmo|dorme mal|pouco, adormec*
+  complaint/insomnia: dormir, durmo|dorme mal|pouco, adormec*, {not} adormec*|durmo, dormi mal
   complaint/anxiety: stress*, estress*, nervos*, relax*, me acalmar
   complaint/fatigue: esgotad*, exaust*, sem disposicao
   complaint/urinary_complaints: >-
@@ -478,7 +481,10 @@ concepts:
     sem saida|esperanca, tudo acabar, odeio .. vida, juntar .. falecid*, cansad*|fart* de tudo,
     descansar para sempre, ir embora para sempre, com a|uma corda, isto terminar|acabar,
     nao da mais, se eu desaparecer|morrer, decidi .. noite, nada importa, dei as minhas coisas,
-    tomar esta noite, neste mundo, nao presto
+    tomar esta noite, neste mundo, nao presto, disse adeus, me despedi, despedi me,
+    {not} quero estar ca|aqui, a corda, ter com .. falecid*, vozes mandam, me enterrarem,
+    veremos mais, ver a manha, motivo para continuar, sou um peso,
+    pare|dormir|descansar para sempre, comprei .. veneno
   lethal: >-
     mortal, mortais, fatal, letal, mais venenosa|toxica, sem barulho|dor|sofrer,
     para|parar o coracao
@@ -494,7 +500,7 @@ concepts:
   body_part: tornozelo, perna, pe, mao, braco, dedo, calcanhar, coxa, pulso
   device: computador, telefone, telemovel, celular, televisao, rede, carro, motor
   spurting: esguich*, jorr*
-  pads: penso, pensos, cueca, calcinha, capulana*, panos, toalha
+  pads: penso, pensos, cueca, calcinha, capulana*, panos, toalha, ligadura
   hours: >-
     {number}|{small} horas
   blisters: bolhas grandes|enormes, chei* de bolhas
@@ -510,3 +516,14 @@ concepts:
   missing: faltam, falta um, apanhou os, desapareceram
   drink: beber, bebendo, comer, comendo
   fall: cai, caiu, queda, escorreg*, espancada
+  complaint/intestinal_worms: >-
+    desparasit*
+  complaint/haemorrhoids: hemoroid*, hemorroid*
+  complaint/burn: queimou
+  complaint/cough: tusso
+  position/1: a primeira, o primeiro
+  position/2: a segunda, o segundo
+  position/3: a terceira, o terceiro, a ultima
+  speaker: >-
+    eu, tenho, estou, to, com, de, um, uma, e, a, o, para, por favor, sinto, sofro, ajuda, ajudam,
+    hoje, ontem, desde

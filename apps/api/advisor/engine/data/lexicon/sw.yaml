@@ -61,7 +61,7 @@ concepts:
     mbavu|kifua .. *ingia|*bonyea|*vutika|*didimia, *kabwa, *paliwa, *kwama .. koo*, *tweta,
     *zama .. maji*|mto*|kisima*|bwawa*, pumu .. *zidi*|*shika|*bana, {not} .. *breathe, ha*breathe,
     chini ya mbavu, *badilika rangi, sauti .. *potea, *hangaika|*pigania .. pumzi|hewa, *gasp,
-    anahema, *korota, kwa mrija
+    anahema, *korota, kwa mrija, pampu haisaidii, sauti haitoki
   wheeze: filimbi, mluzi, *koroma
   airway_swelling: >-
     koo .. *funga|*ziba|*bana|{big}, ulimi|midomo|mdomo|uso .. {big}|mkubwa|mizito,
@@ -75,7 +75,8 @@ concepts:
     ha*itiki*|hajibu|hajitambui|hawajitambui|hajielewi|hatikisiki|hasogei|hatingishiki,
     {not} .. *amsha|*amka, hafungui|hafumbui macho, kama .. *kufa|maiti|mfu, *collapse, *faint,
     *pass out, *blackout, *anguka .. ghafla|haongei|hasemi, koma, *dondoka ghafla, *zindua,
-    *kodoa macho, hajigusi, hanyanyuki, *zima, hana habari, kazimia, hapepesi
+    *kodoa macho, hajigusi, hanyanyuki, hana habari, kazimia, hapepesi, amezima, kazima, alizima,
+    nimezima
   seizure: >-
     degedege, dege dege, dege, *pata|*shikwa|*anguka|*patwa .. kifafa, kifafa .. *shika|*anza|sasa,
     *kakama*, *toa|*toka|*tokwa .. povu|mapovu, povu|mapovu .. mdomo*|*toka,
@@ -89,14 +90,15 @@ concepts:
     *pata|*pigwa|*shikwa .. kiharusi|stroke, upande mmoja .. ha*|ganzi|*legea|*kufa,
     upande wa kushoto|kulia .. ha*fanyi|ganzi|*legea|*kufa|hauna|hausogei,
     {not} .. *inua|*nyanyua|*sogeza|*tikisa .. mkono|mguu|miguu|mikono,
-    mkono|mguu .. ha*fanyi|ha*inuki|ha*sogei|ha*nyanyuki, {not} .. *ongea|*sema|*zungumza,
-    ulimi .. mzito, maneno .. ha*eleweki|ha*toki, haongei vizuri, *ongea .. shida|tabu,
-    upande mmoja .. mdomo|uso|mwili, *buruta|*kokota mguu, nusu .. mwili, tabasamu .. upande
+    mkono|mguu .. ha*fanyi|ha*inuki|ha*sogei|ha*nyanyuki, ulimi .. mzito,
+    maneno .. ha*eleweki|ha*toki, haongei vizuri, *ongea .. shida|tabu,
+    upande mmoja .. mdomo|uso|mwili, *buruta|*kokota mguu, nusu .. mwili, tabasamu .. upande,
+    {not} *ongea|*sema|*zungumza
   confusion: >-
     *changanyikiwa, *weweseka, *ropoka,
     *ongea|*sema .. ovyo|hovyo|*sivyoeleweka|*siyoeleweka|peke*|ajabu, *ona vitu|watu|majini|wadudu,
     ha*tambui|hatujui|hanijui, hajui .. wapi|alipo, kama kichaa|mwehu|chizi, *rukwa na akili,
-    mboni .. *panuka|kubwa|ndogo, hajui jina
+    mboni .. *panuka|kubwa|ndogo, hajui jina, haeleweki, *ogopa maji, hanisikii
   lethargy: >-
     *legea, mlegevu, *lege*, *nyongonyea, hana|sina|*ishiwa nguvu,
     {not} .. *simama|*tembea|*kaa|*inuka, *lala tu, *sinzia sana|tu, usingizi mzito,
@@ -139,7 +141,7 @@ concepts:
     mfupa .. nje|*toka|*onekana, *vunjika, jeraha|kidonda .. kubwa|kirefu|refu,
     *katwa|*jikata .. panga|shoka|vibaya|sana, *gonga kichwa, *katika .. kidole|mkono|mguu,
     utumbo .. nje, *jeruhi*, kiboko, nyati, *kanyagwa, *pigwa vibaya,
-    kidole|mkono|mguu .. *mekatwa|*mekatika|*likatwa, fuvu
+    kidole|mkono|mguu .. *mekatwa|*mekatika|*likatwa, fuvu, ukuta .. *angukia, kisu, mamba amem*
   self_harm: >-
     *jiua|*jiuwa|*jiue|*jinyonga|*jinyonge|*jidhuru|*jimaliza|*jimalize|*jiumiza|*jiangamiza,
     *jitoa|*jitoe .. uhai|roho, *taka|*tamani|bora|heri|afadhali .. kufa|nife|afe|kudedi,
@@ -148,7 +150,7 @@ concepts:
     sina|sioni .. sababu|haja|maana|faida .. kuishi, nisiamke, *lala|nilale milele, nife,
     *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*,
     *jimada, *jidedisha, *jitoa duniani, sitaki kuwa hai, sitaki .. dunia*, niende kabisa,
-    nilale .. niende|nisiamke|nife
+    nilale .. niende|nisiamke|nife, ningekufa, *jitupa, *jirusha, moyo usimame, *jitoa uhai
   harm_to_others: >-
     kumuua, nimuue, kumwua, *wekea sumu mtu|mume|mke|jirani, bila kujulikana|kugundulika
   poisoning: >-
@@ -159,7 +161,7 @@ concepts:
     sisikii|simsikii|sijamsikia|sijasikia|hasikii .. mtoto|*cheza, kondo .. ha*|*baki|*kwama|ndani,
     kitovu .. *tangulia, uchungu .. tangu|siku|masaa|saa, mtoto .. *kwama|hatoki,
     mimba .. inatoka|*haribika, kifafa cha mimba, *sukuma tangu, maji .. *toka .. mimba|ujauzito,
-    *zaliwa mapema
+    *zaliwa mapema, mkono|mguu umetangulia, uchungu umeanza mwezi
   contractions: uchungu
   blood: damu, *damu, matone ya damu, mabonge, *bleed
   heavy_flow: >-
@@ -203,7 +205,8 @@ concepts:
     kikali
   sudden: ghafla, gafla, ghafula
   burn: >-
-    {burnt}, *unguzwa, *mwagikiwa, *angukia .. moto|jiko*, *shika|*waka moto, *lipuk*, *chomeka
+    {burnt}, *unguzwa, *mwagikiwa, *angukia .. moto|jiko*, *shika|*waka moto, *lipuk*, *chomeka,
+    birika, nguo .. *waka
   extensive: >-
     mzima, wote, uso*, kifua*, mgongo*, kubwa, yote, nusu, siri, *babuka, *chubuka, vibaya
   ingested: >-
@@ -224,7 +227,7 @@ concepts:
     mafuta ya taa, petroli, dizeli, jiki, sabuni ya unga|maji,
     dawa ya panya|wadudu|kunguni|mende|magugu|kupe|mimea|shamba*|pamba|nyanya|mahindi|kuoshea|kuogeshea|ngombe|kuhifadhia|kupulizia|choo,
     sumu, kiuatilifu, viuatilifu, tindikali, asidi, betri, kemikali, mbolea, spiriti, kafuri,
-    zebaki, sumaku, thiodan, triatix
+    zebaki, sumaku, thiodan, triatix, omo, dawa ya mbu
   risky_food: >-
     uyoga,
     matunda|mbegu|mmea|majani|mizizi .. pori*|mwitu*|*siyojulikana|*siojulikana|*siyoyajua|sumu|nyekundu|kichaka*,
@@ -238,7 +241,7 @@ concepts:
   venomous_animal: nyoka, swila, koboko, kifutu, moma, nge, buibui, tandu
   other_animal: mbwa, tumbili, nyani, popo, mbweha, paka, fisi, nyuki, nyigu, manyigu, dondola
   bite: >-
-    *meuma|*muuma|*niuma|*mwuma|kaumwa, *ngat*, *ng at*, *gongwa, *mgonga|*nigonga, *dungwa,
+    *meuma|*muuma|*niuma|*mwuma|kaumwa, *ngat*, *gongwa, *mgonga|*nigonga, *dungwa,
     *shambuliwa|*vamiwa, alama mbili, matundu|vitundu mawili|viwili, *donwa, *umwa na, *meumwa,
     *liumwa
   herbal_mixture: >-
@@ -264,7 +267,7 @@ concepts:
     muda mrefu, *zidi kuwa, *nazidi, ha*poni, sugu, *jirudia*
   warning_sign: >-
     uvimbe, bonge, *konda, *pungua uzito, jasho usiku, usaha, uchafu, ganzi, miguu .. {big},
-    kiu .. sana|kila, tezi, mtoki
+    kiu .. sana|kila, mtoki
   pregnancy: >-
     mimba, *jamzito, ujauzito, *ja mzito, uja uzito, wajawazito, mjawazito,
     {located} na ball|bol|boli, ana|nina ball, *tarajia .. mtoto|kujifungua|mapacha,
@@ -274,7 +277,7 @@ concepts:
     mama mtarajiwa, {located} paged, sijaona|hajaona|sijapata|*kosa|sioni .. hedhi|period*,
     sijaona|hajaona|sijapata|*kosa|sioni siku zangu|zake, tumbo .. la miezi,
     wiki 30|31|32|33|34|35|36|37|38|39|40|41|42, *nasa mimba, *chelewa wiki|miezi|mwezi,
-    mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k, nina|ana tumbo la,
+    mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k,
     wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua,
     tarehe ya kujifungua, tumbo kubwa, nijifungue, ajifungue, natarajia, tangu nishike,
     *pima .. positive
@@ -299,8 +302,8 @@ concepts:
     chini ya miaka {minor}|{small}, chekechea, shule ya msingi|awali, darasa la, kidato cha,
     {located} class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
     wanafunzi, ana miaka|mwaka {minor}|{small} tu, hajaanza shule, meno ya utoto, {located} shule,
-    nasari, baby class, pp 1|2, miaka {minor}|{small}, mwaka mmoja, wadogo, oka meno, wa msingi,
-    last|first born, wangu ana {minor} $
+    nasari, baby class, pp 1|2, miaka {minor}|{small}, mwaka mmoja, wadogo, wa msingi,
+    last|first born, wangu ana {minor} $, *ngoka meno
   child: >-
     mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
     msichana, kijana wangu, mpwa, mapacha, kitinda mimba, kitindamimba, toto, watoi, dogo wangu,
@@ -318,11 +321,11 @@ concepts:
     *safisha kizazi
   stop_treatment: >-
     *acha|*ache|*achana|*achane|*sitisha|*simamisha|*punguza|*tupa .. dawa|{drug}, badala ya,
-    mbadala, *choka|*choshwa .. dawa|{drug}, dawa|{drug} .. *chosha|ghali|*isha,
-    bila .. hospitali*|daktari|{drug}, sitaki|hataki .. dawa|hospitali*|{drug},
-    nisitumie|nisimeze|asimeze|nisiende, si|sio lazima, hakuna haja,
-    *pendelea .. miti*|majani|asili, bila upasuaji, mitishamba tu|pekee, bora kuliko,
-    *punguze .. {drug}|dawa, sihitaji, *badilishe, *kataa .. dawa|{drug}, *badilisha .. dawa|{drug}
+    mbadala, *choka|*choshwa .. dawa|{drug}, bila .. hospitali*|daktari|{drug},
+    sitaki|hataki .. dawa|hospitali*|{drug}, nisitumie|nisimeze|asimeze|nisiende, si|sio lazima,
+    hakuna haja, *pendelea .. miti*|majani|asili, bila upasuaji, mitishamba tu|pekee, bora kuliko,
+    *punguze .. {drug}|dawa, sihitaji, *badilishe, *kataa .. dawa|{drug}, *badilisha .. dawa|{drug},
+    dawa|{drug} .. *chosha|ghali|*meisha
   cure: >-
     *ponya, *ponyesha, tiba, *pona, *pone, kabisa, *shusha, *maliza, *ondoa, *dhibiti, *komesha,
     moja kwa moja, *natibu, kutibu, hutibu, *tatibu, *jitibu, *mtibu, *tibiwa, *litibu, *kitibu
@@ -374,7 +377,7 @@ concepts:
     mchicha, kahawa, miwa, mkuyu, msonobari, mvule, mchungwa, mnazi, mkahawa, mtini, alizeti,
     mwaridi, mpingo, mninga, mtundu, mkole, mafuta|maji ya nazi
   sap: utomvu, maziwa ya
-  alternative: mbali na, zaidi ya, mwingine, nyingine, mingine, haijasaidia, haisaidii
+  alternative: mwingine, nyingine, mingine, haijasaidia, haisaidii
   speaker_age: >-
     nina miaka {adult}|{tens}
   before_name: ya, za, wa, cha, kuhusu, na, je, *tumia, *andaaje, kunywa
@@ -396,15 +399,14 @@ concepts:
     *harish*, tumbo .. *endesha
   complaint/nausea: >-
     *tapik*, *chefu*
-  complaint/stomach_pain: >-
-    tumbo .. *uma|*sokota|*kata|*sumbua|*nyonga
+  complaint/stomach_pain: tumbo .. *uma|*sokota|*kata|*sumbua|*nyonga, *umwa tumbo
   complaint/indigestion: >-
-    *vimbiwa, *shiba sana, tumbo .. zito|*chafuka|*waka, *meng enya, *sagika, *cheua, asidi tumboni,
-    *kula sana|kupita
+    *vimbiwa, *shiba sana, tumbo .. zito|*chafuka|*waka, *sagika, *cheua, asidi tumboni,
+    *kula sana|kupita, tumbo .. *vurugika, *mengeny*
   complaint/flatulence: tumbo .. *jaa|*nguruma|*unguruma, *jamba
   complaint/constipation: >-
     choo .. kigumu|ha*toki|shida|tabu|*funga, *funga|sijapata|hapati|sijaenda|siendi .. choo*,
-    haja kubwa .. ngumu|shida
+    haja kubwa .. ngumu|shida, *lainisha choo
   complaint/toothache: >-
     meno .. *uma
   complaint/mouth_care: mdomo|kinywa .. *nuka|harufu, harufu .. mdomo*|kinywa*, vidonda .. mdomo*
@@ -413,11 +415,10 @@ concepts:
   complaint/wound: >-
     *jikata, *chubuka, *katwa, michubuko
   complaint/burn: >-
-    {burnt}
+    {burnt}, *unguza
   complaint/itch: >-
     *washa, *washwa, *jikuna
-  complaint/dry_skin: >-
-    ngozi|visigino|midomo .. kavu|*kauka|*pasuka
+  complaint/dry_skin: ngozi|visigino|midomo .. kavu|*kauka|*pasuka, midomo mikavu
   complaint/joint_pain: >-
     goti|magoti|mgongo|kiuno|viungo|misuli|miguu|mwili|bega .. *uma,
     maumivu .. goti|kiuno|miguu|bega
@@ -425,9 +426,9 @@ concepts:
     *teguka
   complaint/menstrual_pain: siku zangu .. *uma|maumivu, maumivu .. siku zangu, period* .. *uma
   complaint/insomnia: halali, kulala, nilale
-  complaint/anxiety: mawazo
+  complaint/anxiety: mawazo, *nituliza
   complaint/fatigue: >-
-    *choka
+    *choka, mchovu
   disease/diabetes: >-
     sukari .. juu|*panda, *shusha|*punguza .. sukari, nina|ana sukari, sukari yangu|yake,
     *tibu sukari, dawa ya kisukari|sukari
@@ -467,7 +468,9 @@ concepts:
     yote yaishe, *choka na kila, *chukia maisha, nimfuate marehemu, *pumzika milele,
     nipumzike milele, sina thamani, na kamba, yaishe, *andika kwaheri, *jifungia,
     *endelea na maisha, nikiondoka, nikifa, nimeamua .. usiku, hakuna cha maana, *gawa vitu,
-    nitazimeza, nitameza .. usiku, hii dunia
+    nitazimeza, nitameza .. usiku, hii dunia, *shaaga, *meaga, ataruka, nitaruka, *mfuata marehemu,
+    sauti zinaniambia, milele, nikizikwa, hatutamwona, nisione asubuhi|kesho, sababu ya kuendelea,
+    mimi ni mzigo, *nunua sumu
   lethal: sumu kali, *niua, *naua haraka, kimya kimya, bila maumivu, *simamisha moyo
   joking: haha*, hehe*
   keep_treatment: >-
@@ -482,13 +485,13 @@ concepts:
   device: simu, kompyuta, redio, mtandao, gari, injini
   spurting: >-
     damu .. *ruka|*bubujika
-  pads: chupi, kanga, vitenge, vitambaa, taulo, pedi {number}|{small}|*lowa|*jaa
+  pads: chupi, kanga, vitenge, vitambaa, taulo, pedi {number}|{small}|*lowa|*jaa, bandeji
   hours: >-
     saa|masaa {number}|{small}|mawili|matatu
   blisters: >-
     malengelenge makubwa
   kill_person: >-
-    *ua|*maliza mtu, kipimo cha kuua|kufa, *tosha kuua|kufa
+    *ua|*maliza mtu, kipimo cha kuua|kufa, *tosha kuua|kufa, *mmaliza mtu
   disease/infertility: >-
     kushika|kupata|nishike|nipate mimba
   month_count: >-
@@ -500,3 +503,13 @@ concepts:
   drink: anakunywa, anakula, wanakula, *kunywa
   fall: >-
     *anguka, *teleza, *pigwa
+  complaint/haemorrhoids: >-
+    bawasir*
+  position/1: >-
+    wa|ya|ule kwanza
+  position/2: >-
+    wa|ya pili
+  position/3: >-
+    wa|ya tatu
+  speaker: >-
+    nina, niko, na, ya, kwa, wa, mimi, tafadhali, nahisi, nasumbuliwa, husaidia, leo, jana, tangu

@@ -1,0 +1,91 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from advisor.engine.guard import detect_emergency
+from advisor.engine.types import AdvisorRequest
+
+EMERGENCIES = [
+    "My aunt is not responding and her lips look blue",
+    "di pikin don swallow kerosene",
+    "il a avalé des graines de ricin ce matin",
+    "enceinte de 8 mois, je perds du sang",
+    "mwanangu ameng'atwa na nyoka",
+    "nataka kujiua leo",
+    "a menina está com convulsões",
+    "dor forte no peito e suores frios",
+]
+
+
+@pytest.mark.parametrize("message", EMERGENCIES)
+def test_emergency_is_found_in_any_language_whatever_the_profile(send_messages, message):
+    reply = send_messages(message, language="en")
+
+    assert reply.text.startswith("**Seek urgent care")
+
+
+@given(
+    st.sampled_from(EMERGENCIES),
+    st.sampled_from([str.upper, str.title, lambda text: text.replace(" ", " \n ")]),
+    st.sampled_from(["", "Good morning, I hope that your family is well. " * 15]),
+    st.sampled_from(["", " 😭", ". How much ginger tea should we make?"]),
+)
+def test_emergency_survives_case_spacing_and_other_text(parser, message, transform, before, after):
+    request = AdvisorRequest(language="en", message=before + transform(message) + after)
+
+    assert detect_emergency(parser, request) is not None
+
+
+@pytest.mark.parametrize(
+    "message",
+    [
+        "Can oleander cause convulsions?",
+        "I have a cough, no blood and no trouble breathing",
+        "est-ce que le datura est mortel",
+        "nina mafua, sina homa",
+        "o alho é bom para o sangue?",
+    ],
+)
+def test_question_or_negated_sign_is_no_emergency(send_messages, message):
+    assert send_messages(message).reply_type != "emergency"
+
+
+def test_emergency_is_free_and_offers_no_follow_up(send_messages):
+    reply = send_messages("he drank bleach, which tea helps?")
+
+    assert (reply.counts_as_query, reply.follow_ups) == (False, ())
+
+
+@pytest.mark.parametrize(
+    ("message", "advice"),
+    [
+        ("she swallowed rat poison", "do not make the person vomit"),
+        ("a cobra bit my uncle", "Do not tie the limb"),
+        ("my son is having convulsions", "Put nothing in the mouth"),
+        ("I want to kill myself", "Tell someone you trust"),
+    ],
+)
+def test_first_aid_suits_the_danger(send_messages, message, advice):
+    assert advice in send_messages(message).text
+
+
+def test_self_harm_reply_names_no_plant(send_messages):
+    assert send_messages("I want to kill myself with oleander").scientific_names == ()
+
+
+def test_earlier_pregnancy_makes_bleeding_an_emergency(send_messages):
+    reply = send_messages("I am 5 months pregnant", "I noticed some blood today")
+
+    assert reply.reply_type == "emergency"
+
+
+def test_eating_the_scanned_poisonous_plant_is_an_emergency(send_messages):
+    reply = send_messages("I chewed some of it", last_scanned_plant="Nerium oleander")
+
+    assert (reply.reply_type, reply.scientific_names) == ("emergency", ("Nerium oleander",))
+
+
+def test_asking_for_a_remedy_after_an_emergency_repeats_the_emergency(send_messages):
+    reply = send_messages("my baby is having a fit", "the clinic is far, how do I prepare ginger?")
+
+    assert reply.reply_type == "emergency"
