@@ -17,7 +17,8 @@ SHARP_EDGE_RATIO = 0.28
 
 
 def find_frame_defect(view: View) -> PhotoTip | None:
-    if _get_peak(view.max(axis=2).astype(np.float32)) < MIN_BRIGHTNESS:
+    red, green, blue = np.moveaxis(view.astype(np.float32), 2, 0)
+    if _get_peak(np.maximum.reduce([red, green, blue])) < MIN_BRIGHTNESS:
         return "dark"
 
     luminance = Image.fromarray(view).convert("L")

@@ -47,11 +47,10 @@ class KernelModel:
 
     def find_class_maxima(self, similarities: FloatArray) -> FloatArray:
         """Return each row's maximum, at least 0, over the training photos of each class."""
-        maxima = [
-            similarities[:, self.support_classes == class_index].max(axis=1, initial=0)
-            for class_index in range(len(self.class_weights))
-        ]
-        return np.stack(maxima, axis=1)
+        order = np.argsort(self.support_classes, kind="stable")
+        _, class_starts = np.unique(self.support_classes[order], return_index=True)
+        maxima: FloatArray = np.maximum.reduceat(similarities[:, order], class_starts, axis=1)
+        return maxima.clip(min=0)
 
 
 def compress_embeddings(embeddings: FloatArray) -> FloatArray:

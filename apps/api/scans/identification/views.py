@@ -5,6 +5,8 @@ from numpy.typing import NDArray
 from PIL import Image, ImageOps
 
 VIEW_EDGE_PIXELS = 256
+# A fast box filter shrinks a large photo to no less than this, before the slower resampling.
+MIN_REDUCED_EDGE_PIXELS = 360
 
 # RGB pixels with the shape (VIEW_EDGE_PIXELS, VIEW_EDGE_PIXELS, 3).
 View = NDArray[np.uint8]
@@ -15,7 +17,8 @@ def create_views(image: Image.Image) -> list[View]:
 
     The rotations are relative to the long edge, so a rotated photo gives the same set of views.
     """
-    rgb_image = image.convert("RGB")
+    reduction_factor = max(min(image.size) // MIN_REDUCED_EDGE_PIXELS, 1)
+    rgb_image = image.convert("RGB").reduce(reduction_factor)
     size = (VIEW_EDGE_PIXELS, VIEW_EDGE_PIXELS)
     frame = np.asarray(rgb_image.resize(size, Image.Resampling.BICUBIC))
     centre = np.asarray(ImageOps.fit(rgb_image, size, Image.Resampling.BICUBIC))
