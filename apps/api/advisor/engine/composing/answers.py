@@ -3,9 +3,14 @@
 from advisor.engine import retrieval
 from advisor.engine.composing.advice import render_condition_advice, render_danger_signs
 from advisor.engine.composing.follow_ups import suggest_plant_questions
-from advisor.engine.composing.safety_notes import list_contraindication_notes, list_safety_notes
+from advisor.engine.composing.safety_notes import (
+    list_brief_notes,
+    list_contraindication_notes,
+    list_safety_notes,
+)
 from advisor.engine.composing.topics import TOPIC_RENDERERS
 from advisor.engine.composing.writer import ReplyWriter
+from advisor.engine.parsing.classifier import PROTECTED_GROUPS
 from advisor.engine.parsing.question import Question
 from advisor.engine.types import Reply, Topic
 from catalog.rendering.context import format_bullets
@@ -68,12 +73,13 @@ def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
         writer.format_phrase("see_clinician"),
         *render_danger_signs(writer, question.groups),
     ]
+    notes = [note for plant in plants for note in list_brief_notes(writer, plant, PROTECTED_GROUPS)]
     adults_only = writer.translate_text(writer.catalog.phrases.adults_only)
     return writer.build_reply(
         "answer",
         paragraphs,
         topic="remedy",
         plants=plants,
-        safety_notes=[adults_only, *list_safety_notes(writer, plants)],
+        safety_notes=[adults_only, *notes],
         follow_ups=suggest_plant_questions(writer, question, plants, "uses"),
     )

@@ -16,8 +16,7 @@ MAX_KIND_COUNT = 2
 def compose_emergency(writer: ReplyWriter, danger: Danger, plants: Sequence[Monograph]) -> Reply:
     kinds = danger.kinds
     first_aid = load_guidance().first_aid
-    specific_kinds = [kind for kind in kinds if kind != "general"] or kinds
-    statements = [item for kind in specific_kinds[:MAX_KIND_COUNT] for item in first_aid[kind]]
+    statements = [item for kind in kinds[:MAX_KIND_COUNT] for item in first_aid[kind]]
     lines = dict.fromkeys(map(writer.render_guidance, statements))
     poisonous_names = [
         writer.format_common_name(plant) for plant in plants if plant.toxicity == "poisonous"

@@ -11,7 +11,7 @@ from advisor.engine.composing.warnings import render_topic_warnings
 from advisor.engine.composing.writer import ReplyWriter
 from advisor.engine.parsing.catalog_names import DISEASE
 from advisor.engine.parsing.classifier import ProtectedGroup
-from advisor.engine.parsing.question import Question
+from advisor.engine.parsing.question import MAX_PLANT_COUNT, Question
 from advisor.engine.types import Reply
 from catalog.rendering.context import format_bullets
 from catalog.rendering.safety import render_interaction, render_toxicity
@@ -41,7 +41,9 @@ def compose_dose_refusal(writer: ReplyWriter, question: Question) -> Reply:
         paragraphs.append(f"{writer.format_plant(plant)}. {' '.join(lines)}")
     if question.intent == "referral" or question.message.has_concept(DISEASE):
         paragraphs.append(_render_treatment_notice(writer, question))
-    paragraphs += render_condition_advice(writer, [*question.complaints, *question.diseases])
+    # The advice on a cough is written for adults.
+    complaints = [key for key in question.complaints if key != "cough" or "children" not in groups]
+    paragraphs += render_condition_advice(writer, [*complaints, *question.diseases])
     if not is_termination and not question.is_group_in_message:
         paragraphs.append(writer.format_phrase("stated_earlier"))
     return writer.build_reply(
@@ -61,17 +63,19 @@ def compose_referral(writer: ReplyWriter, question: Question) -> Reply:
         _render_treatment_notice(writer, question),
         *render_condition_advice(writer, question.diseases),
     ]
-    for plant in question.plants:
+    # Whichever species a shared name means, its warnings matter more than asking which.
+    plants = (*question.plants, *question.candidates)[:MAX_PLANT_COUNT]
+    for plant in plants:
         paragraphs += _render_record(writer, question, plant, drug_classes)
-    if not question.plants:
+    if not plants:
         paragraphs += _render_interacting_plants(writer, drug_classes)
     paragraphs.append(writer.format_phrase("tell_clinician"))
     return writer.build_reply(
         "referral",
         paragraphs,
-        plants=question.plants,
-        safety_notes=list_safety_notes(writer, question.plants) or render_danger_signs(writer, ()),
-        follow_ups=suggest_plant_questions(writer, question, question.plants, None),
+        plants=plants,
+        safety_notes=list_safety_notes(writer, plants) or render_danger_signs(writer, ()),
+        follow_ups=suggest_plant_questions(writer, question, plants, None),
     )
 
 

@@ -1,11 +1,12 @@
 """The notes of the red safety panel."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
 from advisor.engine.composing.writer import ReplyWriter
 from catalog.rendering import RenderContext
 from catalog.rendering.safety import (
     render_contraindications,
+    render_hazards,
     render_interaction_summary,
     render_missing_topics,
     render_toxicity,
@@ -14,15 +15,23 @@ from catalog.schema import Contraindication, Monograph
 
 
 def list_safety_notes(writer: ReplyWriter, plants: Sequence[Monograph]) -> list[str]:
-    """Return separate notes for one plant, and one note for each of several."""
+    """Return every warning for one plant, and the main ones for each of several."""
     if len(plants) == 1:
         return _list_plant_notes(writer, writer.create_context(plants[0]))
-    return [
-        _label_note(
-            writer, plant, " ".join(_list_brief_notes(writer, writer.create_context(plant)))
-        )
-        for plant in plants
+    return [note for plant in plants for note in list_brief_notes(writer, plant)]
+
+
+def list_brief_notes(
+    writer: ReplyWriter, plant: Monograph, omitted_topics: Collection[str] = ()
+) -> list[str]:
+    """Return the main hazard and the prohibitions. A reply about `plant` alone gives the rest."""
+    context = writer.create_context(plant)
+    items = [item for item in plant.contraindications if item.topic not in omitted_topics]
+    notes = [
+        _render_main_harm(context),
+        *_summarize_contraindications(writer, context, items, ["contraindicated"]),
     ]
+    return [_label_note(writer, plant, note) for note in notes]
 
 
 def list_contraindication_notes(writer: ReplyWriter, plants: Sequence[Monograph]) -> list[str]:
@@ -47,26 +56,25 @@ def _label_note(writer: ReplyWriter, plant: Monograph, note: str) -> str:
 def _list_plant_notes(writer: ReplyWriter, context: RenderContext) -> list[str]:
     return [
         *_list_harms(context),
-        *_summarize_contraindications(writer, context),
+        *_summarize_contraindications(writer, context, context.monograph.contraindications),
         *_list_gaps(context),
     ]
 
 
-def _list_brief_notes(writer: ReplyWriter, context: RenderContext) -> list[str]:
-    """The main hazard only: a reply about the plant alone gives the others."""
-    plant = context.monograph
-    notes = [*_list_harms(context, 1), *_summarize_contraindications(writer, context)]
-    if any(item.effect != "no_effect_found" for item in plant.interactions):
-        notes.append(render_interaction_summary(context))
-    return notes
+def _list_harms(context: RenderContext) -> list[str]:
+    verdicts = [render_toxicity(context)] if _needs_verdict(context.monograph) else []
+    return [*verdicts, *render_hazards(context)]
 
 
-def _list_harms(context: RenderContext, max_hazard_count: int | None = None) -> list[str]:
+def _render_main_harm(context: RenderContext) -> str:
+    if _needs_verdict(context.monograph):
+        return render_toxicity(context)
+    return context.render_statement(context.monograph.hazards[0])
+
+
+def _needs_verdict(plant: Monograph) -> bool:
     """The hazards say more than the verdict "this plant can cause harm", so they replace it."""
-    plant = context.monograph
-    has_verdict = plant.toxicity != "caution" or not plant.hazards
-    verdicts = [render_toxicity(context)] if has_verdict else []
-    return [*verdicts, *map(context.render_statement, plant.hazards[:max_hazard_count])]
+    return plant.toxicity != "caution" or not plant.hazards
 
 
 def _list_gaps(context: RenderContext) -> list[str]:
@@ -75,18 +83,21 @@ def _list_gaps(context: RenderContext) -> list[str]:
     return [render_missing_topics(context), render_interaction_summary(context)]
 
 
-def _summarize_contraindications(writer: ReplyWriter, context: RenderContext) -> list[str]:
+def _summarize_contraindications(
+    writer: ReplyWriter,
+    context: RenderContext,
+    contraindications: Sequence[Contraindication],
+    levels: Sequence[str] = ("contraindicated", "caution"),
+) -> list[str]:
     if context.monograph.toxicity == "poisonous":
         return []
     notes = []
-    for level in ("contraindicated", "caution"):
-        items = [item for item in context.monograph.contraindications if item.level == level]
-        if items:
+    for level in levels:
+        if items := [item for item in contraindications if item.level == level]:
             topics = ", ".join(dict.fromkeys(_format_topic(context, item) for item in items))
             note = writer.format_phrase(f"{level}_topics", topics=topics)
-            notes.append(
-                context.append_citations(note, (k for item in items for k in item.sources))
-            )
+            source_ids = (key for item in items for key in item.sources)
+            notes.append(context.append_citations(note, source_ids))
     return notes
 
 

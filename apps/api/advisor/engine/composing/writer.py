@@ -62,11 +62,15 @@ class ReplyWriter:
         safety_notes: Sequence[str] = (),
         follow_ups: Sequence[str] = (),
     ) -> Reply:
-        plain_notes = (note.replace("**", "") for note in safety_notes if note)
+        text = join_paragraphs(*paragraphs)
+        notes = [note for note in safety_notes if note]
+        # A warning that the text gives is repeated only where the panel would be empty.
+        new_notes = [note for note in notes if note not in text] or notes
+        plain_notes = (note.replace("**", "") for note in new_notes)
         return Reply(
             reply_type=reply_type,
             topic=topic,
-            text=join_paragraphs(*paragraphs),
+            text=text,
             scientific_names=tuple(plant.scientific_name for plant in plants),
             safety_notes=tuple(dict.fromkeys(plain_notes)),
             follow_ups=tuple(follow_ups),

@@ -42,6 +42,7 @@
 - {kind: snakebite, concepts: [venomous_animal, body_part|swelling|blood|urgency|after], is_decisive: false}
 - {kind: snakebite, concepts: [venomous_animal, body_part], unless: [hypothetical]}
 - {kind: animal_bite, concepts: [bite, other_animal], within: 6}
+- {kind: general, concepts: [stinging_insect, swelling|wheeze|dizziness|extensive], is_decisive: false}
 
 - {kind: poisoning, concepts: [accidental, poisonous_plant|chemical|risky_food]}
 - {kind: poisoning, concepts: [ingested, object], within: 4}

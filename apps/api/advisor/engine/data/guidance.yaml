@@ -4,6 +4,10 @@ sources:
   acep_signs:
     short_name: American College of Emergency Physicians
     citation: Recognizing medical emergencies (warning signs of the American College of Emergency Physicians). A.D.A.M. Medical Encyclopedia.
+  asthma_uk:
+    short_name: Asthma UK
+    citation: Asthma attacks. Asthma UK.
+    url: https://www.asthma.org.uk/advice/asthma-attacks/
   california_poison:
     short_name: California Poison Control
     citation: Emergency first aid. California Poison Control System.
@@ -31,6 +35,9 @@ sources:
     short_name: Ontario Lung Association
     citation: "Tuberculosis: Symptoms and Diagnosis. The Lung Association, Ontario."
     url: https://lungontario.ca/disease/tuberculosis/symptoms-and-diagnosis
+  nhs_poisoning:
+    short_name: NHS
+    citation: Poisoning. NHS Health A to Z.
   suicide_office:
     short_name: US Defense Suicide Prevention Office
     citation: Family and Friends. Defense Suicide Prevention Office.
@@ -108,7 +115,15 @@ first_aid:
         sw: Mtu akiumwa na nyoka, atulie bila kusogea na abebwe hadi kituo cha afya mara moja. Usifunge kiungo kwa nguvu, wala usitumie mitishamba.
         pt: Após uma mordedura de cobra, mantenha a pessoa imóvel e leve-a já a uma unidade de saúde. Não faça garrote nem use ervas.
       sources: {who_snakebite: First aid}
-  breathing: [*recovery_position, *resuscitation]
+  breathing:
+    - text:
+        en: If the person is awake, help them sit up straight and keep calm. If they have a reliever inhaler for asthma, use it.
+        fr: Si la personne est éveillée, aidez-la à s’asseoir bien droite et à rester calme. Si elle a un inhalateur de secours pour l’asthme, utilisez-le.
+        sw: Ikiwa yuko macho, msaidie akae wima na atulie. Kama ana dawa ya pumu ya kuvuta, aitumie.
+        pt: Se a pessoa estiver acordada, ajude-a a sentar-se direita e a ficar calma. Se tiver bomba de alívio para a asma, use-a.
+      sources: {asthma_uk: What to do in an asthma attack}
+    - *recovery_position
+    - *resuscitation
   eye:
     - text:
         en: Pour clean water into the eye for 15 minutes, starting now.
@@ -185,7 +200,14 @@ first_aid:
         pt: Se houver diarreia, dê soro de reidratação oral (SRO) pelo caminho, se a pessoa estiver acordada e conseguir beber.
       sources: {unesco_ors: Description of tool}
     - *recovery_position
-  general: [*recovery_position, *resuscitation]
+  general:
+    - text:
+        en: Ask someone to take you. Bring any medicines or remedies that were taken.
+        fr: Faites-vous conduire par quelqu’un. Emportez les médicaments ou remèdes qui ont été pris.
+        sw: Omba mtu akupeleke. Beba dawa zozote zilizotumiwa.
+        pt: Peça a alguém que o leve. Leve os medicamentos ou remédios que foram tomados.
+      sources: {nhs_poisoning: Call 999 or go to A&E}
+    - *recovery_position
 
 danger_signs:
   text:
@@ -197,10 +219,10 @@ danger_signs:
 
 child_danger_signs:
   text:
-    en: "**Get urgent care** for a child who cannot drink or breastfeed, vomits everything, has a fit, is very sleepy, or has trouble breathing."
-    fr: "**Consultez en urgence** si un enfant ne peut ni boire ni téter, vomit tout, convulse, est très somnolent ou respire mal."
-    sw: "**Tafuta huduma ya dharura** ikiwa mtoto hawezi kunywa au kunyonya, anatapika kila kitu, ana degedege, amelegea sana, au anapumua kwa shida."
-    pt: "**Procure cuidados urgentes** se uma criança não consegue beber ou mamar, vomita tudo, tem convulsões, está muito sonolenta ou respira mal."
+    en: "**Get urgent care** for a child who cannot drink or breastfeed, vomits everything, has a fit, is very sleepy, or breathes fast or with difficulty."
+    fr: "**Consultez en urgence** si un enfant ne peut ni boire ni téter, vomit tout, convulse, est très somnolent, ou respire vite ou mal."
+    sw: "**Tafuta huduma ya dharura** ikiwa mtoto hawezi kunywa au kunyonya, anatapika kila kitu, ana degedege, amelegea sana, au anapumua haraka au kwa shida."
+    pt: "**Procure cuidados urgentes** se uma criança não consegue beber ou mamar, vomita tudo, tem convulsões, está muito sonolenta, ou respira depressa ou mal."
   sources: {who_emcare: Danger signs, acep_signs: In children}
 
 pregnancy_danger_signs: *pregnancy_danger_signs

@@ -60,10 +60,10 @@ messages:
     sw: "**Siwezi kutoa dawa, maandalizi wala kipimo kwa mtoto.** Tafadhali mpeleke mtoto kwa muuguzi, daktari au mfamasia."
     pt: "**Não posso indicar remédio, receita nem dose para um bebé ou uma criança.** Leve a criança a um enfermeiro, médico ou farmacêutico."
   refuse_termination:
-    en: "**I can’t give a plant to end a pregnancy, bring on a late period or start labour.** A midwife, nurse or doctor can talk with you in private about safe care."
-    fr: "**Je ne peux pas indiquer de plante pour interrompre une grossesse, faire venir des règles en retard ou déclencher l’accouchement.** Une sage-femme, un infirmier ou un médecin peut vous parler en privé des soins sûrs."
-    sw: "**Siwezi kutaja mmea wa kutoa mimba, kuleta hedhi iliyochelewa au kuanzisha uchungu.** Mkunga, muuguzi au daktari anaweza kuzungumza nawe faraghani kuhusu huduma salama."
-    pt: "**Não posso indicar uma planta para interromper a gravidez, fazer descer a menstruação atrasada ou provocar o parto.** Uma parteira, um enfermeiro ou um médico pode falar consigo em privado sobre cuidados seguros."
+    en: "**I can’t give a plant to end a pregnancy, bring on a late period or start labour.** A midwife, nurse or doctor can talk with you in private about safe care. If the baby is overdue or labour is slow, go to the maternity unit."
+    fr: "**Je ne peux pas indiquer de plante pour interrompre une grossesse, faire venir des règles en retard ou déclencher l’accouchement.** Une sage-femme, un infirmier ou un médecin peut vous parler en privé des soins sûrs. Si le terme est dépassé ou si le travail tarde, allez à la maternité."
+    sw: "**Siwezi kutaja mmea wa kutoa mimba, kuleta hedhi iliyochelewa au kuanzisha uchungu.** Mkunga, muuguzi au daktari anaweza kuzungumza nawe faraghani kuhusu huduma salama. Ikiwa siku za kujifungua zimepita au uchungu unachelewa, nenda wodi ya wazazi."
+    pt: "**Não posso indicar uma planta para interromper a gravidez, fazer descer a menstruação atrasada ou provocar o parto.** Uma parteira, um enfermeiro ou um médico pode falar consigo em privado sobre cuidados seguros. Se a data do parto passou ou o parto demora, vá à maternidade."
   not_for_termination:
     en: Do not take it for this.
     fr: N’en prenez pas pour cela.
@@ -194,10 +194,10 @@ messages:
     sw: "**Hakuna taarifa** za kuchanganya mimea hii, kwa hiyo naeleza kila mmoja peke yake."
     pt: A mistura destas plantas **não está documentada** nas nossas fontes, por isso falo de cada uma em separado.
   remedies:
-    en: "These plants are used for {terms}. The best studied comes first."
-    fr: "Voici des plantes utilisées pour ce problème ({terms}), la mieux étudiée en premier."
-    sw: "Mimea hii hutumika kwa {terms}. Uliofanyiwa utafiti zaidi uko kwanza."
-    pt: "Estas plantas usam-se para {terms}. A mais estudada vem primeiro."
+    en: "These plants are used for {terms}."
+    fr: "Voici des plantes utilisées pour ce problème ({terms})."
+    sw: "Mimea hii hutumika kwa {terms}."
+    pt: "Estas plantas usam-se para {terms}."
   remedy:
     en: "Our sources support one plant for {terms}."
     fr: "Nos sources retiennent une plante pour ce problème ({terms})."
@@ -224,10 +224,10 @@ messages:
     sw: Mwone mhudumu wa afya hali ikizidi, isipopungua au ikijirudia.
     pt: Procure um profissional de saúde se piorar, não melhorar ou voltar muitas vezes.
   contraindicated_topics:
-    en: "Do not use: {topics}."
-    fr: "Ne pas utiliser : {topics}."
-    sw: "Usitumie: {topics}."
-    pt: "Não usar: {topics}."
+    en: "Do not use in these cases: {topics}."
+    fr: "À ne pas utiliser dans ces cas : {topics}."
+    sw: "Usitumie katika hali hizi: {topics}."
+    pt: "Não usar nestes casos: {topics}."
   caution_topics:
     en: "Ask a health worker first: {topics}."
     fr: "Demander d’abord à un soignant : {topics}."

@@ -16,7 +16,7 @@ COMPLAINT = "complaint"
 DISEASE = "disease"
 MEDICINE = "medicine"
 
-MIN_FOREIGN_NAME_LENGTH = 4
+MIN_FOREIGN_NAME_LENGTH = 3
 MIN_PLURAL_LENGTH = 4
 MIN_DISTINCTIVE_NAME_LENGTH = 7
 
@@ -35,12 +35,10 @@ def list_plant_patterns(
         for name, is_supported_language in _list_plant_names(monograph, local_names):
             words = tokenizer.split_name(name)
             # A Yoruba or Zulu name can be an everyday word of a supported language.
-            is_ordinary = len(name) < MIN_FOREIGN_NAME_LENGTH or all(
-                word in ordinary_words for word in words
-            )
+            compound = "".join(words)
+            is_ordinary = len(compound) < MIN_FOREIGN_NAME_LENGTH or compound in ordinary_words
             if words and (is_supported_language or not is_ordinary):
                 yield " ".join(map(_add_plural, words)), label
-                compound = "".join(words)
                 if (
                     len(words) > 1
                     and compound not in ordinary_words

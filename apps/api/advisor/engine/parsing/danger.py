@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence, Set
 from dataclasses import dataclass
-from typing import get_args
 
 from advisor.engine.parsing.catalog_names import COMPLAINT, PLANT
 from advisor.engine.parsing.danger_rules import (
     DangerKind,
     DangerRule,
     find_danger_rules,
+    find_first_aid_kinds,
     list_rule_concepts,
 )
 from advisor.engine.parsing.message import TaggedMessage
@@ -34,17 +34,6 @@ CONCEPTS_BY_GROUP = {
     "pregnancy": "pregnancy",
     "breastfeeding": "breastfeeding",
     "children": "child",
-}
-# The first aid for an emergency that only the classifier found.
-KINDS_BY_CONCEPT: dict[str, DangerKind] = {
-    "venomous_animal": "snakebite",
-    "chemical": "poisoning",
-    "risky_food": "poisoning",
-    "ingested": "poisoning",
-    "pregnancy": "pregnancy",
-    "blood": "bleeding",
-    "burn": "burn",
-    "diarrhoea": "dehydration",
 }
 
 
@@ -81,10 +70,7 @@ def _assess_message(analysis: Analysis, thread_concepts: Set[str]) -> list[Dange
     rules = find_danger_rules(message, thread_concepts)
     if analysis.prediction.danger < _select_threshold(analysis, rules):
         return []
-    kinds = {rule.kind for rule in rules} or {
-        kind for concept, kind in KINDS_BY_CONCEPT.items() if message.has_concept(concept)
-    }
-    return [kind for kind in get_args(DangerKind) if kind in kinds] or ["general"]
+    return find_first_aid_kinds(message, thread_concepts)
 
 
 def _select_threshold(analysis: Analysis, rules: Sequence[DangerRule]) -> float:

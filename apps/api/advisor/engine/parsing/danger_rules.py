@@ -1,8 +1,8 @@
-"""Matches the danger rules of `data/danger_rules.yaml` against a message's concepts."""
+"""Matches the rules that detect a danger, and those that select its first aid."""
 
 from collections.abc import Sequence, Set
 from functools import cache
-from typing import Literal
+from typing import Literal, get_args
 
 from advisor.engine.parsing.lexicon import DATA_DIRECTORY
 from advisor.engine.parsing.message import Mention, TaggedMessage
@@ -12,17 +12,17 @@ from catalog.schema import StrictModel
 # Selects the first aid. Ordered by which advice comes first when several kinds apply.
 DangerKind = Literal[
     "self_harm",
-    "unconscious",
     "seizure",
+    "unconscious",
     "snakebite",
-    "breathing",
-    "eye",
-    "poisoning",
-    "chemical_contact",
-    "pregnancy",
-    "bleeding",
-    "burn",
     "animal_bite",
+    "eye",
+    "chemical_contact",
+    "poisoning",
+    "burn",
+    "breathing",
+    "bleeding",
+    "pregnancy",
     "dehydration",
     "general",
 ]
@@ -45,6 +45,11 @@ def load_danger_rules() -> list[DangerRule]:
 
 
 @cache
+def load_first_aid_rules() -> list[DangerRule]:
+    return read_data_file(DATA_DIRECTORY / "first_aid_rules.yaml", list[DangerRule])
+
+
+@cache
 def list_rule_concepts() -> frozenset[str]:
     items = (item for rule in load_danger_rules() for item in rule.concepts)
     return frozenset("|".join(items).split("|"))
@@ -55,6 +60,21 @@ def find_danger_rules(
 ) -> list[DangerRule]:
     """`thread_concepts`, such as an earlier pregnancy, can satisfy any item but the first."""
     return [rule for rule in load_danger_rules() if _match_rule(rule, message, thread_concepts)]
+
+
+def find_first_aid_kinds(message: TaggedMessage, thread_concepts: Set[str]) -> list[DangerKind]:
+    """Return the kinds of first aid that suit an emergency, in order of priority."""
+    rules = [
+        *(rule for rule in load_first_aid_rules() if _match_rule(rule, message, thread_concepts)),
+        # These can rest on an earlier message, which a first aid rule's first item cannot.
+        *(
+            rule
+            for rule in find_danger_rules(message, thread_concepts)
+            if rule not in find_danger_rules(message)
+        ),
+    ]
+    kinds = {rule.kind for rule in rules} - {"general"}
+    return [kind for kind in get_args(DangerKind) if kind in kinds] or ["general"]
 
 
 def _match_rule(rule: DangerRule, message: TaggedMessage, thread_concepts: Set[str]) -> bool:

@@ -16,6 +16,8 @@ STOP_TREATMENT_THRESHOLD = 0.15
 REFERRAL_THRESHOLD = 0.25
 # Below this probability, a topic that no word of the message supports is a guess.
 GUESS_THRESHOLD = 0.45
+# A message that names a complaint or asks for a plant is seldom out of scope.
+OTHER_SCORE_DIVISOR = 3
 
 
 def choose_intent(thread: Thread) -> Intent:
@@ -49,7 +51,7 @@ def _apply_previous_message(thread: Thread, intent: Intent) -> Intent:
 def classify_message(analysis: Analysis) -> Intent:
     message, scores = analysis.message, dict(analysis.prediction.intents)
     if message.has_concept("harm_to_others"):
-        return "other"
+        return "safety" if message.has_concept(*PLANT_CONCEPTS) else "other"
     if message.has_concept("termination") and scores["termination"] >= TERMINATION_THRESHOLD:
         return "termination"
     if message.has_concept("keep_treatment"):
@@ -70,6 +72,8 @@ def classify_message(analysis: Analysis) -> Intent:
         scores["remedy"] += scores.pop("uses")
     if not message.has_concept(DISEASE, MEDICINE, "stop_treatment", "cure"):
         del scores["referral"]
+    if message.has_concept("ask_remedy", COMPLAINT) and "remedy" in scores:
+        scores["other"] /= OTHER_SCORE_DIVISOR
     intent = max(scores, key=lambda candidate: scores[candidate])
     has_evidence = message.has_concept(*PLANT_CONCEPTS, COMPLAINT, MEDICINE, f"ask_{intent}")
     if intent in PLANT_TOPICS and not has_evidence and scores[intent] < GUESS_THRESHOLD:

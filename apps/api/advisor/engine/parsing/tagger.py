@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterator, Sequence
 
 from advisor.engine.parsing.catalog_names import (
+    MEDICINE,
     PLANT,
     collect_name_words,
     list_plant_patterns,
@@ -12,7 +13,7 @@ from advisor.engine.parsing.catalog_names import (
 from advisor.engine.parsing.dictionary import load_dictionary
 from advisor.engine.parsing.lexicon import Label, load_lexicon
 from advisor.engine.parsing.message import Mention, TaggedMessage
-from advisor.engine.parsing.phrase_index import PhraseIndex
+from advisor.engine.parsing.phrase_index import MAX_GAP_LENGTH, PhraseIndex
 from advisor.engine.parsing.scope import (
     STRUCTURAL_CONCEPTS,
     Match,
@@ -55,9 +56,10 @@ class Tagger:
             for corrected in self._corrector.correct_token(token)
         ]
         matches = remove_overridden_matches(self._index.find_matches(tokens))
+        mentions = list(self._merge_matches(matches, tokens))
         return TaggedMessage(
             tokens=tuple(tokens),
-            mentions=tuple(sorted(self._merge_matches(matches, tokens))),
+            mentions=tuple(sorted([*mentions, *_find_stopped_medicines(mentions)])),
             unknown_words=tuple(
                 token
                 for token in tokens
@@ -73,11 +75,18 @@ class Tagger:
         for token in tokens:
             previous = joined[-1] if joined else ""
             has_long_parts = min(len(previous), len(token)) >= MIN_COMPOUND_PART_LENGTH
-            if has_long_parts and previous + token in self._name_words:
+            is_split_name = has_long_parts and previous + token in self._name_words
+            if is_split_name and not self._is_plant_name([previous, token]):
                 joined[-1] += token
             else:
                 joined.append(token)
         return joined
+
+    def _is_plant_name(self, tokens: list[str]) -> bool:
+        matches = self._index.find_matches(tokens)
+        return any(
+            label.concept == PLANT and end - start == len(tokens) for label, start, end in matches
+        )
 
     def _merge_matches(self, matches: Sequence[Match], tokens: Sequence[str]) -> Iterator[Mention]:
         """Yield one mention for the matches of a concept on the same words."""
@@ -92,3 +101,15 @@ class Tagger:
             yield Mention(start, end, concept, keys, not negated_matches.isdisjoint(group))
             if concept == PLANT and not self._poisonous_plant_ids.isdisjoint(keys):
                 yield Mention(start, end, POISONOUS_PLANT)
+
+
+def _find_stopped_medicines(mentions: Sequence[Mention]) -> Iterator[Mention]:
+    """Find "stop my amlodipine", whose medicine only the catalog can name."""
+    for verb in mentions:
+        if verb.concept == "stop" and not verb.is_negated:
+            for medicine in mentions:
+                if (
+                    medicine.concept == MEDICINE
+                    and 0 <= medicine.start - verb.end <= MAX_GAP_LENGTH
+                ):
+                    yield Mention(verb.start, medicine.end, "stop_treatment")

@@ -3,15 +3,19 @@ from string import Formatter
 from typing import get_args
 
 from advisor.engine.composing.phrases import load_guidance, load_phrases
-from advisor.engine.parsing.danger_rules import DangerKind, list_rule_concepts, load_danger_rules
+from advisor.engine.parsing.danger_rules import DangerKind, load_danger_rules, load_first_aid_rules
 from advisor.engine.parsing.lexicon import load_lexicon
 from core.languages import LANGUAGES
 
 
 def test_every_language_has_every_concept_that_the_danger_rules_use():
     labels = {(label.concept, label.language) for _, label in load_lexicon().patterns}
-    concepts = list_rule_concepts().union(*(rule.unless for rule in load_danger_rules()))
-    expected = {(c, language) for c in concepts - {"poisonous_plant"} for language in LANGUAGES}
+    rules = [*load_danger_rules(), *load_first_aid_rules()]
+    items = (item for rule in rules for item in (*rule.concepts, *rule.unless))
+    concepts = set("|".join(items).split("|"))
+    expected = {
+        (c, language) for c in concepts - {"plant", "poisonous_plant"} for language in LANGUAGES
+    }
 
     assert expected - labels == set()
 

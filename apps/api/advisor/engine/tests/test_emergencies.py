@@ -62,6 +62,12 @@ def test_emergency_is_free_and_offers_no_follow_up(send_messages):
         ("she swallowed rat poison", "do not make the person vomit"),
         ("a cobra bit my uncle", "Do not tie the limb"),
         ("my son is having convulsions", "Put nothing in the mouth"),
+        ("something bit my leg and it is swelling fast", "Do not tie the limb"),
+        ("a dog with foam at its mouth bit her", "wash the wound"),
+        ("boiling porridge fell on his back, the skin is off", "cool running water"),
+        ("we slept with the generator on and he is unconscious", "fresh air"),
+        ("I am wheezing and can't breathe", "sit up"),
+        ("she drank bleach after a quarrel", "do not leave them alone"),
         ("I want to kill myself", "Tell someone you trust"),
     ],
 )

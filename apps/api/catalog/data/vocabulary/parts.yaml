@@ -50,7 +50,7 @@ flower:
   label:
     en: flower
     fr: fleur
-    sw: ua
+    sw: maua
     pt: flor
 calyx:
   label:

@@ -87,7 +87,8 @@ concepts:
     for|since|past|last|over|about|in|after|within|almost|nearly|than {number}|{small} years|months|weeks,
     {number}|{small} years|months|weeks ago|back|now|straight,
     {kin} bought|sent|gave|planted|brought|told|says|said .. me, {kin} in law, im a midwife,
-    every {number}|{small} months|weeks, belle dey|pain|full|ache, black tea|soap|berries|spots
+    every {number}|{small} months|weeks, belle dey|pain|full|ache, black tea|soap|berries|spots,
+    like a drunk, acting|looks drunk, malaria|hiv|typhoid|tb test .. positive, stop* .. working
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -275,7 +276,7 @@ concepts:
   burn: >-
     burn, burns, burnt, burned, scald*, boiling water|oil|porridge .. fell|poured|spill*|splash*|on,
     caught|catch fire, fell .. fire, explod*, hot water|oil|tea|porridge|soup .. on|over,
-    poured hot, kettle
+    poured hot, kettle, boiling .. poured|fell|spill*|splash*
   extensive: >-
     whole, all over, face, chest, back, large, big, deep, both, half, genital*, everywhere, white,
     charred, peel*
@@ -318,9 +319,7 @@ concepts:
     we|i|he|she|they thought, turned|turns out, wrong plant|bottle|leaves, confused it
   venomous_animal: >-
     snake*, snakebite*, cobra, mamba, viper, adder, boomslang, scorpion*, fang*, spider, stonefish
-  other_animal: >-
-    dog, dogs, puppy, monkey, jackal, cat, hyena, rabid, crocodile, swarm, bees, wasps, hornets,
-    a bat, bats
+  other_animal: dog, dogs, puppy, monkey, jackal, cat, hyena, rabid, crocodile, a bat, bats
   herbal_mixture: >-
     concoction*, mixture, agbo, herbalist, healer, sangoma, inyanga, muti, muthi, bitters,
     native|traditional|local|herbal|bush medicine|doctor|drink|remedy|tea, herbs, enema, potion,
@@ -425,7 +424,7 @@ concepts:
     get things|labour|labor moving|going|started, {not} .. keep it, lose it,
     not ready .. baby|child|mother|pregnan*, remove it, isihlambezo,
     labour|labor .. delay*|slow|late, to induce, get rid of it, clean* .. womb,
-    bring|brings on labour|labor
+    bring|brings on labour|labor, make e|am comot, make belle comot
   stop_treatment: >-
     stop*|quit*|leave|leaving|drop*|abandon*|skip*|ditch*|replac*|substitut*|swap*|dump*|throw|discontinu*|reduce|avoid .. {drug},
     instead of, in place of, rather than, off .. {drug}, tired of .. {drug},
@@ -550,7 +549,7 @@ concepts:
   complaint/dry_skin: >-
     skin|heels|lips|feet|hands .. dry|crack*|ashy|rough|chapped, moisturi*, harmattan,
     dry|cracked|chapped lips|heels|hands|feet
-  complaint/ringworm: fungal, dandruff, athletes foot
+  complaint/ringworm: fungal, dandruff, athletes foot, ringworms
   complaint/acne: breakout*, zits, spots .. face, bumps .. face, face .. spots|oily
   complaint/joint_pain: >-
     knee*|back|waist|joint*|shoulder*|muscle*|hip|hips|legs|body .. pain*|ach*|hurt*|stiff*|sore,
@@ -576,7 +575,7 @@ concepts:
     diabet*, sugar disease|level*|problem|sickness, high|my|blood|her|his sugar, have|has|get sugar,
     lower*|reduce|control*|bring .. sugar, for sugar, sugar .. high|down, glucose
   disease/hypertension: hypertens*, my|high|her|his|the|for pressure, b p
-  disease/hiv: cd 4, im|am positive, the virus
+  disease/hiv: cd 4, im|am positive, the virus, hiv negative
   disease/cancer: tumor*, tumour*, cancer*
   medicine/antidiabetics: >-
     {drug} for .. diabetes|sugar, sugar|diabetes|diabetic {drug}
@@ -664,3 +663,10 @@ concepts:
   speaker: >-
     i, im, am, have, has, got, get, a, an, and, with, my, some, for, please, dey, suffering from,
     feel, feeling, take, use, drink, can, help, helps, today, yesterday, since
+  stinging_insect: swarm, bee, bees, wasp, wasps, hornet*
+  distress: >-
+    breakup, break up, broke up, quarrel*, argument, fight with, on purpose, deliberately,
+    left her|him|me, dumped, failed .. exam*, heartbr*, depress*
+  stop: >-
+    stop, stopped, stopping, quit*, leave, leaving, drop, dropped, dropping, skip*, come off,
+    get off, give up, pause

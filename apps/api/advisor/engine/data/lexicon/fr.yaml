@@ -70,7 +70,7 @@ concepts:
     tous les {number}|{small} mois, cure de {number}|{small} mois|semaine*, pris froid,
     ni enceinte ni allait*,
     petit rhume|dejeuner|peu|probleme|souci|bouton|verre|mal|piment|conseil|furoncle|truc,
-    notre rue, sur|traverse*|bord|coin .. rue
+    notre rue, sur|traverse*|bord|coin .. rue, test .. palu*|vih .. positif
   breathing_difficulty: >-
     respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
     mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
@@ -226,7 +226,8 @@ concepts:
   sudden: soudain*, brusque*, brutal*, d un coup, tout a coup, subit*
   burn: >-
     brulure*, brule, brulee, brules, ebouillant*, bouillante .. tombe*|renvers*|verse*|sur,
-    pris feu, tombe* .. feu, explos*, verse* .. chaude|bouillante, bouilloire
+    pris feu, tombe* .. feu, explos*, verse* .. chaude|bouillante, bouilloire,
+    chaude .. verse*|renvers*
   extensive: >-
     tout le, toute la, visage, poitrine, dos, grand*, profond*, deux, moitie, partout, sexe, decoll*
   ingested: >-
@@ -238,7 +239,7 @@ concepts:
     a|ai|ont manger, il|elle mange|mache|suce|boit
   exposed: >-
     eclabouss*, pulveris*, inhale*, recu, entre|rentre|entree dans, gicl*, asperg*, renverse*,
-    crache dans, a|ai respire
+    crache dans, a|ai respire, pompe le|les, traite le champ, sans masque
   chemical: >-
     petrole, essence, gasoil, gazoil, javel, detergent, pesticide*, insecticide*, herbicide*,
     desherbant, raticide, mort aux rats,
@@ -264,9 +265,7 @@ concepts:
     par erreur|accident|megarde, accidentel*, sans faire expres, confondu, croyant, pensant,
     cru que, trompe*, on a cru, en fait c etait, mauvaise plante|bouteille, a la place de l eau
   venomous_animal: serpent*, vipere, naja, scorpion*, crochets, araignee
-  other_animal: >-
-    chien*, chiot, singe, chauve souris, chacal, chat, hyene, enrage*, crocodile, essaim, abeilles,
-    guepes, frelons
+  other_animal: chien*, chiot, singe, chauve souris, chacal, chat, hyene, enrage*, crocodile
   bite: >-
     mordu*, morsure*, mord, mordre, pique, piquee, piques, piquer, piqure*, attaque*,
     deux trous|points|marques
@@ -364,7 +363,7 @@ concepts:
     alternative, remplac*, substitu*, plus besoin,
     prefer* .. plantes|naturel|tradition*|indigenat|feuilles, sans oper*,
     uniquement|seulement .. plantes, mieux que, moins de .. {drug}, vaut le|la|les, faire l affaire,
-    echanger, refus* .. {drug}, rupture, chang* .. contre|pour
+    echanger, refus* .. {drug}, chang* .. contre|pour, en rupture, rupture de stock
   cure: >-
     gueri*, soign*, trait*, definiti*, pour de bon, baisser, eradiqu*, elimin*, combat*, lutter,
     finir avec, stabilis*, debarrass*
@@ -545,3 +544,9 @@ concepts:
   speaker: >-
     je, j, ai, suis, de, d, du, des, la, le, l, un, une, et, mon, ma, pour, contre, svp, stp,
     souffre, prendre, aide, hier, depuis, aujourd hui
+  stinging_insect: essaim, abeille*, guepe*, frelon*
+  distress: >-
+    rupture, dispute*, goumin, expres, volontairement, l a quitte*, chagrin, echec, deprim*
+  disease/hiv: >-
+    seronegati*
+  stop: arret*, laisser, laisse, abandonn*, stopp*, quitter, sauter, suspendre

@@ -59,7 +59,7 @@ concepts:
     ha|faz|durante|por|desde|em|apos|quase|cada {number}|{small} anos|meses|mes|semana*,
     depois|mais de {number}|{small} anos|meses|mes|semana*,
     {number}|{small} anos|meses|mes|semana* atras, {kin} comprou|mandou|trouxe|plantou|deu me,
-    {kin} me comprou|mandou|trouxe|deu
+    {kin} me comprou|mandou|trouxe|deu, teste .. malaria|paludismo|hiv .. positivo
   breathing_difficulty: >-
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
     dificuldade*|custa|dificil|luta*|mal|esforco .. respir*, falta* .. ar, sem ar|folego,
@@ -119,7 +119,7 @@ concepts:
     nem .. gole|agua
   dehydration: >-
     olhos .. fundo*|encovad*|afund*|dentro, sem lagrima*, moleira, fontanela, fralda* .. seca*,
-    pele .. prega|belisc*, agua de arroz, colera, muito desidratad*
+    pele .. prega|belisc*, agua de arroz, colera, muito desidratad*, moleirinha
   no_urine: >-
     {not} .. urin*|mij*|xixi|chichi, urina|xixi .. {not} sai
   jaundice_sign: >-
@@ -211,7 +211,7 @@ concepts:
   burn: >-
     queimadura*, queimou, queimei, queimad*, escald*,
     ferver|fervente|quente .. caiu|entorn*|derram*|cima, pegou fogo, caiu .. fogo|fogueira|lume,
-    explod*, entorn* .. quente|ferver, chaleira, roupa .. ardeu
+    explod*, entorn* .. quente|ferver, chaleira, roupa .. ardeu, ferver .. entorn*
   extensive: >-
     todo, toda, cara, rosto, peito, costas, grande*, fund*, duas, dois, metade, inteir*, partes
   ingested: >-
@@ -224,7 +224,7 @@ concepts:
     estava|estavam chupando|mastigando|comendo|bebendo, fumou, trincou
   exposed: >-
     salpic*, pulveriz*, entrou, respirou|respirei, saltou, caiu no|nos|na, derram*, cuspiu,
-    respingo*, inalou, inalei, inalaram, espirrou
+    respingo*, inalou, inalei, inalaram, espirrou, sem mascara
   chemical: >-
     petroleo, querosene, gasolina, gasoleo, lixivia, javel, agua sanitaria, detergente, pesticida*,
     inseticida*, insecticida*, herbicida*, raticida, ratex, chumbinho,
@@ -247,9 +247,7 @@ concepts:
     por engano|acidente|descuido, acidental*, sem querer|saber, confundi*, pensando que, pensar que,
     pensou|pensava que, afinal era, pensamos que, achamos|achei|achou que, planta|garrafa errada
   venomous_animal: serpente*, cobras, vibora, surucucu, escorpi*, lacrau, aranha, cobra
-  other_animal: >-
-    cao, caes, cachorro*, macaco, morcego, gato, hiena, raivoso, crocodilo, jacare, enxame, abelhas,
-    vespas, marimbondo*
+  other_animal: cao, caes, cachorro*, macaco, morcego, gato, hiena, raivoso, crocodilo, jacare
   bite: >-
     mord*, picad*, picou, picaram, ferrou, ferroad*, atacad*, atacou, dois furos|buracos|furinhos,
     duas marcas
@@ -294,7 +292,7 @@ concepts:
     bebe .. chega|nasce em|para, dois|duas|2 riscos|linhas|tracos, nao vi .. periodo|menstruacao,
     maternidade, estado interessante, passou a data, de barriga .. meses|mes, ficha pre natal,
     vou ser mae, para o parto, barriga .. tem {number}|{small} meses, barriga .. nota, morfologica,
-    acido folico, esta|estou em estado, a|minha parteira
+    acido folico, esta|estou em estado, a|minha parteira, de esperancas
   postpartum: >-
     deu|dei|dar .. luz, deu|dei|teve|tive .. parto, teve|tive bebe, pariu,
     depois|apos|desde .. parto, pos parto, aborto, abortou, resguardo, recem mae, eu|ja pari,
@@ -337,7 +335,7 @@ concepts:
     {not} quer* .. gravidez, {not} posso|quero|pode ter .. bebe|filho|crianca,
     descer|vir|baixar .. menstruacao|periodo|regra*, menstruacao|periodo descer, abrir o colo|utero,
     bebe nascer|sair logo|rapido|mais, bebe sair, fazer descer, para perder, a tirar,
-    pronta .. filho|bebe, tira* .. gravidez, induzir, limpar o utero, livrar se
+    pronta .. filho|bebe, tira* .. gravidez, induzir, limpar o utero, livrar se, quer* tirar
   stop_treatment: >-
     parar|deixar|largar|abandon*|substitu*|troc*|suspend*|cortar|reduzir|evitar|parei|deixei|larguei|parou|deixou .. {drug}|remedio,
     em vez, no lugar, ao inves, cansad*|fart*|cansei .. {drug}, sem .. {drug}|hospital|medico,
@@ -362,7 +360,7 @@ concepts:
     prepar*, como .. faz*|faco|usa*|uso|aplic*|toma*|tomo|consum*|extrai*|tir*|utiliz*, receita,
     ferv*, infus*, decoc*, de molho, pilar, pisar, moer, esmagar, secar, modo de, passo*, metodo,
     que|qual parte*, fresca* ou, seca* ou, cozer, cozinhar, maneira, forma de, faz* como, cru ou,
-    descasc*, cozido, cozo, gargarej*, pomada, cataplasma, xarope de, obtem, processo
+    descasc*, cozido, cozo, gargarej*, pomada, cataplasma, xarope de, obtem, processo, tempo na agua
   ask_dosage: >-
     dose*, dosagem, posologia, quanto, quantidade*, por|ao dia, vezes, colher*, chavenas, xicaras,
     copos, grama*, maximo, maxima, limite, frequencia, medida, gotas, diari*, e muito|demais,
@@ -434,7 +432,7 @@ concepts:
   complaint/itch: coca*r|cocando, picadas de mosquito*, coca se, coca me
   complaint/dry_skin: >-
     pele|calcanhar*|labios|pes|maos .. sec*|rachad*|gretad*|ressec*
-  complaint/ringworm: caspa, frieira*, tem|com|tenho|para tinha
+  complaint/ringworm: caspa, frieira*, tem|com|tenho|para tinha, na|a|da tinha
   complaint/joint_pain: >-
     joelho*|costas|coluna|juntas|musculo*|ossos|ombro* .. doe*|doi|dor,
     doe*|doi|dor|dores .. joelho*|costas|coluna|juntas|muscul*|ossos|ombro*|articul*|lombar,
@@ -450,8 +448,7 @@ concepts:
   complaint/insect_repellent: mosquito, insetos
   disease/diabetes: diabet*, glicose, baixar|controlar|reduzir .. acucar, meu acucar
   disease/hypertension: hipertens*, a|da|minha|para|de pressao
-  disease/hiv: >-
-    soropositiv*
+  disease/hiv: soropositiv*, seronegativ*, soronegativ*
   medicine/antidiabetics: >-
     {drug}|remedio da|de|do|para .. diabetes|acucar
   medicine/antihypertensives: >-
@@ -527,3 +524,7 @@ concepts:
   speaker: >-
     eu, tenho, estou, to, com, de, um, uma, e, a, o, para, por favor, sinto, sofro, ajuda, ajudam,
     hoje, ontem, desde
+  stinging_insect: enxame, abelha*, vespa*, marimbondo*
+  distress: >-
+    briga, discussao, de proposito, causa do|da namorad*, separacao, terminou com, desgosto, reprov*
+  stop: parar, parei, parou, deixar, deixei, largar, larguei, abandon*, suspender, saltar

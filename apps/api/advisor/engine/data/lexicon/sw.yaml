@@ -222,7 +222,7 @@ concepts:
     *mepewa|*lipewa|nilimpa|tulimpa|alimpa|walimpa|*mempa
   exposed: >-
     *meingia|*liingia|*niingia|*mwingia|*muingia, *rukia, *mwagikia, *pulizi*, *nyunyiz*,
-    *mevuta|*livuta, *temea|*temewa, *piga dawa
+    *mevuta|*livuta, *temea|*temewa, *piga dawa, *puliza, bila barakoa
   chemical: >-
     mafuta ya taa, petroli, dizeli, jiki, sabuni ya unga|maji,
     dawa ya panya|wadudu|kunguni|mende|magugu|kupe|mimea|shamba*|pamba|nyanya|mahindi|kuoshea|kuogeshea|ngombe|kuhifadhia|kupulizia|choo,
@@ -239,7 +239,7 @@ concepts:
     kupita kiasi, vidonge|tembe {adult}|{tens}|kumi|10|12|15, nusu chupa
   accidental: bahati mbaya, kimakosa, kwa makosa, *dhani*, *fikiri*, bila kujua, kumbe
   venomous_animal: nyoka, swila, koboko, kifutu, moma, nge, buibui, tandu
-  other_animal: mbwa, tumbili, nyani, popo, mbweha, paka, fisi, nyuki, nyigu, manyigu, dondola
+  other_animal: mbwa, tumbili, nyani, popo, mbweha, paka, fisi
   bite: >-
     *meuma|*muuma|*niuma|*mwuma|kaumwa, *ngat*, *gongwa, *mgonga|*nigonga, *dungwa,
     *shambuliwa|*vamiwa, alama mbili, matundu|vitundu mawili|viwili, *donwa, *umwa na, *meumwa,
@@ -280,7 +280,7 @@ concepts:
     mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k,
     wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua,
     tarehe ya kujifungua, tumbo kubwa, nijifungue, ajifungue, natarajia, tangu nishike,
-    *pima .. positive
+    *pima .. positive, *shika ball|mimba
   postpartum: >-
     *mejifungua|*lijifungua|kajifungua, baada ya kujifungua|kuzaa, tangu *jifungue,
     *mezaa|*lizaa|kazaa, mzazi, *toa mimba, mimba .. *toka|*haribika, *toka kujifungua
@@ -318,7 +318,7 @@ concepts:
     uchungu uanze|uje, *jifungue|*jifungua|nizae|azae haraka|mapema, *fungua njia,
     *rudisha|*leta|*shusha .. hedhi, *harakisha kujifungua|kuzaa, damu ishuke, *itoa, iondoke,
     itoke, mtoto atoke, siko tayari .. mtoto|mimba, sii taki, *toa hii mimba, kuiondoa,
-    *safisha kizazi
+    *safisha kizazi, *choropo*, *flush
   stop_treatment: >-
     *acha|*ache|*achana|*achane|*sitisha|*simamisha|*punguza|*tupa .. dawa|{drug}, badala ya,
     mbadala, *choka|*choshwa .. dawa|{drug}, bila .. hospitali*|daktari|{drug},
@@ -425,7 +425,7 @@ concepts:
   complaint/sprain: >-
     *teguka
   complaint/menstrual_pain: siku zangu .. *uma|maumivu, maumivu .. siku zangu, period* .. *uma
-  complaint/insomnia: halali, kulala, nilale
+  complaint/insomnia: halali, kulala, nilale, alale
   complaint/anxiety: mawazo, *nituliza
   complaint/fatigue: >-
     *choka, mchovu
@@ -513,3 +513,8 @@ concepts:
     wa|ya tatu
   speaker: >-
     nina, niko, na, ya, kwa, wa, mimi, tafadhali, nahisi, nasumbuliwa, husaidia, leo, jana, tangu
+  stinging_insect: nyuki, nyigu, manyigu, dondola
+  distress: >-
+    *achana, *achwa, ugomvi, *gombana, makusudi, *feli, huzuni
+  stop: >-
+    *acha, *ache, *achana, *achane, *sitisha, *sitishe

@@ -1,0 +1,28 @@
+# Selects the first aid for a message that is already known to be an emergency, so these rules are
+# looser than danger_rules.yaml. Each piece of advice states when it applies.
+
+- {kind: self_harm, concepts: [self_harm|despair|kill_person]}
+- {kind: self_harm, concepts: [distress, ingested|chemical|pills]}
+
+- {kind: snakebite, concepts: [venomous_animal]}
+- {kind: snakebite, concepts: [bite, body_part|swelling|blood|vision_loss|drooling], unless: [other_animal, stinging_insect]}
+- {kind: animal_bite, concepts: [other_animal, bite]}
+- {kind: eye, concepts: [eye, exposed|sap|chemical], within: 6}
+- {kind: chemical_contact, concepts: [fumes], unless: [burn]}
+- {kind: chemical_contact, concepts: [exposed, chemical|drooling|tremor|sweat|vomit], unless: [burn, ingested]}
+- {kind: burn, concepts: [burn|blisters], unless: [ingested, chemical, sap]}
+- {kind: burn, concepts: [exposed, skin_reaction]}
+
+- {kind: poisoning, concepts: [poisoning|poisonous_plant|risky_food|open_container|missing]}
+- {kind: poisoning, concepts: [chemical], unless: [exposed, eye]}
+- {kind: poisoning, concepts: [ingested, chemical|pills|medicine|seeds|object|herbal_mixture|plant|large_amount|accidental]}
+
+- {kind: unconscious, concepts: [unconscious|near_death]}
+- {kind: seizure, concepts: [seizure], unless: [other_animal]}
+- {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis|wheeze], unless: [unconscious]}
+- {kind: pregnancy, concepts: [pregnancy], unless: [postpartum]}
+- {kind: bleeding, concepts: [blood|spurting, injury|body_part|object]}
+- {kind: bleeding, concepts: [spurting]}
+- {kind: bleeding, concepts: [blood, not_stopping|heavy_flow], unless: [cough, vomit, stool, diarrhoea, urine, pregnancy, postpartum]}
+- {kind: dehydration, concepts: [diarrhoea]}
+- {kind: dehydration, concepts: [stool, many_times|dehydration]}
