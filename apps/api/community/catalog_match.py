@@ -1,6 +1,7 @@
 """Finds the catalog taxon that an entry's free-text plant name refers to."""
 
 import re
+from collections.abc import Container
 from functools import cache
 
 from catalog.loader import get_catalog
@@ -11,28 +12,33 @@ MAX_NAME_WORDS = 5
 
 
 def find_entry_monograph(plant_name: str) -> Monograph | None:
-    """Match a scientific name anywhere in `plant_name`, else a local name between punctuation.
+    """Return the first poisonous taxon that `plant_name` names, or else the first taxon.
 
-    When `plant_name` names several taxa, the first poisonous one is returned, or else the first.
+    A scientific name matches anywhere; a genus also matches its unlisted species, such as "Datura
+    innoxia". A local name must stand between punctuation, because "wild ginger" is not ginger,
+    unless it names a poisonous taxon.
     """
-    local_names, _ = build_name_indexes()
-    segments = (normalize_text(text) for text in (plant_name, *re.split(r"[(),;/+&]", plant_name)))
-    matches = find_scientific_matches(normalize_text(plant_name).split()) or [
-        local_names[segment] for segment in segments if segment in local_names
+    local_names, scientific_names = build_name_indexes()
+    words = normalize_text(plant_name).split()
+    segments = {normalize_text(text) for text in (plant_name, *re.split(r"[(),;/+&]", plant_name))}
+    matches = [scientific_names[name] for name in find_names(words, scientific_names)]
+    # A scientific name settles which taxon is meant by a local name that several share.
+    resolved_names = {normalize_text(name) for match in matches for name in list_local_names(match)}
+    matches += [
+        local_names[name]
+        for name in find_names(words, local_names)
+        if name not in resolved_names
+        and (name in segments or local_names[name].toxicity == "poisonous")
     ]
     return min(matches, key=lambda monograph: monograph.toxicity != "poisonous", default=None)
 
 
-def find_scientific_matches(words: list[str]) -> list[Monograph]:
-    """Return the taxon of the longest scientific name that starts at each of `words`.
-
-    A genus alone matches an unlisted species of a listed genus, such as "Datura innoxia".
-    """
-    _, scientific_names = build_name_indexes()
+def find_names(words: list[str], known_names: Container[str]) -> list[str]:
+    """Return the longest of `known_names` that starts at each of `words`."""
     matches = []
     for start in range(len(words)):
         names = (" ".join(words[start:end]) for end in range(start + MAX_NAME_WORDS, start, -1))
-        matches += [scientific_names[name] for name in names if name in scientific_names][:1]
+        matches += [name for name in names if name in known_names][:1]
     return matches
 
 

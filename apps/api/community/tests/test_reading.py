@@ -5,7 +5,8 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from catalog.loader import get_catalog
-from community.catalog_match import find_entry_monograph
+from community.catalog_match import find_entry_monograph, list_local_names
+from core.text import normalize_text
 from dev.testing import post_entry
 
 
@@ -70,6 +71,9 @@ def test_detail_carries_the_catalog_warnings(api_client, publish_entry):
         ("Seeds of the castor plant (Ricinus communis)", "Ricinus communis"),
         ("Neem (mwarobaini)", "Azadirachta indica"),
         ("Aloe vera with Datura stramonium", "Datura stramonium"),
+        ("Moringa oleifera + castor", "Ricinus communis"),
+        ("Graines de ricin", "Ricinus communis"),
+        ("Oleander leaves", "Nerium oleander"),
     ],
 )
 def test_plant_name_matches_the_catalog(plant_name, expected_name):
@@ -81,8 +85,24 @@ def test_every_accepted_name_matches_its_own_taxon():
         assert find_entry_monograph(monograph.scientific_name).plant_id == monograph.plant_id
 
 
-def test_unknown_plant_name_matches_nothing():
-    assert find_entry_monograph("Planta ignota") is None
+def test_local_name_is_poisonous_exactly_when_a_poisonous_taxon_has_it():
+    monographs = get_catalog().monographs.values()
+    names = {name for monograph in monographs for name in list_local_names(monograph)}
+    poisonous_names = {
+        normalize_text(name)
+        for monograph in monographs
+        for name in list_local_names(monograph)
+        if monograph.toxicity == "poisonous"
+    }
+
+    for name in sorted(names):
+        is_poisonous = find_entry_monograph(name).toxicity == "poisonous"
+        assert is_poisonous == (normalize_text(name) in poisonous_names), name
+
+
+@pytest.mark.parametrize("plant_name", ["Planta ignota", "False neem"])
+def test_unknown_plant_name_matches_nothing(plant_name):
+    assert find_entry_monograph(plant_name) is None
 
 
 @pytest.mark.parametrize("path", ["/community", "/community/mine", "/moderation"])
