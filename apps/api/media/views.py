@@ -55,6 +55,4 @@ class ImageView(APIView):
         stored_image = get_object_or_404(StoredImage, key=key)
         if not stored_image.is_readable_by(get_profile(request)):
             raise Http404
-        # The app keeps its own copy per account; an HTTP cache would outlive a sign-out.
-        headers = {"Cache-Control": "private, no-store"}
-        return HttpResponse(read_image_file(stored_image, size), "image/jpeg", headers=headers)
+        return HttpResponse(read_image_file(stored_image, size), "image/jpeg")
