@@ -19,6 +19,15 @@ const BLOCKED_PERMISSIONS = [
 ];
 
 /**
+ * Minification would remove the passkey provider, which Credential Manager loads by reflection,
+ * and rename the error classes that react-native-passkeys reports by name.
+ */
+const PROGUARD_RULES = [
+  '-keep class androidx.credentials.playservices.** { *; }',
+  '-keepnames class androidx.credentials.exceptions.**',
+].join('\n');
+
+/**
  * Returns the configuration that the release and the dev entry share.
  *
  * @param {string} projectRoot Expo resolves the paths in the result against it.
@@ -82,6 +91,7 @@ function createBaseConfig(projectRoot) {
           android: {
             enableMinifyInReleaseBuilds: true,
             enableShrinkResourcesInReleaseBuilds: true,
+            extraProguardRules: PROGUARD_RULES,
           },
         },
       ],

@@ -72,6 +72,14 @@ test('the camera does not link ML Kit', () => {
   );
 });
 
+test('minification keeps the passkey provider', () => {
+  const [, { android: properties }] = config.plugins.find(
+    ([name]: string[]) => name === 'expo-build-properties',
+  );
+
+  expect(properties.extraProguardRules).toContain('-keep class androidx.credentials.playservices');
+});
+
 test('a release cannot be configured without the API’s address', () => {
   expect(() => introspectConfig('')).toThrow('EXPO_PUBLIC_API_URL');
 });
