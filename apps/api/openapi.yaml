@@ -971,6 +971,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /scans/deletions:
+    get:
+      operationId: listScanDeletions
+      description: Lists the caller's deleted scans, most recently deleted first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - scans
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedScanDeletionList'
+          description: ''
+        default:
+          description: An error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /subscriptions/verify:
     post:
       operationId: verifyReceipt
@@ -1899,6 +1927,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedScanDeletionList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScanDeletion'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedScanList:
       type: object
       required:
@@ -2794,6 +2835,18 @@ components:
       - poisonWarnings
       - result
       - status
+    ScanDeletion:
+      type: object
+      description: |-
+        Declares fields in snake_case and exchanges them in camelCase.
+
+        Instances and `validated_data` keep the snake_case names.
+      properties:
+        scanId:
+          type: string
+          format: uuid
+      required:
+      - scanId
     ScanResponse:
       type: object
       description: |-

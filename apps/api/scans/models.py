@@ -55,6 +55,22 @@ class Scan(models.Model):
         return str(self.id)
 
 
+class ScanDeletion(models.Model):
+    """The tombstone from which the profile's other phones learn that a scan was deleted."""
+
+    scan_id = models.UUIDField(primary_key=True)
+    profile = models.ForeignKey(
+        Profile, on_delete=models.CASCADE, related_name="scan_deletions", db_index=False
+    )
+    created_at = models.DateTimeField(auto_now_add=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["profile", "-created_at"], name="deletions_by_profile")]
+
+    def __str__(self) -> str:
+        return str(self.scan_id)
+
+
 class PlantSnapshot(models.Model):
     """A rendered catalog page as it read at some time. Results with the same text share one."""
 

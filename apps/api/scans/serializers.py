@@ -76,6 +76,10 @@ class ScanSerializer(CamelCaseSerializer):
     result = PlantResultField(allow_null=True)
 
 
+class ScanDeletionSerializer(CamelCaseSerializer):
+    scan_id = serializers.UUIDField()
+
+
 class ScanResponseSerializer(CamelCaseSerializer):
     scan = ScanSerializer()
     plan_state = PlanStateSerializer()

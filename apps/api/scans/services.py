@@ -78,6 +78,7 @@ def find_last_identified_plant(profile: Profile) -> str | None:
 
 def delete_scan(scan: Scan) -> None:
     """Delete `scan` and its photo. The quota that it used stays used."""
+    scan.profile.scan_deletions.get_or_create(scan_id=scan.id)
     if scan.image is not None:
         delete_images([scan.image])
     scan.delete()

@@ -14,8 +14,8 @@ from core.pagination import NewestFirstPagination
 from core.serializers import parse_input
 from media.serializers import ImageUploadSerializer
 from plans.plan_state import get_plan_state
-from scans.models import Scan
-from scans.serializers import ScanResponseSerializer, ScanSerializer
+from scans.models import Scan, ScanDeletion
+from scans.serializers import ScanDeletionSerializer, ScanResponseSerializer, ScanSerializer
 from scans.services import delete_scan, get_library_scans, submit_scan
 from users.authentication import get_profile
 
@@ -49,6 +49,17 @@ class ScanListView(ListAPIView[Scan]):
         )
         body = {"scan": scan, "plan_state": get_plan_state(profile)}
         return Response(ScanResponseSerializer(body).data)
+
+
+@extend_schema_view(get=extend_schema(operation_id="listScanDeletions"))
+class ScanDeletionListView(ListAPIView[ScanDeletion]):
+    """Lists the caller's deleted scans, most recently deleted first."""
+
+    pagination_class = NewestFirstPagination
+    serializer_class = ScanDeletionSerializer
+
+    def get_queryset(self) -> QuerySet[ScanDeletion]:
+        return get_profile(self.request).scan_deletions.all()
 
 
 class ScanView(APIView):

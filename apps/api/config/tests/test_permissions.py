@@ -95,6 +95,7 @@ PERMISSIONS = [
     ("getImage", "published_photo_key", allow_members(200)),
     ("createScan", None, allow_members(200)),
     ("listScans", None, allow_members(200)),
+    ("listScanDeletions", None, allow_members(200)),
     ("getScan", "scan_id", allow_owner(200)),
     ("deleteScan", "scan_id", allow_owner(204)),
     ("createThread", None, allow_members(201)),

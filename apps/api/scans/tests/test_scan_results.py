@@ -100,6 +100,17 @@ def test_deletion_removes_the_scan_and_its_photo(api_client, settings):
     assert not list(settings.MEDIA_ROOT.rglob("*.jpg"))
 
 
+def test_deletions_are_listed_newest_first_for_their_owner_only(api_client, paid_client):
+    scan_ids = [post_scan(api_client).json()["scan"]["id"] for _ in range(2)]
+
+    for scan_id in scan_ids:
+        api_client.delete(f"/scans/{scan_id}")
+
+    deletions = api_client.get("/scans/deletions").json()["results"]
+    assert [deletion["scanId"] for deletion in deletions] == scan_ids[::-1]
+    assert paid_client.get("/scans/deletions").json()["results"] == []
+
+
 def test_last_identified_plant_ignores_an_uncertain_match(api_client, profile):
     post_scan(api_client)
     post_scan(api_client, create_jpeg(UNCERTAIN_COLOUR))

@@ -14,6 +14,8 @@ export interface ServerAccount {
   passkeys: Schemas['Passkey'][];
   /** Newest first. */
   scans: Schemas['Scan'][];
+  /** Most recently deleted first. */
+  scanDeletions: Schemas['ScanDeletion'][];
   scansByIdempotencyKey: Map<string, Schemas['Scan']>;
   /** Most recently used first. */
   threads: ServerThread[];
@@ -45,6 +47,7 @@ export class ServerState {
       },
       passkeys: [],
       scans: [],
+      scanDeletions: [],
       scansByIdempotencyKey: new Map(),
       threads: [],
       hiddenAuthors: [],

@@ -3,11 +3,16 @@ import type { FileStorage } from '@/services';
 
 const MEDIA_PATH_PATTERN = /^\/media\/([\w-][\w.-]*)(\?size=thumbnail)?$/;
 
+/** How many images may be stored beside those that the app needs offline. */
+export const MAX_EVICTABLE_COUNTS = { full: 100, thumbnail: 500 };
+
+const getDirectory = (size: string) => `media/${size}`;
+
 function getFileName(imageKey: string, size?: 'thumbnail'): string {
-  return `media/${size ?? 'full'}/${imageKey}.jpg`;
+  return `${getDirectory(size ?? 'full')}/${imageKey}.jpg`;
 }
 
-/** An account's images on the phone. Each is downloaded once, because a key never changes. */
+/** An account's images on the phone. A stored image never changes, so none is revalidated. */
 export class MediaCache {
   private readonly downloads = new Map<string, Promise<string>>();
 
@@ -40,6 +45,17 @@ export class MediaCache {
   async removeImage(imageKey: string): Promise<void> {
     await this.files.removeFile(getFileName(imageKey));
     await this.files.removeFile(getFileName(imageKey, 'thumbnail'));
+  }
+
+  /** Once the images outside `keptKeys` exceed the limit of their size, removes all of them. */
+  async evictImages(keptKeys: ReadonlySet<string>): Promise<void> {
+    for (const [size, maxCount] of Object.entries(MAX_EVICTABLE_COUNTS)) {
+      const directory = getDirectory(size);
+      const fileNames = await this.files.listFileNames(directory);
+      const evictableNames = fileNames.filter((name) => !keptKeys.has(name.replace(/\.jpg$/, '')));
+      if (evictableNames.length <= maxCount) continue;
+      for (const name of evictableNames) await this.files.removeFile(`${directory}/${name}`);
+    }
   }
 
   private downloadOnce(api: ApiClient, imageKey: string, size?: 'thumbnail'): Promise<string> {

@@ -5,7 +5,7 @@ import { useThreadSync } from '@/features/advisor';
 import { useCatalogDownload } from '@/features/guide';
 import { PasskeyOffer } from '@/features/passkeys';
 import { usePurchaseSync } from '@/features/plans';
-import { useScanSync } from '@/scans';
+import { useImageEviction, useScanSync } from '@/scans';
 import { useProfileRefresh } from '@/session';
 
 /** The work that continues while signed in, whichever screen is open. */
@@ -16,9 +16,6 @@ export function SignedInRoot(): ReactElement {
   useLiveEvents();
   usePurchaseSync();
   useCatalogDownload();
-  return (
-    <>
-      <PasskeyOffer />
-    </>
-  );
+  useImageEviction();
+  return <PasskeyOffer />;
 }

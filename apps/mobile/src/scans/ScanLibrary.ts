@@ -61,7 +61,7 @@ export class ScanLibrary {
       return scan;
     } catch (error) {
       if (!hasErrorCode(error, 'not_found')) throw error;
-      await this.deleteScan(scanId);
+      await this.removeScans([scanId]);
       return null;
     }
   }
@@ -82,11 +82,21 @@ export class ScanLibrary {
       const summary = this.findSummary(scanId);
       if (!summary) return;
       // The files go first, so that a deletion succeeds on a full disk.
-      await this.media.removeImage(getScanImageKey(summary));
-      await this.files.removeRecord(scanId);
+      await this.removeFiles(summary);
       if (summary.status !== 'no_plant') await this.writeDeletions([...pendingDeletionIds, scanId]);
       this.deletedIds.add(scanId);
       await this.writeSummaries(summaries.filter(({ id }) => id !== scanId));
+    });
+  }
+
+  /** Removes from this phone the scans that the server has already deleted. */
+  removeScans(scanIds: string[]): Promise<void> {
+    return this.runUpdate(async ({ summaries }) => {
+      scanIds.forEach((scanId) => this.deletedIds.add(scanId));
+      const removedSummaries = summaries.filter(({ id }) => this.deletedIds.has(id));
+      if (removedSummaries.length === 0) return;
+      for (const summary of removedSummaries) await this.removeFiles(summary);
+      await this.writeSummaries(summaries.filter(({ id }) => !this.deletedIds.has(id)));
     });
   }
 
@@ -113,6 +123,11 @@ export class ScanLibrary {
   private async runUpdate(update: (state: LibraryState) => Promise<void>): Promise<void> {
     await this.load();
     await this.runSerially(() => update(this.store.getState()));
+  }
+
+  private async removeFiles(summary: ScanSummary): Promise<void> {
+    await this.media.removeImage(getScanImageKey(summary));
+    await this.files.removeRecord(summary.id);
   }
 
   private async writeSummaries(summaries: ScanSummary[]): Promise<void> {

@@ -21,4 +21,5 @@ export {
 } from './queueHooks';
 export { ScansProvider } from './ScansProvider';
 export { getScanPhotoPath, type ScanSummary, searchSummaries } from './scanSummary';
+export { useImageEviction } from './useImageEviction';
 export { useScanSync } from './useScanSync';

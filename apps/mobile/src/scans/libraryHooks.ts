@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import type { Schemas } from '@/api';
 import { useAccount, useApi, useIsSignedIn, useSessionState } from '@/session';
 
+import { applyServerDeletions } from './applyServerDeletions';
 import { restoreScans } from './restoreScans';
 import { useScanStores } from './ScansProvider';
 import type { ScanSummary } from './scanSummary';
@@ -66,7 +67,19 @@ export function useScanRestore(): UseQueryResult<null> {
     async queryFn() {
       const isForced = queryClient.getQueryData(SCAN_RESTORE_QUERY_KEY) !== undefined;
       if (sessionId) await restoreScans({ api, storage, library, sessionId, isForced });
+      if (isForced) await applyServerDeletions(api, storage, library);
       return null;
     },
+  });
+}
+
+/** Follows the deletions made on other phones, on launch, reconnect and foreground. */
+export function useServerDeletions(): void {
+  const { library } = useScanStores();
+  const { storage } = useAccount();
+  const api = useApi();
+  useQuery({
+    queryKey: ['scanDeletions'],
+    queryFn: () => applyServerDeletions(api, storage, library).then(() => null),
   });
 }

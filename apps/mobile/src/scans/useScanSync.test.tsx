@@ -132,6 +132,19 @@ describe('sending', () => {
 
     expect(screen.getByText('No plant found')).toBeVisible();
   });
+
+  test('signed out, a photo without a plant still leads to the guide', async () => {
+    const app = await queueOfflinePhotos(1);
+    app.server.state.nextScanKinds = ['no_plant'];
+    await app.setOnline(true);
+    await app.runAction(() => app.session.signOut({ keepResultsOpen: true }));
+    await app.navigate('SavedResults');
+    await pressButton(app, /No plant found/);
+
+    await pressButton(app, /by name/);
+
+    expect([app.routeName, app.routeParams]).toEqual(['SavedResults', { segment: 'guide' }]);
+  });
 });
 
 describe('failures', () => {

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useIsForeground, useIsOnline } from '@/services';
 import { useApi, useProfile } from '@/session';
 
-import { useScanRestore } from './libraryHooks';
+import { useScanRestore, useServerDeletions } from './libraryHooks';
 import { isSendable } from './queuedScan';
 import { useQueueActions } from './queueHooks';
 import { useScanStores } from './ScansProvider';
@@ -46,6 +46,7 @@ export function useScanSync(): void {
   const hasDeletions = useStore(library.store, (state) => state.pendingDeletionIds.length > 0);
 
   useScanRestore();
+  useServerDeletions();
 
   useEffect(() => {
     if (canSend && hasPhotos) return startRetryLoop(sendQueue);

@@ -27,12 +27,15 @@ export const scanRoutes: Routes = {
 
   'GET /scans': ({ account, query }) => createPage(account.scans, query.cursor),
 
+  'GET /scans/deletions': ({ account, query }) => createPage(account.scanDeletions, query.cursor),
+
   'GET /scans/{id}': ({ account, pathParams }) =>
     createResponse(requireFound(account.scans.find((scan) => scan.id === pathParams.id))),
 
   'DELETE /scans/{id}': ({ account, pathParams }) => {
     const deletedScan = requireFound(account.scans.find((scan) => scan.id === pathParams.id));
     account.scans = account.scans.filter((scan) => scan !== deletedScan);
+    account.scanDeletions.unshift({ scanId: deletedScan.id });
     return NO_CONTENT;
   },
 };

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/api';
+import { MAX_EVICTABLE_COUNTS } from '@/media/MediaCache';
 import { renderApp, type TestApp } from '@/testing/renderApp';
 import { openTab, pressButton, takePhoto } from '@/testing/userActions';
 
@@ -130,6 +131,51 @@ describe('offline', () => {
     expect(app.account.scans).toEqual([]);
     expect(app.disk.findPaths('/media/full/')).toEqual([]);
   });
+});
+
+describe('a deletion on another phone', () => {
+  const createDeletions = (count: number) =>
+    Array.from({ length: count }, (_, index) => ({ scanId: `deleted-${index}` }));
+
+  test('removes the result and its photo, also from a later page of deletions', async () => {
+    const deletedScan = createScan('identified', NEEM);
+    const app = await openLibrary([deletedScan, createScan()]);
+    app.account.scans.shift();
+    app.account.scanDeletions = [...createDeletions(25), { scanId: deletedScan.id }];
+
+    await app.restart();
+    await openTab(app, 'Library');
+
+    expect(screen.getByText('Moringa')).toBeVisible();
+    expect(screen.queryByText('Neem')).toBeNull();
+    expect(app.disk.findPaths(deletedScan.id)).toEqual([]);
+    expect(app.disk.findPaths(deletedScan.imageKey!)).toEqual([]);
+  });
+
+  test('pages that were applied are not read again', async () => {
+    const app = await renderApp({
+      prepare: ({ account }) => (account.scanDeletions = createDeletions(25)),
+    });
+    app.network.requests.length = 0;
+
+    await app.restart();
+
+    expect(app.network.listRequests('GET /scans/deletions')).toHaveLength(1);
+  });
+});
+
+test.each([
+  [MAX_EVICTABLE_COUNTS.thumbnail, MAX_EVICTABLE_COUNTS.thumbnail],
+  [MAX_EVICTABLE_COUNTS.thumbnail + 1, 0],
+])('of %i community images %i stay, and so do a result’s images', async (count, expectedCount) => {
+  const app = await scanThenRestartOffline(({ disk, account }) => {
+    for (let index = 0; index < count; index++) {
+      disk.files.set(`accounts/${account.profile.id}/media/thumbnail/entry-${index}.jpg`, '');
+    }
+  });
+
+  expect(app.disk.findPaths('/entry-')).toHaveLength(expectedCount);
+  expect(app.disk.findPaths('/media/')).toHaveLength(expectedCount + 2);
 });
 
 describe('a new phone', () => {

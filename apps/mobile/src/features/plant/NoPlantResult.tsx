@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api';
 import { Badge, Button, Illustration, Notice, Text } from '@/components';
 import type { RootScreenProps } from '@/navigation/types';
+import { useIsSignedIn } from '@/session';
 import { spacing } from '@/theme';
 
 import { PhotoTips } from './PhotoTips';
@@ -14,6 +15,13 @@ import { ScanNotices } from './ScanNotices';
 export function NoPlantResult({ scan }: { scan: Schemas['Scan'] }): ReactElement {
   const { t } = useTranslation('plant');
   const navigation = useNavigation<RootScreenProps<'PlantResult'>['navigation']>();
+  const isSignedIn = useIsSignedIn();
+
+  function openGuide(): void {
+    if (isSignedIn) navigation.popTo('Tabs', { screen: 'Library', params: { segment: 'guide' } });
+    else navigation.popTo('SavedResults', { segment: 'guide' });
+  }
+
   return (
     <>
       <ScanNotices scan={scan} />
@@ -34,9 +42,7 @@ export function NoPlantResult({ scan }: { scan: Schemas['Scan'] }): ReactElement
         variant="outlined"
         icon="search"
         label={t('noPlant.searchByName')}
-        onPress={() =>
-          navigation.popTo('Tabs', { screen: 'Library', params: { segment: 'guide' } })
-        }
+        onPress={openGuide}
       />
       <PhotoTips />
     </>
