@@ -93,7 +93,7 @@ describe('quota', () => {
     expect(app.routeName).toBe('Plans');
     await app.goBack();
     expect(screen.getByText('0 scans left')).toBeVisible();
-    expect(screen.getByText('1 photo saved (5 at most)')).toBeVisible();
+    expect(screen.getByText('1 of 5 photos saved')).toBeVisible();
   });
 });
 
