@@ -53,9 +53,7 @@ export function drawLibrary(): Canvas {
   return canvas;
 }
 
-/** A mortar of herbs under a speech bubble. */
-export function drawAdvisor(): Canvas {
-  const canvas = createScene(20);
+function drawMortar(canvas: Canvas): void {
   canvas.paintShape(createEllipseShader([38, 48], [20, 4.5], BARK[1]), BARK[0]);
   drawStem(
     canvas,
@@ -92,6 +90,21 @@ export function drawAdvisor(): Canvas {
     { centerX: 38, top: 49, bottom: 52, getRadius: () => 21, getTexture: () => 0.2 },
     BARK,
   );
+}
+
+/** A mortar of herbs, without a background. */
+export function drawRemedy(): Canvas {
+  const canvas = new Canvas(80);
+  drawMortar(canvas);
+  drawSparkle(canvas, [52, 14]);
+  drawSparkle(canvas, [64, 21]);
+  return canvas;
+}
+
+/** A mortar of herbs under a speech bubble. */
+export function drawAdvisor(): Canvas {
+  const canvas = createScene(20);
+  drawMortar(canvas);
   canvas.paintShape((x, y) => {
     const isBody = Math.abs((x - 52) / 14) ** 4 + Math.abs((y - 15) / 8) ** 4 <= 1;
     const isTail = x > 45 && y > 20 && x + y < 73;

@@ -1,7 +1,7 @@
 // Writes the icons, splash image and illustrations. Run `npm run generate:artwork -w apps/mobile`.
 import { writeFileSync } from 'node:fs';
 
-import { drawAdvisor, drawCommunity, drawLibrary, drawPlant } from './emptyScenes.mts';
+import { drawAdvisor, drawCommunity, drawLibrary, drawPlant, drawRemedy } from './emptyScenes.mts';
 import { drawHero } from './hero.mts';
 import { drawMark } from './mark.mts';
 import { BRAND, LEAF } from './palette.mts';
@@ -23,6 +23,7 @@ const illustrations = {
   advisor: drawAdvisor(),
   community: drawCommunity(),
   plant: drawPlant(),
+  remedy: drawRemedy(),
   search: drawSearch(),
   'no-plant': drawNoPlant(),
   offline: drawOffline(),

@@ -1,26 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radii, shadows, sizes, spacing } from '@/theme';
+import { radii, shadows, spacing } from '@/theme';
 
-import { IconButton, type IconButtonProps } from './IconButton';
+import { Button, type ButtonProps } from './Button';
 
-type FloatingButtonProps = Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>;
+type FloatingButtonProps = Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
 
 /** The list beneath it must reserve `sizes.floatingButtonClearance` at its end. */
 export function FloatingButton(props: FloatingButtonProps): ReactElement {
-  return (
-    <View style={styles.container}>
-      <IconButton tone="solid" size={sizes.floatingButton} {...props} />
-    </View>
-  );
+  return <Button style={styles.button} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  container: {
+  button: {
     position: 'absolute',
     right: spacing.gutter,
-    bottom: spacing.gutter,
+    bottom: spacing.lg,
+    maxWidth: '88%',
     borderRadius: radii.round,
     boxShadow: shadows.floating,
   },

@@ -9,6 +9,7 @@ const ILLUSTRATIONS = {
   search: require('../../assets/illustrations/search.png'),
   noPlant: require('../../assets/illustrations/no-plant.png'),
   plant: require('../../assets/illustrations/plant.png'),
+  remedy: require('../../assets/illustrations/remedy.png'),
   offline: require('../../assets/illustrations/offline.png'),
   error: require('../../assets/illustrations/error.png'),
 };

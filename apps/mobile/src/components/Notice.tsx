@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, colors, radii, spacing } from '@/theme';
 
 import { Button, type ButtonProps } from './Button';
+import { styleCitations } from './CitedText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -61,7 +62,7 @@ export function Notice({
           ) : null}
           {message ? (
             <Text variant={isUrgent ? 'body' : 'bodySmall'} color={isUrgent ? accent : 'text'}>
-              {message}
+              {isUrgent ? message : styleCitations(message)}
             </Text>
           ) : null}
         </View>

@@ -12,7 +12,6 @@ export interface ScreenHeaderProps {
   title?: string;
   /** True for a plant name or user text, which the pixel face may lack letters for. */
   isTitleDynamic?: boolean;
-  titleLineCount?: number;
   leading?: 'back' | 'close' | 'none';
   /** Replaces `navigation.goBack`. */
   onBack?: () => void;
@@ -24,7 +23,6 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   isTitleDynamic = false,
-  titleLineCount = 2,
   leading = 'back',
   onBack,
   headerLeft,
@@ -44,9 +42,9 @@ export function ScreenHeader({
       {title ? (
         <Text
           role="heading"
-          variant={isTitleDynamic ? 'heading' : 'screenTitle'}
+          variant={isTitleDynamic ? 'label' : 'screenTitle'}
           align="center"
-          numberOfLines={titleLineCount}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={styles.title}
         >

@@ -10,7 +10,7 @@ export interface TextProps extends NativeTextProps {
   isItalic?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',

@@ -11,14 +11,14 @@ import {
 import { borderWidths, colors, radii, sizes, spacing, typography } from '@/theme';
 
 import { FieldError } from './FieldError';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
   value: string;
   hint?: string;
   error?: string;
-  /** Shows a counter. Unlike `maxLength`, it never truncates pasted text. */
+  /** Shows a counter once there is text. Unlike `maxLength`, it never truncates pasted text. */
   counterLimit?: number;
   ref?: Ref<TextInputInstance>;
 }
@@ -39,20 +39,28 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <View style={styles.labelRow}>
-        <Text variant="labelSmall" color="textMedium" style={styles.label}>
-          {label}
-        </Text>
-        {counterLimit !== undefined && (
-          <Text variant="caption" color={length > counterLimit ? 'danger' : 'textSecondary'}>
-            {t('characterCount', { length, maxLength: counterLimit })}
+      <View>
+        <View style={styles.labelRow}>
+          <Text variant="label" style={styles.label}>
+            {label}
           </Text>
-        )}
+          {counterLimit !== undefined && length > 0 && (
+            <Text variant="caption" color={length > counterLimit ? 'danger' : 'textSecondary'}>
+              {t('characterCount', { length, maxLength: counterLimit })}
+            </Text>
+          )}
+        </View>
+        {hint ? (
+          <Text variant="bodySmall" color="textSecondary">
+            {hint}
+          </Text>
+        ) : null}
       </View>
       <TextInput
         aria-label={label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         cursorColor={colors.brand}
         onFocus={(event) => {
           setIsFocused(true);
@@ -72,11 +80,6 @@ export function TextField({
         {...inputProps}
       />
       {error ? <FieldError message={error} /> : null}
-      {hint && !error ? (
-        <Text variant="bodySmall" color="textSecondary">
-          {hint}
-        </Text>
-      ) : null}
     </View>
   );
 }

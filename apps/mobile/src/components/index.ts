@@ -19,6 +19,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconDisc';
 export * from './Illustration';
+export * from './LanguageTiles';
 export * from './Markdown';
 export * from './MediaImage';
 export * from './Meter';

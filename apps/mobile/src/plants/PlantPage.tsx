@@ -1,16 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, DisclaimerFooter, Markdown, Notice, SafetyPanel, SourceList } from '@/components';
+import {
+  Card,
+  CitedText,
+  DisclaimerFooter,
+  Markdown,
+  Notice,
+  ReadAloudButton,
+  SafetyPanel,
+  SourceList,
+} from '@/components';
 import type { Language } from '@/i18n';
 
 import { DangerBanner } from './DangerBanner';
 import { NamesCard } from './NamesCard';
-import { PlantActions } from './PlantActions';
 import { PlantHeading } from './PlantHeading';
+import { composePlantText } from './plantText';
 import { RecognitionCard } from './RecognitionCard';
 import { SafetyCard } from './SafetyCard';
+import { SafetyShortcut } from './SafetyShortcut';
 import { type PageSection, SectionedPage } from './SectionedPage';
+import { ShareButton } from './ShareButton';
 import { SourceLine } from './SourceLine';
 import type { Plant } from './types';
 import { UsesCard } from './UsesCard';
@@ -27,6 +38,7 @@ interface PlantPageProps {
   warnings?: readonly string[];
   badges?: ReactNode;
   closing?: ReactNode;
+  onChangeIntroductionHidden: (isHidden: boolean) => void;
 }
 
 /** The body of Plant Result and of a guide page. */
@@ -39,20 +51,35 @@ export function PlantPage({
   warnings = [],
   badges,
   closing,
+  onChangeIntroductionHidden,
 }: PlantPageProps): ReactElement {
   const { t } = useTranslation('plant');
   const sections = usePlantSections(plant, language, isScanResult);
+  const isPoisonous = plant.toxicity === 'poisonous';
   return (
     <SectionedPage
-      introduction={
+      onChangeIntroductionHidden={onChangeIntroductionHidden}
+      renderIntroduction={(scrollToSection) => (
         <>
-          {plant.toxicity === 'poisonous' && <DangerBanner />}
+          {isPoisonous && <DangerBanner />}
           {notices}
           {photo}
-          <PlantHeading plant={plant} language={language} badges={badges} />
-          <PlantActions plant={plant} language={language} warnings={warnings} />
+          <PlantHeading
+            plant={plant}
+            language={language}
+            badges={badges}
+            action={<ShareButton plant={plant} language={language} warnings={warnings} />}
+          />
+          {!isPoisonous && (
+            <SafetyShortcut
+              contraindications={plant.contraindications}
+              onPress={() => scrollToSection(sections.findIndex(({ isDanger }) => isDanger))}
+            />
+          )}
+          <CitedText>{plant.summary}</CitedText>
+          <ReadAloudButton text={composePlantText(plant, language, warnings)} language={language} />
         </>
-      }
+      )}
       sections={sections}
       closing={
         <>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BulletList, Button, Markdown, SafetyPanel, Text } from '@/components';
+import { Button, Markdown, SafetyPanel } from '@/components';
 
+import { Contraindications } from './Contraindications';
 import { SourceLine } from './SourceLine';
 import type { Plant } from './types';
 
@@ -13,14 +14,7 @@ export function SafetyCard({ plant }: { plant: Plant }): ReactElement {
   return (
     <SafetyPanel title={t('sections.safety')}>
       <Markdown>{plant.safety}</Markdown>
-      {plant.contraindications.length > 0 && (
-        <>
-          <Text role="heading" variant="label" color="danger">
-            {t('contraindications')}
-          </Text>
-          <BulletList items={plant.contraindications} hasBoldLead icon="hand-left" color="danger" />
-        </>
-      )}
+      <Contraindications items={plant.contraindications} />
       <SourceLine plant={plant} section="safety" />
       {plant.toxicity !== 'poisonous' && (
         <Button

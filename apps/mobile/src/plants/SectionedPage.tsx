@@ -11,7 +11,8 @@ export interface PageSection extends SectionChip {
 }
 
 interface SectionedPageProps {
-  introduction: ReactNode;
+  renderIntroduction: (scrollToSection: (index: number) => void) => ReactNode;
+  onChangeIntroductionHidden: (isHidden: boolean) => void;
   sections: readonly PageSection[];
   closing: ReactNode;
 }
@@ -20,12 +21,13 @@ const CHIPS_CHILD_INDEX = 1;
 const SCROLL_THROTTLE_MS = 50;
 
 export function SectionedPage({
-  introduction,
+  renderIntroduction,
+  onChangeIntroductionHidden,
   sections,
   closing,
 }: SectionedPageProps): ReactElement {
   const { activeIndex, scrollRef, handleScroll, recordBlockHeight, scrollToSection } =
-    useSectionScroll(sections.length);
+    useSectionScroll(sections.length, onChangeIntroductionHidden);
   return (
     <ScrollView
       ref={scrollRef}
@@ -37,7 +39,7 @@ export function SectionedPage({
         style={[styles.block, styles.introduction]}
         onLayout={(event) => recordBlockHeight(0, event)}
       >
-        {introduction}
+        {renderIntroduction(scrollToSection)}
       </View>
       <SectionChips chips={sections} activeIndex={activeIndex} onSelect={scrollToSection} />
       {sections.map(({ label, content }, index) => (

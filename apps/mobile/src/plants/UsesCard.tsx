@@ -37,7 +37,7 @@ export function UsesCard({ plant }: { plant: Plant }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  use: { gap: 6 },
+  use: { gap: spacing.sm },
   divided: {
     paddingTop: spacing.md,
     borderTopWidth: borderWidths.hairline,

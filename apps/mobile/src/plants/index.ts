@@ -1,3 +1,4 @@
+export { Contraindications } from './Contraindications';
 export { AskAdvisorButton } from './AskAdvisorButton';
 export { DangerBanner } from './DangerBanner';
 export { LeadPhoto } from './LeadPhoto';
@@ -7,3 +8,4 @@ export { PlantPage } from './PlantPage';
 export { PlantPageSkeleton } from './PlantPageSkeleton';
 export type { Interaction, Plant } from './types';
 export { useOpenGuidePlant } from './useOpenGuidePlant';
+export { usePlantTitle } from './usePlantTitle';

@@ -16,7 +16,10 @@ interface SectionScroll {
 }
 
 /** Links a sticky row of chips to the sections beneath it. */
-export function useSectionScroll(sectionCount: number): SectionScroll {
+export function useSectionScroll(
+  sectionCount: number,
+  onChangeIntroductionHidden: (isHidden: boolean) => void,
+): SectionScroll {
   const scrollRef = useRef<ScrollViewInstance>(null);
   const blockHeights = useRef<number[]>([]);
   const [activeIndex, setActiveIndex] = useState(0);
@@ -39,6 +42,7 @@ export function useSectionScroll(sectionCount: number): SectionScroll {
         index -= 1;
       }
       setActiveIndex(index);
+      onChangeIntroductionHidden(contentOffset.y + ACTIVATION_DISTANCE > getSectionOffset(0));
     },
     recordBlockHeight: (blockIndex, event) => {
       blockHeights.current[blockIndex] = event.nativeEvent.layout.height;

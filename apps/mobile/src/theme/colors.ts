@@ -20,6 +20,7 @@ export const colors = {
 
   danger: '#A03020',
   dangerOutline: '#D83226',
+  dangerDivider: '#F3CCC8',
   dangerTint: '#FDF3F2',
   onDanger: '#FFFFFF',
 

@@ -25,7 +25,6 @@ export const sizes = {
   touchTarget: 44,
   control: 52,
   header: 60,
-  floatingButton: 60,
   thumbnail: 72,
   /** The window height from which a screen has room for large artwork. */
   tallScreen: 760,

@@ -3,12 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button,
-  FieldError,
+  ConfirmDialog,
   SettingsGroup,
   SettingsRow,
   Sheet,
-  Text,
   TextField,
   useToast,
 } from '@/components';
@@ -25,35 +23,34 @@ interface ThreadMenuProps {
   onDeleted?: () => void;
 }
 
-/** One sheet for all steps, because iOS cannot present a modal while another is closing. */
 export function ThreadMenu(props: ThreadMenuProps): ReactElement {
   const { t } = useTranslation(['advisor', 'common']);
-  const [step, setStep] = useState<'rename' | 'delete' | null>(null);
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
 
+  if (dialog === 'rename') return <RenameDialog {...props} />;
+  if (dialog === 'delete') return <DeleteDialog {...props} />;
   return (
-    <Sheet isVisible title={step ? t(`${step}.title`) : props.thread.title} onClose={props.onClose}>
-      {step === 'rename' && <RenameForm {...props} />}
-      {step === 'delete' && <DeleteConfirmation {...props} />}
-      {step === null && (
-        <SettingsGroup>
-          <SettingsRow
-            icon="pencil-outline"
-            label={t('menu.rename')}
-            onPress={() => setStep('rename')}
-          />
-          <SettingsRow
-            isDestructive
-            icon="trash-outline"
-            label={t('common:actions.delete')}
-            onPress={() => setStep('delete')}
-          />
-        </SettingsGroup>
-      )}
+    <Sheet isVisible title={props.thread.title} onClose={props.onClose}>
+      <SettingsGroup>
+        <SettingsRow
+          icon="create-outline"
+          label={t('menu.rename')}
+          accessory={null}
+          onPress={() => setDialog('rename')}
+        />
+        <SettingsRow
+          isDestructive
+          icon="trash-outline"
+          label={t('common:actions.delete')}
+          accessory={null}
+          onPress={() => setDialog('delete')}
+        />
+      </SettingsGroup>
     </Sheet>
   );
 }
 
-function RenameForm({ thread, onClose }: ThreadMenuProps): ReactElement {
+function RenameDialog({ thread, onClose }: ThreadMenuProps): ReactElement {
   const { t } = useTranslation(['advisor', 'common', 'errors']);
   const { getErrorMessage } = useErrorMessages();
   const update = useUpdateThread();
@@ -66,7 +63,16 @@ function RenameForm({ thread, onClose }: ThreadMenuProps): ReactElement {
   }
 
   return (
-    <>
+    <ConfirmDialog
+      isVisible
+      title={t('rename.title')}
+      confirmLabel={t('common:actions.save')}
+      isConfirmDisabled={!isValid}
+      isBusy={update.isPending}
+      error={update.error ? getErrorMessage(update.error) : undefined}
+      onConfirm={saveTitle}
+      onCancel={onClose}
+    >
       <TextField
         autoFocus
         selectTextOnFocus
@@ -78,18 +84,11 @@ function RenameForm({ thread, onClose }: ThreadMenuProps): ReactElement {
         onChangeText={setTitle}
         onSubmitEditing={saveTitle}
       />
-      {update.error && <FieldError message={getErrorMessage(update.error)} />}
-      <Button
-        label={t('common:actions.save')}
-        isDisabled={!isValid}
-        isBusy={update.isPending}
-        onPress={saveTitle}
-      />
-    </>
+    </ConfirmDialog>
   );
 }
 
-function DeleteConfirmation({ thread, onClose, onDeleted }: ThreadMenuProps): ReactElement {
+function DeleteDialog({ thread, onClose, onDeleted }: ThreadMenuProps): ReactElement {
   const { t } = useTranslation(['advisor', 'common']);
   const { getErrorMessage } = useErrorMessages();
   const showToast = useToast();
@@ -104,16 +103,16 @@ function DeleteConfirmation({ thread, onClose, onDeleted }: ThreadMenuProps): Re
   });
 
   return (
-    <>
-      <Text color="textMedium">{t('delete.message', { title: thread.title })}</Text>
-      {deletion.error && <FieldError message={getErrorMessage(deletion.error)} />}
-      <Button
-        variant="danger"
-        label={t('common:actions.delete')}
-        isBusy={deletion.isPending}
-        onPress={() => deletion.mutate()}
-      />
-      <Button variant="text" label={t('common:actions.cancel')} onPress={onClose} />
-    </>
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t('delete.title')}
+      message={t('delete.message', { title: thread.title })}
+      confirmLabel={t('common:actions.delete')}
+      isBusy={deletion.isPending}
+      error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+      onConfirm={() => deletion.mutate()}
+      onCancel={onClose}
+    />
   );
 }

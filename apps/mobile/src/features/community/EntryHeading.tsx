@@ -8,12 +8,18 @@ import type { Entry } from './entry';
 import { EntryBadges } from './EntryBadges';
 import { useByline } from './useByline';
 
-export function EntryHeading({ entry }: { entry: Entry }): ReactElement {
+interface EntryHeadingProps {
+  entry: Entry;
+  /** The smaller title of a card in a list. */
+  isCompact?: boolean;
+}
+
+export function EntryHeading({ entry, isCompact = false }: EntryHeadingProps): ReactElement {
   const byline = useByline(entry);
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
           {entry.title}
         </Text>
         <Text color="textMedium" isItalic>

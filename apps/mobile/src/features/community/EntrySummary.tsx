@@ -2,25 +2,25 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMediaPath } from '@/api';
-import { Icon, MediaImage, Text } from '@/components';
+import { Illustration, MediaImage, Text } from '@/components';
 import { colors, radii, sizes, spacing } from '@/theme';
 
-import { type Entry, ENTRY_TYPE_ICONS } from './entry';
+import type { Entry } from './entry';
 
 /** The thumbnail, title and plant of an entry in a list. */
 export function EntrySummary({ entry, caption }: { entry: Entry; caption: string }): ReactElement {
   const [photoKey] = entry.photoKeys;
-  const icon = <Icon name={ENTRY_TYPE_ICONS[entry.type]} size={30} color="controlOutline" />;
+  const placeholder = <Illustration name={entry.type} size={56} />;
   return (
     <View style={styles.row}>
       {photoKey ? (
         <MediaImage
           path={getMediaPath(photoKey, 'thumbnail')}
-          fallback={icon}
+          fallback={placeholder}
           style={styles.tile}
         />
       ) : (
-        <View style={styles.tile}>{icon}</View>
+        <View style={styles.tile}>{placeholder}</View>
       )}
       <View style={styles.texts}>
         <Text variant="label" numberOfLines={2}>

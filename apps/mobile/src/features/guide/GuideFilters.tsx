@@ -11,8 +11,8 @@ export type GuideFilter =
   { kind: 'all' | 'identifiable' | 'poisonous' } | { kind: 'complaint'; complaintId: string };
 
 const FLAG_FILTERS = [
-  { kind: 'identifiable', icon: 'scan' },
   { kind: 'poisonous', icon: 'skull' },
+  { kind: 'identifiable', icon: 'camera-outline' },
 ] as const;
 
 interface GuideFiltersProps {

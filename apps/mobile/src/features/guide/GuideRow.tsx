@@ -12,7 +12,7 @@ import {
   ToxicityBadge,
 } from '@/components';
 import { markIfUnverified, type Plant, PlantName, useOpenGuidePlant } from '@/plants';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, opacities, radii, sizes, spacing } from '@/theme';
 
 interface GuideRowProps {
   plant: Plant;
@@ -26,7 +26,12 @@ export const GuideRow = memo(function GuideRow({
   const { t } = useTranslation('guide');
   const openGuidePlant = useOpenGuidePlant();
   const [photo] = plant.referencePhotos;
-  const placeholder = <Illustration name="plant" size={48} />;
+  // Faded, so that the drawing is not taken for a picture of this plant.
+  const placeholder = (
+    <View style={styles.placeholder}>
+      <Illustration name="plant" size={40} />
+    </View>
+  );
   const isUnverified =
     matchedName !== undefined && markIfUnverified(plant, matchedName) !== matchedName;
   const isNameVisible = matchedName === plant.commonName || matchedName === plant.scientificName;
@@ -57,7 +62,7 @@ export const GuideRow = memo(function GuideRow({
       </View>
       {plant.isIdentifiable && (
         <View accessible role="img" aria-label={t('scanner.known')} style={styles.scannerMark}>
-          <Icon name="scan" size={18} />
+          <Icon name="camera-outline" size={18} color="controlOutline" />
         </View>
       )}
     </Card>
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.brandTint,
   },
+  placeholder: { opacity: opacities.disabled },
   details: { flex: 1, gap: spacing.xs },
   scannerMark: { alignSelf: 'flex-start' },
 });

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
@@ -16,6 +16,7 @@ import {
 import { capitalizeText } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 import { DangerBanner, type Plant } from '@/plants';
+import { spacing } from '@/theme';
 
 import { filterTerms, type Term } from './filterTerms';
 import { InteractionVerdict } from './InteractionVerdict';
@@ -52,13 +53,15 @@ function MedicineCheck({
   return (
     <>
       {plant.toxicity === 'poisonous' && <DangerBanner />}
-      <View>
+      <View style={styles.introduction}>
         <Text role="heading" variant="title">
           {plant.commonName}
         </Text>
         <Text color="textMedium">{t('medicines.instruction')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('medicines.privacy')}
+        </Text>
       </View>
-      <Notice severity="info" icon="lock-closed" message={t('medicines.privacy')} />
       <SearchField label={t('medicines.search')} value={query} onChangeText={setQuery} />
       {visibleClasses.length === 0 ? (
         <Notice
@@ -94,3 +97,5 @@ function MedicineCheck({
     </>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { gap: spacing.xs } });

@@ -81,7 +81,7 @@ describe('filters', () => {
   test('a complaint keeps the plants that may be offered for it', async () => {
     const app = await renderGuide([CASTOR, MORINGA]);
 
-    await pressButton(app, 'Complaint');
+    await pressButton(app, 'Ailment');
     await fireEvent.press(screen.getByRole('radio', { name: 'Sample complaint' }));
 
     expect(listPlantNames()).toEqual(['Moringa']);
@@ -99,10 +99,19 @@ describe('filters', () => {
   test('the scanner filter keeps the identifiable plants', async () => {
     await renderGuide([{ ...GUAVA, isIdentifiable: false }, MORINGA]);
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Scanner knows' }));
+    await fireEvent.press(screen.getByRole('radio', { name: 'Scannable' }));
 
     expect(listPlantNames()).toEqual(['Moringa']);
   });
+});
+
+test('the photo of a poisonous plant opens its page', async () => {
+  const plants = [MORINGA, NEEM, GUAVA].map((plant) => ({ ...plant, toxicity: CASTOR.toxicity }));
+  const app = await renderGuide(plants);
+
+  await pressButton(app, 'Neem, Poisonous');
+
+  expect(app.routeParams).toEqual({ plantId: 'azadirachta-indica' });
 });
 
 describe('download', () => {

@@ -18,6 +18,7 @@ import { screenContentStyle, spacing } from '@/theme';
 import { CatalogNotice } from './CatalogNotice';
 import { type GuideFilter, GuideFilters } from './GuideFilters';
 import { GuideRow } from './GuideRow';
+import { PoisonousPlantStrip } from './PoisonousPlantStrip';
 import { SearchNotices } from './SearchNotices';
 import { useGuideSearch } from './useGuideSearch';
 
@@ -81,6 +82,7 @@ function SearchableGuide({ catalog }: { catalog: Catalog }): ReactElement {
           {filter.kind === 'complaint' && (
             <Notice severity="warning" message={t('filters.complaintNotice')} />
           )}
+          {filter.kind === 'all' && !query && <PoisonousPlantStrip plants={catalog.plants} />}
           {visibleMatches.length > 0 && (
             <Text variant="bodySmall" color="textSecondary" aria-live="polite">
               {t('plantCount', { count: visibleMatches.length })}

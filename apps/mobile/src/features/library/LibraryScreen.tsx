@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Screen, SegmentedControl } from '@/components';
+import { EmergencyButton, Screen, SegmentedControl } from '@/components';
 import { spacing } from '@/theme';
 
 import { ScanList } from './ScanList';
@@ -21,7 +21,12 @@ export function LibraryScreen(props: LibraryScreenProps): ReactElement {
   const { isTab, segment, onChangeSegment, guide } = props;
   const { t } = useTranslation(['library', 'common']);
   return (
-    <Screen isTab={isTab} isScrollable={false} title={t('common:tabs.library')}>
+    <Screen
+      isTab={isTab}
+      isScrollable={false}
+      title={t('common:tabs.library')}
+      headerRight={<EmergencyButton />}
+    >
       <View style={styles.segments}>
         <SegmentedControl
           options={[

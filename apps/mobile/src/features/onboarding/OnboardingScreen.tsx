@@ -34,7 +34,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>):
         </Text>
       </View>
       <View style={styles.languages}>
-        <Text role="heading" variant="labelSmall" color="textMedium">
+        <Text role="heading" variant="label">
           {t('chooseLanguage')}
         </Text>
         <LanguageOptions />

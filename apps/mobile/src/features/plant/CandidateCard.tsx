@@ -7,6 +7,8 @@ import { useFormatters } from '@/i18n';
 import { PlantName } from '@/plants';
 import { colors, spacing } from '@/theme';
 
+const PHOTO_SIZE = 96;
+
 /** Has no link to the guide: a guess must not lead to a preparation or a dose. */
 export function CandidateCard({ candidate }: { candidate: Schemas['Candidate'] }): ReactElement {
   const { formatPercent } = useFormatters();
@@ -21,7 +23,7 @@ export function CandidateCard({ candidate }: { candidate: Schemas['Candidate'] }
         </Text>
       </View>
       <ToxicityBadge toxicity={candidate.toxicity} />
-      <PhotoStrip photos={candidate.referencePhotos} />
+      <PhotoStrip photos={candidate.referencePhotos} size={PHOTO_SIZE} />
       {candidate.features ? <Text variant="bodySmall">{candidate.features}</Text> : null}
     </Card>
   );

@@ -15,9 +15,14 @@ import { ScanNotices } from './ScanNotices';
 interface IdentifiedResultProps {
   scan: Schemas['Scan'];
   result: Schemas['PlantResult'];
+  onChangeIntroductionHidden: (isHidden: boolean) => void;
 }
 
-export function IdentifiedResult({ scan, result }: IdentifiedResultProps): ReactElement {
+export function IdentifiedResult({
+  scan,
+  result,
+  onChangeIntroductionHidden,
+}: IdentifiedResultProps): ReactElement {
   const { t, i18n } = useTranslation('plant');
   const { formatPercent } = useFormatters();
   const openGuidePlant = useOpenGuidePlant();
@@ -51,6 +56,7 @@ export function IdentifiedResult({ scan, result }: IdentifiedResultProps): React
       plant={result}
       language={result.language}
       warnings={warnings}
+      onChangeIntroductionHidden={onChangeIntroductionHidden}
       notices={
         <>
           <ScanNotices scan={scan} />

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import type { Schemas } from '@/api';
@@ -41,6 +41,26 @@ describe('an identified plant', () => {
     expect(listTexts(/^(Is this your plant\?|Sample (safety text|preparation|dosage)\.)$/)).toEqual(
       ['Is this your plant?', 'Sample safety text.', 'Sample preparation.', 'Sample dosage.'],
     );
+  });
+
+  test('names its contraindications in the shortcut to the safety panel', async () => {
+    const contraindications = ['Pregnancy: do not use.', 'Gallstones\u00A0: ask first. Note: a.'];
+    await openResult(createScan('identified', { ...MORINGA, contraindications }));
+
+    expect(screen.getByRole('button', { name: /Read the warnings first/ })).toHaveTextContent(
+      /Pregnancy · Gallstones\W*$/,
+    );
+  });
+
+  test('shows its name in the header once scrolled', async () => {
+    await openResult(createScan('identified'));
+    const size = { width: 390, height: 844 };
+
+    await fireEvent.scroll(screen.getByText('Sample safety text.'), {
+      nativeEvent: { contentOffset: { x: 0, y: 900 }, contentSize: size, layoutMeasurement: size },
+    });
+
+    expect(screen.getAllByRole('heading', { name: 'Moringa' })).toHaveLength(2);
   });
 
   test('shows its confidence rounded down', async () => {

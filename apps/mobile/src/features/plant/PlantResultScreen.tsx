@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schemas } from '@/api';
 import { Button, EmergencyButton, EmptyState, ErrorState, Screen } from '@/components';
 import type { RootScreenProps } from '@/navigation/types';
-import { AskAdvisorButton, PlantPageSkeleton } from '@/plants';
+import { AskAdvisorButton, PlantPageSkeleton, usePlantTitle } from '@/plants';
 import { useScan } from '@/scans';
 import { useIsSignedIn } from '@/session';
 
@@ -19,6 +18,7 @@ export function PlantResultScreen({
   const { t } = useTranslation('plant');
   const isSignedIn = useIsSignedIn();
   const { data: scan, error, refetch } = useScan(route.params.scanId);
+  const { titleProps, setIsIntroductionHidden } = usePlantTitle(t('title'), scan?.result);
 
   const mainAction = scan?.result ? (
     <AskAdvisorButton plant={scan.result} />
@@ -32,12 +32,25 @@ export function PlantResultScreen({
 
   return (
     <Screen
-      title={t('title')}
+      {...titleProps}
       headerRight={<EmergencyButton />}
       isScrollable={!scan?.result}
       footer={scan && isSignedIn ? mainAction : null}
     >
-      {scan && <ScanResult scan={scan} />}
+      {scan?.result && (
+        <IdentifiedResult
+          scan={scan}
+          result={scan.result}
+          onChangeIntroductionHidden={setIsIntroductionHidden}
+        />
+      )}
+      {scan &&
+        !scan.result &&
+        (scan.status === 'no_plant' ? (
+          <NoPlantResult scan={scan} />
+        ) : (
+          <UncertainResult scan={scan} />
+        ))}
       {scan === null && (
         <EmptyState
           illustration="search"
@@ -52,14 +65,5 @@ export function PlantResultScreen({
           <PlantPageSkeleton />
         ))}
     </Screen>
-  );
-}
-
-function ScanResult({ scan }: { scan: Schemas['Scan'] }): ReactElement {
-  if (scan.result) return <IdentifiedResult scan={scan} result={scan.result} />;
-  return scan.status === 'no_plant' ? (
-    <NoPlantResult scan={scan} />
-  ) : (
-    <UncertainResult scan={scan} />
   );
 }

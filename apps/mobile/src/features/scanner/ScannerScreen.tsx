@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { QuotaBadge, Screen } from '@/components';
+import { EmergencyButton, QuotaBadge, Screen } from '@/components';
 import { useProfile } from '@/session';
 import { spacing } from '@/theme';
 
@@ -31,7 +31,7 @@ export function ScannerScreen(): ReactElement {
   );
 
   return (
-    <Screen isTab isScrollable={false} title={t('tabs.scan')}>
+    <Screen isTab isScrollable={false} title={t('tabs.scan')} headerRight={<EmergencyButton />}>
       <View style={styles.content}>
         {watchedScan.itemId ? (
           <IdentifyingPanel

@@ -6,6 +6,7 @@ import {
   Button,
   EmergencyButton,
   FieldError,
+  IconDisc,
   Screen,
   Text,
   TextField,
@@ -53,10 +54,11 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
   return (
     <Screen title={t('code.title')} headerRight={<EmergencyButton />}>
       <View style={styles.introduction}>
+        <IconDisc icon="mail-outline" size={56} />
         <Text color="textMedium" align="center">
           {t('code.sentTo')}
         </Text>
-        <Text variant="label" align="center">
+        <Text variant="label" align="center" style={styles.email}>
           {email}
         </Text>
       </View>
@@ -97,7 +99,8 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingVertical: spacing.sm },
+  introduction: { alignItems: 'center', gap: spacing.xs },
+  email: { maxWidth: '100%' },
   code: { ...typography.title, letterSpacing: spacing.md, textAlign: 'center' },
   actions: { gap: spacing.sm },
   countdown: { paddingVertical: spacing.lg },

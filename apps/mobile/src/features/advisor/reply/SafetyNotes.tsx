@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SafetyPanel, styleCitations, Text } from '@/components';
-import { colors, fonts, spacing } from '@/theme';
+import { borderWidths, colors, fonts, spacing } from '@/theme';
 
 import { splitStatements } from './replyText';
 
@@ -29,8 +29,8 @@ const styles = StyleSheet.create({
   note: { gap: spacing.xs, paddingHorizontal: spacing.xs },
   divided: {
     paddingTop: spacing.sm,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.dangerOutline,
+    borderTopWidth: borderWidths.hairline,
+    borderTopColor: colors.dangerDivider,
   },
   leadIn: { fontFamily: fonts.extraBold },
 });

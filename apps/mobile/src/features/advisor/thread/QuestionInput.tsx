@@ -68,14 +68,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   field: {
     flex: 1,
-    minHeight: sizes.touchTarget,
     borderRadius: radii.card,
     borderWidth: borderWidths.outline,
     borderColor: colors.controlOutline,
     backgroundColor: colors.surface,
   },
   disabled: { borderColor: colors.chipOutline, backgroundColor: colors.neutralFill },
-  text: { ...typography.body, paddingHorizontal: spacing.lg, paddingVertical: 9 },
+  text: { ...typography.body, paddingHorizontal: spacing.lg, paddingVertical: 10 },
   sizer: { opacity: 0 },
   input: {
     position: 'absolute',

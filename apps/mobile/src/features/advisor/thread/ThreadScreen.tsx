@@ -60,7 +60,6 @@ function LoadedThread({
       isScrollable={false}
       title={thread?.title ?? t('common:tabs.advisor')}
       isTitleDynamic={thread !== undefined}
-      titleLineCount={1}
       headerRight={
         <>
           {thread && (

@@ -3,16 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api';
 import { useCatalog } from '@/catalog';
-import {
-  BulletList,
-  Button,
-  Markdown,
-  Notice,
-  SafetyPanel,
-  Text,
-  ToxicityBadge,
-} from '@/components';
-import { PlantName, useOpenGuidePlant } from '@/plants';
+import { Button, Markdown, Notice, SafetyPanel, Text, ToxicityBadge } from '@/components';
+import { Contraindications, PlantName, useOpenGuidePlant } from '@/plants';
 
 import type { Entry } from '../entry';
 
@@ -23,7 +15,7 @@ interface CatalogWarningsProps {
 }
 
 export function CatalogWarnings({ match, serverWarnings }: CatalogWarningsProps): ReactElement {
-  const { t } = useTranslation(['community', 'plant']);
+  const { t } = useTranslation('community');
   const { catalog } = useCatalog();
   const openGuidePlant = useOpenGuidePlant();
 
@@ -45,14 +37,7 @@ export function CatalogWarnings({ match, serverWarnings }: CatalogWarningsProps)
       <PlantName commonName={warnings?.commonName ?? null} scientificName={match.scientificName} />
       <ToxicityBadge toxicity={match.toxicity} />
       {warnings ? <Markdown>{warnings.safety}</Markdown> : <Text>{t('catalog.notLoaded')}</Text>}
-      {warnings && warnings.contraindications.length > 0 && (
-        <>
-          <Text role="heading" variant="label" color="danger">
-            {t('plant:contraindications')}
-          </Text>
-          <BulletList items={warnings.contraindications} icon="hand-left" color="danger" />
-        </>
-      )}
+      {warnings && <Contraindications items={warnings.contraindications} />}
       <Button
         isCompact
         variant="dangerOutlined"

@@ -11,7 +11,7 @@ export function CommunityMenu(): ReactElement {
   return (
     <>
       <IconButton
-        icon="ellipsis-horizontal"
+        icon="ellipsis-vertical"
         label={t('common:actions.more')}
         onPress={() => setIsVisible(true)}
       />

@@ -23,7 +23,7 @@ export function QueueCard({ entry }: { entry: Schemas['QueuedEntry'] }): ReactEl
 
   return (
     <Card style={styles.card}>
-      <EntryHeading entry={entry} />
+      <EntryHeading isCompact entry={entry} />
       <ReportList reports={entry.reports} />
       <CatalogToxicity match={entry.catalogMatch} />
       <PhotoStrip photos={entry.photoKeys.map((key) => ({ url: getMediaPath(key) }))} />

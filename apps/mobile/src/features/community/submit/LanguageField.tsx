@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Text } from '@/components';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n';
+import { LanguageTiles, Text } from '@/components';
+import { spacing } from '@/theme';
 
 import type { Draft } from './draft';
 
@@ -12,21 +12,11 @@ export function LanguageField(): ReactElement {
   const { t } = useTranslation('community');
   const { field } = useController<Draft, 'language'>({ name: 'language' });
   return (
-    <View>
-      <Text variant="labelSmall" color="textMedium">
-        {t('fields.language')}
-      </Text>
-      <ChipRow>
-        {LANGUAGES.map((language) => (
-          <Chip
-            key={language}
-            role="radio"
-            label={LANGUAGE_NAMES[language]}
-            isSelected={language === field.value}
-            onPress={() => field.onChange(language)}
-          />
-        ))}
-      </ChipRow>
+    <View style={styles.field}>
+      <Text variant="label">{t('fields.language')}</Text>
+      <LanguageTiles value={field.value} onChange={field.onChange} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -83,9 +83,7 @@ export function PhotoField({ store, sendStatus }: PhotoFieldProps): ReactElement
 
   return (
     <View style={styles.field}>
-      <Text variant="labelSmall" color="textMedium">
-        {t('fields.optional', { label: t('photos.label') })}
-      </Text>
+      <Text variant="label">{t('fields.optional', { label: t('photos.label') })}</Text>
       <View style={styles.slots}>
         {Array.from({ length: MAX_PHOTO_COUNT }, (_, index) => (
           <View key={photos[index]?.id ?? index} style={styles.slot}>
