@@ -15,7 +15,7 @@ const CREATE_JPEG_SCRIPT =
   'import sys; from PIL import Image; Image.new("RGB", (960, 1280), sys.argv[1]).save(sys.argv[2])';
 
 const CONVERT_TO_JPEG_SCRIPT =
-  'import sys; from PIL import Image; Image.open(sys.argv[1]).convert("RGB").save(sys.argv[2], "JPEG")';
+  'import sys; from PIL import Image, ImageOps; ImageOps.fit(Image.open(sys.argv[1]).convert("RGB"), (960, 1280)).save(sys.argv[2], "JPEG")';
 
 /** Writes a JPEG of one colour and returns its path. */
 export function createPlainPhoto(kind: keyof typeof COLOURS): string {
@@ -24,7 +24,7 @@ export function createPlainPhoto(kind: keyof typeof COLOURS): string {
   return photoPath;
 }
 
-/** Writes `photoPath` as a video of one frame. Chromium reads only baseline JPEG there. */
+/** Writes `photoPath` as a video of one frame, which Chromium needs as an even-sized baseline JPEG. */
 export function writeCameraFeed(photoPath: string, feedPath: string): void {
   execFileSync(getPythonPath(), ['-c', CONVERT_TO_JPEG_SCRIPT, photoPath, feedPath]);
 }
