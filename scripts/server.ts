@@ -30,10 +30,10 @@ export function getPythonPath(): string {
 }
 
 export function buildServerEnvironment(variables: Variables = {}): NodeJS.ProcessEnv {
-  const { ASSET_DIRECTORY } = process.env;
+  const assetDirectory = process.env.ASSET_DIRECTORY;
   return {
     ...process.env,
-    ...(ASSET_DIRECTORY && { ASSET_DIRECTORY: path.resolve(CALLER_DIRECTORY, ASSET_DIRECTORY) }),
+    ...(assetDirectory && { ASSET_DIRECTORY: path.resolve(CALLER_DIRECTORY, assetDirectory) }),
     DJANGO_SETTINGS_MODULE: 'dev.settings',
     ...variables,
   };

@@ -27,8 +27,13 @@ function findChromium(): string {
   );
 }
 
-function launchBrowser(classifier: Classifier, cameraFeedPath: string): Promise<Browser> {
+function launchBrowser(
+  classifier: Classifier,
+  cameraFeedPath: string,
+  headless: boolean,
+): Promise<Browser> {
   return chromium.launch({
+    headless,
     executablePath: findChromium(),
     args: [
       `--host-resolver-rules=MAP localhost:${DEV_ENTRY_API_PORT} 127.0.0.1:${API_PORTS[classifier]}`,
@@ -44,7 +49,7 @@ async function waitForApi(classifier: Classifier): Promise<void> {
 }
 
 export const test = base.extend<{ openPhone: OpenPhone }>({
-  openPhone: async ({}, provide, testInfo) => {
+  openPhone: async ({ headless }, provide, testInfo) => {
     const browsers: Browser[] = [];
     const pageErrors: Error[] = [];
 
@@ -54,7 +59,7 @@ export const test = base.extend<{ openPhone: OpenPhone }>({
       writeCameraFeed(options.cameraPhoto ?? createPlainPhoto('identified'), cameraFeedPath);
       await waitForApi(classifier);
 
-      const browser = await launchBrowser(classifier, cameraFeedPath);
+      const browser = await launchBrowser(classifier, cameraFeedPath, headless);
       browsers.push(browser);
       const page = await browser.newPage({
         locale: language,
