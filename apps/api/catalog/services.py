@@ -3,6 +3,7 @@
 import gzip
 import hashlib
 import json
+from collections.abc import Iterable
 from dataclasses import dataclass
 from functools import cache, lru_cache
 from pathlib import Path
@@ -31,8 +32,23 @@ class EncodedCatalog:
 
 def get_plant(plant_id: str, language: Language) -> dict[str, Any]:
     """Return a `Plant`. Raises `KeyError` for an unknown `plant_id`."""
-    catalog = get_catalog()
-    return _build_plant(catalog, catalog.monographs[plant_id], language, get_reference_photos())
+    return get_plants([get_catalog().monographs[plant_id]], language)[0]
+
+
+def get_plants(monographs: list[Monograph], language: Language) -> list[dict[str, Any]]:
+    """Return a `Plant` for each of `monographs`, with one query for all their photos."""
+    catalog, photos_by_name = get_catalog(), fetch_reference_photos(monographs)
+    return [_build_plant(catalog, monograph, language, photos_by_name) for monograph in monographs]
+
+
+def fetch_reference_photos(monographs: Iterable[Monograph]) -> PhotosByName:
+    """Return the photos that `select_reference_photos` needs for `monographs`."""
+    names = {
+        taxon.scientific_name
+        for monograph in monographs
+        for taxon in (monograph, *get_catalog().list_species(monograph))
+    }
+    return get_reference_photos(names)
 
 
 def build_catalog_body(language: Language) -> dict[str, Any]:

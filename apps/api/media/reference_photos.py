@@ -1,5 +1,6 @@
 """The credited photos that results, guide pages and replies show."""
 
+from collections.abc import Collection
 from typing import TypedDict
 
 from PIL import Image
@@ -16,11 +17,15 @@ class ReferencePhotoData(TypedDict):
     sourcePage: str
 
 
-def get_reference_photos() -> dict[str, list[ReferencePhotoData]]:
-    """Return every reference photo in its JSON shape, grouped by scientific name."""
+def get_reference_photos(
+    scientific_names: Collection[str] | None = None,
+) -> dict[str, list[ReferencePhotoData]]:
+    """Return the photos of `scientific_names`, or all, in their JSON shape and grouped by name."""
     rows = ReferencePhoto.objects.values_list(
         "scientific_name", "image_id", "author", "licence", "source_page"
     )
+    if scientific_names is not None:
+        rows = rows.filter(scientific_name__in=scientific_names)
     photos: dict[str, list[ReferencePhotoData]] = {}
     for scientific_name, image_key, author, licence, source_page in rows:
         photos.setdefault(scientific_name, []).append(

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from catalog.loader import get_catalog
-from catalog.services import get_plant
+from catalog.services import get_plants
 from core.languages import Language
 from scans.identification.types import Candidate, Identification
 
@@ -28,22 +28,27 @@ def render_identification(
         candidate.name
         for candidate in identification.candidates + identification.poisonous_candidates
     }
-    plants = {name: find_plant(name, language) for name in names}
+    plants = find_plants(names, language)
 
     def render_candidates(candidates: list[Candidate]) -> list[JsonObject]:
-        return [render_candidate(candidate, plants[candidate.name]) for candidate in candidates]
+        return [render_candidate(candidate, plants.get(candidate.name)) for candidate in candidates]
 
     status = identification.status
     return RenderedIdentification(
         candidates=[] if status == "no_plant" else render_candidates(identification.candidates),
         poison_warnings=render_candidates(identification.poisonous_candidates),
-        plant=plants[identification.candidates[0].name] if status == "identified" else None,
+        plant=plants.get(identification.candidates[0].name) if status == "identified" else None,
     )
 
 
-def find_plant(scientific_name: str, language: Language) -> JsonObject | None:
-    monograph = get_catalog().find_monograph(scientific_name)
-    return None if monograph is None else dict(get_plant(monograph.plant_id, language))
+def find_plants(scientific_names: set[str], language: Language) -> dict[str, JsonObject]:
+    """Return the page of each of `scientific_names` that the catalog has."""
+    monographs = {
+        name: monograph
+        for name in scientific_names
+        if (monograph := get_catalog().find_monograph(name))
+    }
+    return dict(zip(monographs, get_plants(list(monographs.values()), language), strict=True))
 
 
 def render_candidate(candidate: Candidate, plant: JsonObject | None) -> JsonObject:
