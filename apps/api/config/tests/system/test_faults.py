@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from uuid import uuid4
 
+import psycopg
 import pytest
 from redis import Redis
 
@@ -86,6 +87,15 @@ def test_postgres_restart(stack, member, jpeg):
     with keep_stopped(stack.postgres):
         assert send_scan(member, jpeg, key).status_code == 503
         assert member.get("/health/live").status_code == 204
+
+    assert_retry_counts_once(stack, member, jpeg, key)
+
+
+def test_usage_table_locked_by_a_frozen_process(stack, member, jpeg):
+    key = uuid4()
+    with psycopg.connect(stack.postgres.url) as connection:
+        connection.execute("LOCK TABLE plans_usage")
+        assert send_scan(member, jpeg, key).status_code == 503
 
     assert_retry_counts_once(stack, member, jpeg, key)
 
