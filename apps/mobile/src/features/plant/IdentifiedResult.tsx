@@ -35,13 +35,17 @@ export function IdentifiedResult({
     isGuideNewer &&
     currentPlant !== undefined &&
     currentPlant.safetyVersion !== result.safetyVersion;
+  // The saved text of a plant that is now listed as poisonous would still give a dose.
+  const isNowPoisonous = hasSafetyChanged && currentPlant.toxicity === 'poisonous';
+  const plant = isNowPoisonous ? currentPlant : result;
+  const language = isNowPoisonous && catalog ? catalog.language : result.language;
   const hasTranslation = currentPlant !== undefined && catalog?.language !== result.language;
   const guideAction = {
     label: t('openCurrentPage'),
     onPress: () => openGuidePlant(result.plantId),
   };
 
-  const translateResult = i18n.getFixedT(LOCALES[result.language], 'plant');
+  const translateResult = i18n.getFixedT(LOCALES[language], 'plant');
   const poisonousNames = formatCandidateNames(listPoisonWarnings(scan));
   const warnings = [
     poisonousNames && translateResult('poisonWarning.message', { names: poisonousNames }),
@@ -53,8 +57,8 @@ export function IdentifiedResult({
   return (
     <PlantPage
       isScanResult
-      plant={result}
-      language={result.language}
+      plant={plant}
+      language={language}
       warnings={warnings}
       onChangeIntroductionHidden={onChangeIntroductionHidden}
       notices={
@@ -62,7 +66,7 @@ export function IdentifiedResult({
           <ScanNotices scan={scan} />
           {hasSafetyChanged && (
             <Notice
-              severity={currentPlant.toxicity === 'poisonous' ? 'urgent' : 'warning'}
+              severity={isNowPoisonous ? 'urgent' : 'warning'}
               title={t('safetyChanged.title')}
               message={t('safetyChanged.message')}
               action={guideAction}
@@ -81,7 +85,7 @@ export function IdentifiedResult({
       photo={
         <LeadPhoto
           photo={{ url: getScanPhotoPath(scan) }}
-          isWide={result.toxicity === 'poisonous'}
+          isWide={plant.toxicity === 'poisonous'}
         />
       }
       badges={

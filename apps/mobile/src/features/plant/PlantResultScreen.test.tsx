@@ -199,6 +199,15 @@ describe('a saved result', () => {
     expect(screen.getByText('Corrected safety text.')).toBeOnTheScreen();
   });
 
+  test('gives first aid and no dose once its plant is listed as poisonous', async () => {
+    const currentPlant = { ...CASTOR, plantId: MORINGA.plantId, safetyVersion: '2' };
+
+    await openResult(createScan('identified'), [currentPlant]);
+
+    expect(screen.getByText('Sample exposure advice.')).toBeOnTheScreen();
+    expect(screen.queryByText(/Sample (preparation|dosage)/)).toBeNull();
+  });
+
   test('has no notice when it is newer than the guide on the phone', async () => {
     const scan = createScan('identified', { ...MORINGA, safetyVersion: '2' });
     scan.result!.cachedAt = new Date(Date.now() + 60_000).toISOString();
