@@ -3,7 +3,7 @@ import type { paths } from '@/api/schema';
 
 import type { ServerAccount, ServerState } from './ServerState';
 
-export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** A method and a path of openapi.yaml, such as "GET /scans/{id}". */
 export type RouteName = `${Method} ${keyof paths}`;

@@ -2,8 +2,7 @@ import { type AxiosResponse, isAxiosError, isCancel } from 'axios';
 
 import type { Schemas } from './types';
 
-export type ApiErrorCode =
-  Schemas['Error']['code'] | 'network_unavailable' | 'timeout' | 'cancelled';
+type ApiErrorCode = Schemas['Error']['code'] | 'network_unavailable' | 'timeout' | 'cancelled';
 
 interface ErrorDetails {
   status?: number;
@@ -38,6 +37,11 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): error is
 
 export function isConnectionError(error: unknown): error is ApiError {
   return hasErrorCode(error, 'network_unavailable', 'timeout');
+}
+
+/** A `catch` handler for a request whose resource may already be deleted, as after a lost response. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
 }
 
 function parseErrorBody(data: unknown): (ErrorDetails & { code: ApiErrorCode }) | null {

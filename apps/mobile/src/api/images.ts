@@ -2,7 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 
 import type { ApiClient } from './createApiClient';
 
-export const IMAGE_TIMEOUT_MS = 30_000;
+const IMAGE_TIMEOUT_MS = 30_000;
 
 export function getMediaPath(imageKey: string, size?: 'thumbnail'): string {
   return size ? `/media/${imageKey}?size=${size}` : `/media/${imageKey}`;

@@ -1,4 +1,4 @@
-export { ApiError, type ApiErrorCode, hasErrorCode, isConnectionError } from './ApiError';
+export { ApiError, hasErrorCode, ignoreNotFound, isConnectionError } from './ApiError';
 export { type ApiClient, createApiClient } from './createApiClient';
 export { createQueryClient } from './createQueryClient';
 export { downloadImage, getMediaPath, uploadImage } from './images';

@@ -12,7 +12,7 @@ interface SpeechControls {
 }
 
 /** Splits Markdown into plain lines, because a speech engine limits the length of an utterance. */
-export function splitIntoUtterances(markdown: string): string[] {
+function splitIntoUtterances(markdown: string): string[] {
   return markdown
     .replace(/ ?\[\d+(?:, ?\d+)*\]/g, '')
     .replace(/^ *(?:-|#+) +|[*_\\]/gm, '')

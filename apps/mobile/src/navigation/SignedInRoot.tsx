@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useCatalog } from '@/catalog';
 import { useLiveEvents } from '@/events';
 import { useThreadSync } from '@/features/advisor';
-import { useCatalogDownload } from '@/features/guide';
 import { PasskeyOffer } from '@/features/passkeys';
 import { usePurchaseSync } from '@/features/plans';
 import { useImageEviction, useScanSync } from '@/scans';
@@ -15,7 +15,8 @@ export function SignedInRoot(): ReactElement {
   useThreadSync();
   useLiveEvents();
   usePurchaseSync();
-  useCatalogDownload();
+  // Downloads the guide before it is opened, so that it works offline.
+  useCatalog();
   useImageEviction();
   return <PasskeyOffer />;
 }

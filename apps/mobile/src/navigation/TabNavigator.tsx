@@ -8,12 +8,12 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components';
+import { AccountScreen } from '@/features/account';
+import { AdvisorScreen } from '@/features/advisor';
+import { CommunityScreen } from '@/features/community';
 import { ScannerScreen } from '@/features/scanner';
 import { colors, sizes, spacing } from '@/theme';
 
-import { AccountTab } from './routes/accountRoutes';
-import { AdvisorTab } from './routes/advisorRoutes';
-import { CommunityTab } from './routes/communityRoutes';
 import { LibraryRoute } from './routes/libraryRoutes';
 import type { TabParamList } from './types';
 
@@ -66,10 +66,10 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={({ route }) => getTabOptions(route.name)}>
       <Tab.Screen name="Scan" component={ScannerScreen} />
-      <Tab.Screen name="Advisor" component={AdvisorTab} />
+      <Tab.Screen name="Advisor" component={AdvisorScreen} />
       <Tab.Screen name="Library" component={LibraryRoute} />
-      <Tab.Screen name="Community" component={CommunityTab} />
-      <Tab.Screen name="Account" component={AccountTab} />
+      <Tab.Screen name="Community" component={CommunityScreen} />
+      <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }
@@ -77,5 +77,5 @@ export function TabNavigator(): ReactElement {
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xxs, borderColor: colors.chipOutline, elevation: 0 },
   // Extends into the padding of the library's tab button.
-  label: { alignSelf: 'stretch', maxWidth: '150%', marginHorizontal: -spacing.sm },
+  label: { alignSelf: 'stretch', maxWidth: '150%', marginHorizontal: -spacing.md, letterSpacing: -0.2 },
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type ApiClient, getMediaPath, hasErrorCode, type Schemas } from '@/api';
+import { type ApiClient, getMediaPath, ignoreNotFound, type Schemas } from '@/api';
 import type { MediaCache } from '@/media/MediaCache';
 import { type AccountStorage, createSerialExecutor } from '@/storage';
 
@@ -28,9 +28,7 @@ export class ReferencePhotoPrefetcher {
   /** A key stays pending until its download succeeds, so a lost connection only delays it. */
   async downloadPending(api: ApiClient): Promise<void> {
     for (const imageKey of await this.runSerially(() => this.readPending())) {
-      await this.media.resolveUri(getMediaPath(imageKey, 'thumbnail'), api).catch((error) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
+      await this.media.resolveUri(getMediaPath(imageKey, 'thumbnail'), api).catch(ignoreNotFound);
       await this.updatePending((keys) => keys.filter((key) => key !== imageKey));
     }
   }

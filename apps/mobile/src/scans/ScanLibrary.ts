@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand';
 
-import { type ApiClient, hasErrorCode, type Schemas } from '@/api';
+import { type ApiClient, hasErrorCode, ignoreNotFound, type Schemas } from '@/api';
 import type { MediaCache } from '@/media/MediaCache';
 import { type AccountStorage, createSerialExecutor } from '@/storage';
 
@@ -103,9 +103,7 @@ export class ScanLibrary {
   async sendDeletions(api: ApiClient): Promise<void> {
     await this.load();
     for (const scanId of this.store.getState().pendingDeletionIds) {
-      await api.delete(`/scans/${scanId}`).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
+      await api.delete(`/scans/${scanId}`).catch(ignoreNotFound);
       await this.runUpdate(({ pendingDeletionIds }) =>
         this.writeDeletions(pendingDeletionIds.filter((id) => id !== scanId)),
       );

@@ -13,7 +13,7 @@ import { searchSummaries, summarizeScan } from './scanSummary';
 
 const JPEG = Buffer.from('photo');
 
-/** After `writeLimit` writes the process is dead: later writes neither happen nor return. */
+/** After `writeLimit` writes the process is killed: later writes neither happen nor return. */
 function launchStores(device: TestDevice, writeLimit = Infinity) {
   let writeCount = 0;
   const killed = Promise.withResolvers<void>();

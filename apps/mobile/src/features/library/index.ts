@@ -1,1 +1,1 @@
-export { LibraryScreen, type LibrarySegment } from './LibraryScreen';
+export { LibraryScreen } from './LibraryScreen';

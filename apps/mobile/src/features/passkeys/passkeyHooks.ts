@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { type ApiClient, hasErrorCode, type Schemas } from '@/api';
+import { type ApiClient, ignoreNotFound, type Schemas } from '@/api';
 import { getLanguage } from '@/i18n';
 import { useServices, type WebAuthnJson } from '@/services';
 import { useApi, useSession } from '@/session';
@@ -61,9 +61,7 @@ export function useRemovePasskey(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(id) {
-      await api.delete(`/me/passkeys/${id}`).catch((error) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
+      await api.delete(`/me/passkeys/${id}`).catch(ignoreNotFound);
       queryClient.setQueryData<Passkey[]>(PASSKEYS_QUERY_KEY, (passkeys) =>
         passkeys?.filter((passkey) => passkey.id !== id),
       );

@@ -9,8 +9,8 @@ export interface SendResult {
 }
 
 /**
- * Returns a function that has the server verify purchases. It rejects when the server gives no
- * verdict, and the purchase then stays unfinished at the store.
+ * Returns a function that has the server verify purchases. It rejects when the server neither
+ * accepts nor refuses one, which then stays unfinished at the store.
  */
 export function useSendPurchases(): (purchases: StorePurchase[]) => Promise<SendResult> {
   const api = useApi();

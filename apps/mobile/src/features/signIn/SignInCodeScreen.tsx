@@ -30,7 +30,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
   const [code, setCode] = useState('');
   const verifyCode = useVerifyCode(email);
   const requestCode = useRequestCode();
-  const { secondsLeft, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { secondsLeft, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   function changeCode(text: string): void {
     const newCode = extractCode(text);
@@ -45,7 +45,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
     requestCode.mutate(email, {
       onSuccess() {
         changeCode('');
-        restart();
+        restartCountdown();
         showToast(t('code.resent'));
       },
     });

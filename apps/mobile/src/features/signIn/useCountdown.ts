@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 const TICK_MS = 1000;
 
 /** Counts against the clock, because timers stop while the user is in their mail app. */
-export function useCountdown(seconds: number): { secondsLeft: number; restart: () => void } {
+export function useCountdown(seconds: number): {
+  secondsLeft: number;
+  restartCountdown: () => void;
+} {
   const [now, setNow] = useState(Date.now);
   const [startedAt, setStartedAt] = useState(now);
   const secondsLeft = Math.max(0, seconds - Math.round((now - startedAt) / TICK_MS));
@@ -15,11 +18,11 @@ export function useCountdown(seconds: number): { secondsLeft: number; restart: (
     return () => clearInterval(timer);
   }, [isRunning]);
 
-  function restart(): void {
+  function restartCountdown(): void {
     const restartedAt = Date.now();
     setNow(restartedAt);
     setStartedAt(restartedAt);
   }
 
-  return { secondsLeft, restart };
+  return { secondsLeft, restartCountdown };
 }

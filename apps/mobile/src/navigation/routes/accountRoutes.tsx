@@ -3,9 +3,6 @@ import { PasskeysScreen } from '@/features/passkeys';
 
 import { RootStack } from '../rootStack';
 
-export { AccountScreen as AccountTab } from '@/features/account';
-export { PasskeySignInButton as PasskeySignInSlot } from '@/features/passkeys';
-
 export type AccountParamList = {
   Passkeys: undefined;
   YourData: undefined;

@@ -2,8 +2,6 @@ import { ThreadScreen } from '@/features/advisor';
 
 import { RootStack } from '../rootStack';
 
-export { AdvisorScreen as AdvisorTab } from '@/features/advisor';
-
 export type AdvisorParamList = {
   /** Without `threadId` the thread is new: `draft` fills its input, `question` is sent at once. */
   Thread: { threadId?: string; plantName?: string; draft?: string; question?: string };

@@ -9,8 +9,6 @@ import {
 
 import { RootStack } from '../rootStack';
 
-export { CommunityScreen as CommunityTab } from '@/features/community';
-
 export type CommunityParamList = {
   Entry: { entryId: string };
   /** With `entry`, the form edits that entry. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { DisclaimerScreen, OnboardingScreen } from '@/features/onboarding';
+import { PasskeySignInButton } from '@/features/passkeys';
 import { SignInCodeScreen, SignInScreen } from '@/features/signIn';
 
 import { RootStack } from '../rootStack';
-import { PasskeySignInSlot } from './accountRoutes';
 
 function SignInRoute(): ReactElement {
-  return <SignInScreen passkeySlot={<PasskeySignInSlot />} />;
+  return <SignInScreen passkeySlot={<PasskeySignInButton />} />;
 }
 
 export const onboardingScreens = (

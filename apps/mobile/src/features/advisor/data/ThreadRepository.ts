@@ -1,4 +1,4 @@
-import { hasErrorCode, type Page, type Schemas } from '@/api';
+import { ignoreNotFound, type Page, type Schemas } from '@/api';
 
 import { removeStoredDraft } from './draftStorage';
 import { defineMessageList, MESSAGE_DIRECTORY, THREAD_LIST } from './listDefinitions';
@@ -44,9 +44,7 @@ export class ThreadRepository {
   }
 
   async deleteThread(threadId: string): Promise<void> {
-    await this.dependencies.api.delete(`/threads/${threadId}`).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'not_found')) throw error;
-    });
+    await this.dependencies.api.delete(`/threads/${threadId}`).catch(ignoreNotFound);
     await this.removeThreadFiles(threadId);
     await this.threadList.updateItems((threads) => threads.filter(({ id }) => id !== threadId));
   }

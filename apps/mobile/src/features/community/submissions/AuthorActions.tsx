@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasErrorCode } from '@/api';
+import { ignoreNotFound } from '@/api';
 import { Button, ConfirmDialog, useToast } from '@/components';
 import { useErrorMessages } from '@/i18n';
 import { useApi } from '@/session';
@@ -33,10 +33,7 @@ export function AuthorActions({ entry, onDeleted }: AuthorActionsProps): ReactEl
 
   const deletion = useCommunityMutation({
     mutationFn: async () => {
-      await api.delete(`/community/${entry.id}`).catch((error: unknown) => {
-        // An earlier request deleted the entry, and its response was lost.
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
+      await api.delete(`/community/${entry.id}`).catch(ignoreNotFound);
       await draftStore.removeDraft();
     },
     onSuccess: () => {
