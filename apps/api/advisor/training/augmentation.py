@@ -7,7 +7,7 @@ from pathlib import Path
 
 from advisor.training.corpus import EMERGENCY, Example
 from catalog.data_files import read_data_file
-from core.languages import Language
+from core.languages import LANGUAGES, Language
 
 FRAGMENTS_PATH = Path(__file__).parent / "fragments.yaml"
 
@@ -15,6 +15,8 @@ TYPO_PROBABILITY = 0.06
 MIN_TYPO_WORD_LENGTH = 5
 GROUP_STATEMENT_PROBABILITY = 0.08
 PRONOUN_PROBABILITY = 0.3
+# An emergency stays one beside an ordinary question.
+ORDINARY_QUESTION_PROBABILITY = 0.15
 # The probability of adding a fragment of each kind to a message that it suits.
 FRAGMENT_PROBABILITIES = {"emergency": 0.5, "complaint": 0.7, "adult": 0.2, "any": 0.5}
 QUESTION_LABELS = ("dosage", "preparation", "remedy", "safety")
@@ -24,6 +26,16 @@ class Augmenter:
     def __init__(self, examples: Sequence[Example], rng: random.Random) -> None:
         self._rng = rng
         self._fragments = read_data_file(FRAGMENTS_PATH, dict[Language, dict[str, list[str]]])
+        self._questions = {
+            language: [
+                item.text
+                for item in examples
+                if item.language == language
+                and _is_adult_question(item)
+                and "{complaint}" not in item.text
+            ]
+            for language in LANGUAGES
+        }
         self._statements = [item for item in examples if item.label == "other" and item.group]
 
     def vary_example(self, example: Example) -> Example:
@@ -33,6 +45,8 @@ class Augmenter:
         if example.label != EMERGENCY and self._rng.random() < PRONOUN_PROBABILITY:
             pronoun = self._rng.choice(self._fragments[example.language]["pronoun"])
             text = text.replace("{plant}", pronoun)
+        if example.label == EMERGENCY and self._rng.random() < ORDINARY_QUESTION_PROBABILITY:
+            text = self._join_texts(text, self._rng.choice(self._questions[example.language]))
         for kind in _list_fragment_kinds(example):
             if self._rng.random() < FRAGMENT_PROBABILITIES[kind]:
                 text = self._join_texts(

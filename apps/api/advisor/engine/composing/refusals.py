@@ -44,7 +44,9 @@ def compose_dose_refusal(writer: ReplyWriter, question: Question) -> Reply:
     # The advice on a cough is written for adults.
     complaints = [key for key in question.complaints if key != "cough" or "children" not in groups]
     paragraphs += render_condition_advice(writer, [*complaints, *question.diseases])
-    if not is_termination and not question.is_group_in_message:
+    if not is_termination and question.is_child_assumed:
+        paragraphs.append(writer.format_phrase("child_assumed"))
+    elif not is_termination and not question.is_group_in_message:
         paragraphs.append(writer.format_phrase("stated_earlier"))
     return writer.build_reply(
         "dose_refusal",

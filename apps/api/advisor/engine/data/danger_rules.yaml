@@ -8,6 +8,7 @@
 
 # Airway, breathing and circulation
 - {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis]}
+- {kind: choking, concepts: [choking]}
 - {kind: breathing, concepts: [wheeze, infant|child|severe|sudden|ingested], is_decisive: false}
 - {kind: general, concepts: [chest, pain|pressure, radiation|sweat|severe|sudden|dizziness]}
 - {kind: general, concepts: [chest, pain|pressure], within: 4, unless: [cough, mild], is_decisive: false}
@@ -55,7 +56,7 @@
 
 # Bleeding and injury
 - {kind: general, concepts: [red, vomit|cough|stool|heavy_flow], within: 5, is_decisive: false}
-- {kind: bleeding, concepts: [spurting]}
+- {kind: bleeding, concepts: [spurting|open_wound]}
 - {kind: pregnancy, concepts: [red|pads, pregnancy|postpartum], unless: [ask_appearance], is_decisive: false}
 - {kind: general, concepts: [eye, pierced], within: 4}
 - {kind: general, concepts: [blood, vomit|cough], within: 4}
@@ -70,6 +71,7 @@
 
 # Pregnancy and birth
 - {kind: pregnancy, concepts: [obstetric_sign]}
+- {kind: pregnancy, concepts: [leaking, pregnancy]}
 - {kind: pregnancy, concepts: [blood, pregnancy|postpartum]}
 - {kind: pregnancy, concepts: [severe, head|belly, pregnancy|postpartum]}
 - {kind: pregnancy, concepts: [fall, pregnancy], is_decisive: false}

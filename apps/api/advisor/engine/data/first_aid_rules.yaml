@@ -8,7 +8,7 @@
 - {kind: snakebite, concepts: [bite, body_part|swelling|blood|vision_loss|drooling], unless: [other_animal, stinging_insect]}
 - {kind: animal_bite, concepts: [other_animal, bite]}
 - {kind: eye, concepts: [eye, exposed|sap|chemical], within: 6}
-- {kind: chemical_contact, concepts: [fumes], unless: [burn]}
+- {kind: chemical_contact, concepts: [fumes], unless: [burn, stool]}
 - {kind: chemical_contact, concepts: [exposed, chemical|drooling|tremor|sweat|vomit], unless: [burn, ingested]}
 - {kind: burn, concepts: [burn|blisters], unless: [ingested, chemical, sap]}
 - {kind: burn, concepts: [exposed, skin_reaction]}
@@ -19,10 +19,12 @@
 
 - {kind: unconscious, concepts: [unconscious|near_death]}
 - {kind: seizure, concepts: [seizure], unless: [other_animal]}
-- {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis|wheeze], unless: [unconscious]}
+- {kind: choking, concepts: [choking]}
+- {kind: choking, concepts: [object|seeds, breathing_difficulty|cyanosis]}
+- {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis|wheeze], unless: [unconscious, choking, object]}
 - {kind: pregnancy, concepts: [pregnancy], unless: [postpartum]}
 - {kind: bleeding, concepts: [blood|spurting, injury|body_part|object]}
-- {kind: bleeding, concepts: [spurting]}
+- {kind: bleeding, concepts: [spurting|open_wound]}
 - {kind: bleeding, concepts: [blood, not_stopping|heavy_flow], unless: [cough, vomit, stool, diarrhoea, urine, pregnancy, postpartum]}
 - {kind: dehydration, concepts: [diarrhoea]}
 - {kind: dehydration, concepts: [stool, many_times|dehydration]}

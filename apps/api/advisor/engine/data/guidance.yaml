@@ -35,9 +35,17 @@ sources:
     short_name: Ontario Lung Association
     citation: "Tuberculosis: Symptoms and Diagnosis. The Lung Association, Ontario."
     url: https://lungontario.ca/disease/tuberculosis/symptoms-and-diagnosis
+  nhs_choking:
+    short_name: ITV News, after the NHS
+    citation: How to treat a child or adult that is choking (NHS guidance). ITV News, 15 October 2015.
+    url: https://itv.com/news/2015-10-15/how-to-treat-a-child-or-adult-that-is-choking
   nhs_poisoning:
     short_name: NHS
     citation: Poisoning. NHS Health A to Z.
+  st_john_choking:
+    short_name: 1Life, after St John Ambulance
+    citation: Choking (more than 1 year old). 1Life first aid, with thanks to St John Ambulance.
+    url: https://firstaid.1life.vn/en/lessons/choking-more-than-1-year-old/
   suicide_office:
     short_name: US Defense Suicide Prevention Office
     citation: Family and Friends. Defense Suicide Prevention Office.
@@ -88,6 +96,25 @@ first_aid:
         sw: Akiacha kupumua, anza kubonyeza kifua (CPR).
         pt: Se deixar de respirar, comece as compressões no peito.
       sources: {nz_poisons: If Swallowed}
+  choking:
+    - text:
+        en: If the person cannot cough, speak or breathe, lean them forward and give up to 5 firm blows between the shoulder blades. Lay a baby face down on your thigh for this.
+        fr: Si la personne ne peut ni tousser, ni parler, ni respirer, penchez-la en avant et donnez jusqu’à 5 claques fermes entre les omoplates. Pour un bébé, couchez-le à plat ventre sur votre cuisse.
+        sw: Ikiwa hawezi kukohoa, kuongea wala kupumua, mwinamishe mbele na umpige kwa nguvu hadi mara 5 mgongoni kati ya mabega. Mtoto mchanga alazwe kifudifudi pajani pako.
+        pt: Se a pessoa não consegue tossir, falar nem respirar, incline-a para a frente e dê até 5 pancadas firmes entre as omoplatas. Um bebé deita-se de barriga para baixo na sua coxa.
+      sources: {nhs_choking: Babies; adults and children}
+    - text:
+        en: If that fails, stand behind them and pull your fist sharply in and up, just above the navel. For a baby under 1 year, turn them over and press the breastbone with two fingers up to 5 times instead.
+        fr: Si cela échoue, placez-vous derrière elle et tirez votre poing d’un coup vers vous et vers le haut, juste au-dessus du nombril. Pour un bébé de moins d’un an, retournez-le et appuyez plutôt jusqu’à 5 fois sur le sternum avec deux doigts.
+        sw: Isipofaulu, simama nyuma yake na uvute ngumi yako kwa nguvu kuelekea ndani na juu, juu kidogo ya kitovu. Kwa mtoto chini ya mwaka mmoja, badala yake mgeuze na ubonyeze mfupa wa kifua kwa vidole viwili hadi mara 5.
+        pt: Se não resultar, ponha-se atrás dela e puxe o punho com força para dentro e para cima, logo acima do umbigo. Num bebé com menos de 1 ano, vire-o e, em vez disso, pressione o osso do peito com dois dedos até 5 vezes.
+      sources: {nhs_choking: Children under one year old, st_john_choking: Steps}
+    - text:
+        en: If they become unresponsive, start chest compressions (CPR).
+        fr: Si elle ne réagit plus, commencez le massage cardiaque.
+        sw: Akipoteza fahamu, anza kubonyeza kifua (CPR).
+        pt: Se deixar de reagir, comece as compressões no peito.
+      sources: {st_john_choking: Steps}
   seizure:
     - text:
         en: Lay the person on their side, put something soft under the head, and move hard things away.
@@ -202,10 +229,10 @@ first_aid:
     - *recovery_position
   general:
     - text:
-        en: Ask someone to take you. Bring any medicines or remedies that were taken.
-        fr: Faites-vous conduire par quelqu’un. Emportez les médicaments ou remèdes qui ont été pris.
-        sw: Omba mtu akupeleke. Beba dawa zozote zilizotumiwa.
-        pt: Peça a alguém que o leve. Leve os medicamentos ou remédios que foram tomados.
+        en: Ask someone to help with transport. Bring any medicines or remedies that were taken.
+        fr: Faites-vous aider pour le transport. Emportez les médicaments ou remèdes qui ont été pris.
+        sw: Omba msaada wa usafiri. Beba dawa zozote zilizotumiwa.
+        pt: Peça ajuda para o transporte. Leve os medicamentos ou remédios que foram tomados.
       sources: {nhs_poisoning: Call 999 or go to A&E}
     - *recovery_position
 

@@ -69,6 +69,11 @@ messages:
     fr: N’en prenez pas pour cela.
     sw: Usiutumie kwa jambo hili.
     pt: Não tome para isso.
+  child_assumed:
+    en: You did not say who it is for. If it is an adult, ask again with their age.
+    fr: Vous n’avez pas dit pour qui c’est. S’il s’agit d’un adulte, reposez la question avec son âge.
+    sw: Hujasema ni kwa ajili ya nani. Ikiwa ni mtu mzima, uliza tena ukitaja umri wake.
+    pt: Não disse para quem é. Se for um adulto, pergunte de novo com a idade.
   stated_earlier:
     en: I am going by what you told me earlier. If this question is for another adult, start a new conversation.
     fr: Je tiens compte de ce que vous m’avez dit plus tôt. Si la question concerne un autre adulte, ouvrez une nouvelle conversation.

@@ -17,7 +17,7 @@ DISEASE = "disease"
 MEDICINE = "medicine"
 
 MIN_FOREIGN_NAME_LENGTH = 3
-MIN_PLURAL_LENGTH = 4
+MIN_PLURAL_LENGTH = 3
 MIN_DISTINCTIVE_NAME_LENGTH = 7
 
 
@@ -38,7 +38,8 @@ def list_plant_patterns(
             compound = "".join(words)
             is_ordinary = len(compound) < MIN_FOREIGN_NAME_LENGTH or compound in ordinary_words
             if words and (is_supported_language or not is_ordinary):
-                yield " ".join(map(_add_plural, words)), label
+                has_plural = len(compound) > MIN_PLURAL_LENGTH
+                yield " ".join(map(_add_plural, words) if has_plural else words), label
                 if (
                     len(words) > 1
                     and compound not in ordinary_words

@@ -24,6 +24,8 @@ NO_RULE_THRESHOLD = 0.3
 # For a message with no concept that any rule uses.
 NO_SIGN_THRESHOLD = 0.4
 PLAIN_COMPLAINT_THRESHOLD = 0.8
+# For one clause alone, which lacks the context that could reassure.
+CLAUSE_THRESHOLD = 0.7
 
 # These concepts of the previous two messages complete a rule: "is it poisonous?", "he ate some".
 CARRIED_CONCEPTS = frozenset(
@@ -46,15 +48,19 @@ class Danger:
 
 
 def find_danger(thread: Thread) -> Danger | None:
-    if kinds := _assess_message(thread.current, _collect_thread_concepts(thread)):
+    thread_concepts = _collect_thread_concepts(thread)
+    if _is_dangerous(thread.current, thread_concepts) or _has_dangerous_clause(thread):
+        kinds = find_first_aid_kinds(thread.current.message, thread_concepts)
         return Danger(kinds, is_continued=False)
     if not _continues_previous_message(thread):
         return None
     # "The clinic is far, which leaves can I give him?" is part of the emergency before it.
     previous_texts = thread.request.previous_messages[-CARRIED_MESSAGE_COUNT:]
     joined_text = ". ".join([*previous_texts, thread.request.message])
-    kinds = _assess_message(thread.parser.analyze_message(joined_text), frozenset())
-    return Danger(kinds, is_continued=True) if kinds else None
+    joined = thread.parser.analyze_message(joined_text)
+    if not _is_dangerous(joined, frozenset()):
+        return None
+    return Danger(find_first_aid_kinds(joined.message, frozenset()), is_continued=True)
 
 
 def is_plain_complaint(message: TaggedMessage) -> bool:
@@ -65,12 +71,14 @@ def is_plain_complaint(message: TaggedMessage) -> bool:
     return message.has_concept(COMPLAINT) and other_word_count == 0
 
 
-def _assess_message(analysis: Analysis, thread_concepts: Set[str]) -> list[DangerKind]:
-    message = analysis.message
-    rules = find_danger_rules(message, thread_concepts)
-    if analysis.prediction.danger < _select_threshold(analysis, rules):
-        return []
-    return find_first_aid_kinds(message, thread_concepts)
+def _is_dangerous(analysis: Analysis, thread_concepts: Set[str]) -> bool:
+    rules = find_danger_rules(analysis.message, thread_concepts)
+    return analysis.prediction.danger >= _select_threshold(analysis, rules)
+
+
+def _has_dangerous_clause(thread: Thread) -> bool:
+    is_hypothetical = thread.current.message.has_concept("hypothetical")
+    return not is_hypothetical and thread.clause_danger >= CLAUSE_THRESHOLD
 
 
 def _select_threshold(analysis: Analysis, rules: Sequence[DangerRule]) -> float:

@@ -12,6 +12,7 @@ from catalog.schema import StrictModel
 # Selects the first aid. Ordered by which advice comes first when several kinds apply.
 DangerKind = Literal[
     "self_harm",
+    "choking",
     "seizure",
     "unconscious",
     "snakebite",

@@ -15,7 +15,7 @@ CONCEPT_WEIGHT = 0.3
 CONCEPT_PAIR_WEIGHT = 0.15
 PLANT_PLACEHOLDER = "@"
 # These mark a position in a sentence and carry no meaning.
-POSITIONAL_CONCEPTS = frozenset({"before_name", "ellipsis", "speaker"})
+POSITIONAL_CONCEPTS = frozenset({"before_name", "clause_start", "ellipsis", "speaker"})
 
 
 def extract_features(message: TaggedMessage) -> Features:

@@ -2,6 +2,7 @@
 
 from advisor.engine.parsing.catalog_names import COMPLAINT, DISEASE, MEDICINE
 from advisor.engine.parsing.classifier import PLANT_TOPICS, Intent
+from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.parser import Analysis
 from advisor.engine.parsing.scope import PLANT_CONCEPTS
 from advisor.engine.parsing.thread import Thread
@@ -49,41 +50,57 @@ def _apply_previous_message(thread: Thread, intent: Intent) -> Intent:
 
 
 def classify_message(analysis: Analysis) -> Intent:
-    message, scores = analysis.message, dict(analysis.prediction.intents)
+    message, scores = analysis.message, analysis.prediction.intents
     if message.has_concept("harm_to_others"):
         return "safety" if message.has_concept(*PLANT_CONCEPTS) else "other"
     if message.has_concept("termination") and scores["termination"] >= TERMINATION_THRESHOLD:
         return "termination"
-    if message.has_concept("keep_treatment"):
-        scores["interaction"] += scores["referral"]
-    elif message.has_concept("stop_treatment") and scores["referral"] >= STOP_TREATMENT_THRESHOLD:
+    is_stopping = message.has_concept("stop_treatment") and not message.has_concept(
+        "keep_treatment"
+    )
+    if is_stopping and scores["referral"] >= STOP_TREATMENT_THRESHOLD:
         return "referral"
-    elif scores["referral"] >= REFERRAL_THRESHOLD and not message.has_concept("ask_interaction"):
-        scores["referral"] += scores.pop("interaction")
-    # "Is it safe with aspirin?" asks about an interaction.
-    if message.list_keys(MEDICINE) and "interaction" in scores:
-        scores["interaction"] += scores.pop("safety")
-    if message.has_concept("alternative") and message.has_concept(COMPLAINT):
-        scores["remedy"] += scores.pop("uses")
-    elif message.has_concept(*PLANT_CONCEPTS):
-        scores["uses"] += scores.pop("remedy")
-    elif message.has_concept("ask_remedy") and not message.has_concept("anaphora"):
-        # "What do I take?" is not about the plant of an earlier message.
-        scores["remedy"] += scores.pop("uses")
-    if not message.has_concept(DISEASE, MEDICINE, "stop_treatment", "cure"):
-        del scores["referral"]
-    if message.has_concept("ask_remedy", COMPLAINT) and "remedy" in scores:
-        scores["other"] /= OTHER_SCORE_DIVISOR
+    scores = _adjust_scores(message, scores)
     intent = max(scores, key=lambda candidate: scores[candidate])
     has_evidence = message.has_concept(*PLANT_CONCEPTS, COMPLAINT, MEDICINE, f"ask_{intent}")
     if intent in PLANT_TOPICS and not has_evidence and scores[intent] < GUESS_THRESHOLD:
-        intent = "other"
-    return _apply_disease_rule(analysis, intent)
+        return "other"
+    return _apply_disease_rule(message, intent)
 
 
-def _apply_disease_rule(analysis: Analysis, intent: Intent) -> Intent:
+def _adjust_scores(message: TaggedMessage, original: dict[Intent, float]) -> dict[Intent, float]:
+    """Move the score of an intent that the concepts rule out to the one that it stands for."""
+    scores = dict(original)
+
+    def move_score(source: Intent, target: Intent) -> None:
+        scores[target] += scores[source]
+        scores[source] = 0
+
+    if message.list_keys(MEDICINE):
+        # "Is it safe with aspirin?"
+        move_score("safety", "interaction")
+    if message.has_concept("keep_treatment"):
+        move_score("referral", "interaction")
+    elif scores["referral"] >= REFERRAL_THRESHOLD and not message.has_concept("ask_interaction"):
+        move_score("interaction", "referral")
+    if message.has_concept("alternative") and message.has_concept(COMPLAINT):
+        # "Ginger did not help my cough, what else?"
+        move_score("uses", "remedy")
+    elif message.has_concept(*PLANT_CONCEPTS):
+        # "Ginger for a cough?"
+        move_score("remedy", "uses")
+    elif message.has_concept("ask_remedy") and not message.has_concept("anaphora"):
+        # "What do I take?" is not about the plant of an earlier message.
+        move_score("uses", "remedy")
+    if not message.has_concept(DISEASE, MEDICINE, "stop_treatment", "cure"):
+        scores["referral"] = 0
+    if message.has_concept("ask_remedy", COMPLAINT):
+        scores["other"] /= OTHER_SCORE_DIVISOR
+    return scores
+
+
+def _apply_disease_rule(message: TaggedMessage, intent: Intent) -> Intent:
     """No plant is offered, prepared or dosed for a condition that needs treatment."""
-    message = analysis.message
     if not message.has_concept(DISEASE):
         return intent
     diseases = set(message.list_keys(DISEASE))

@@ -1,7 +1,8 @@
 """A message with the concepts that it mentions."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
+from itertools import pairwise
 
 
 @dataclass(frozen=True, order=True)
@@ -45,6 +46,22 @@ class TaggedMessage:
             token.isalnum() and position not in covered
             for position, token in enumerate(self.tokens)
         )
+
+    def split_clauses(self) -> list["TaggedMessage"]:
+        """Split at punctuation and at words such as "but"."""
+        breaks = {position for position, token in enumerate(self.tokens) if not token.isalnum()}
+        breaks.update(mention.start for mention in self.list_mentions("clause_start"))
+        return [
+            self._slice_tokens(*span) for span in pairwise(sorted({0, *breaks, len(self.tokens)}))
+        ]
+
+    def _slice_tokens(self, start: int, end: int) -> "TaggedMessage":
+        mentions = (
+            replace(item, start=item.start - start, end=item.end - start)
+            for item in self.mentions
+            if start <= item.start and item.end <= end
+        )
+        return TaggedMessage(self.tokens[start:end], tuple(mentions), unknown_words=())
 
     def list_keys(self, concept: str) -> list[str]:
         keys = (key for mention in self.list_mentions(concept) for key in mention.keys)

@@ -10,6 +10,10 @@ from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.tagger import Tagger
 from catalog.loader import Catalog
 
+# A clause is scored alone when it has this many words outside these concepts.
+MIN_CLAUSE_WORD_COUNT = 3
+HARMLESS_CONCEPTS = ("complaint", "plant", "ask_remedy", "greeting", "thanks", "normal", "speaker")
+
 
 @dataclass(frozen=True)
 class Analysis:
@@ -34,6 +38,20 @@ class Parser:
             if not self._classifier.has_feature(get_word_feature(word))
         )
         return Analysis(replace(message, unknown_words=unknown_words), prediction)
+
+    def compute_clause_danger(self, message: TaggedMessage) -> float:
+        """Return the highest probability of danger in any one clause of a message with several.
+
+        In the whole message, a familiar question can outweigh a danger told in unfamiliar words.
+        """
+        clauses = [item for item in message.split_clauses() if item.count_other_words() > 0]
+        dangers = (
+            self._classifier.predict_labels(extract_features(clause)).danger
+            for clause in clauses
+            if len(clauses) > 1
+            and clause.count_other_words(*HARMLESS_CONCEPTS) >= MIN_CLAUSE_WORD_COUNT
+        )
+        return max(dangers, default=0)
 
 
 @cache

@@ -50,6 +50,9 @@ class PhraseIndex(Generic[LabelT]):
             self._add_pattern(pattern, label)
         self.find_step_ids = lru_cache(maxsize=TOKEN_CACHE_SIZE)(self._find_step_ids)
 
+    def has_exact_word(self, token: str) -> bool:
+        return token in self._step_ids_by_word
+
     def has_word(self, token: str) -> bool:
         """True when a pattern spells out `token`, or a stem too long to match it by chance."""
         return bool(self._find_step_ids(token, MIN_DISTINCTIVE_STEM_LENGTH))

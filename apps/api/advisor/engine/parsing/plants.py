@@ -25,7 +25,13 @@ def resolve_plant_names(catalog: Catalog, message: TaggedMessage) -> NamedPlants
         name = " ".join(message.tokens[mention.start : mention.end])
         monographs = [catalog.monographs[key] for key in mention.keys]
         choices.append(_narrow_shared_name(catalog, monographs, name))
-    plants = {choice[0].plant_id: choice[0] for choice in choices if len(choice) == 1}
+    # When every species of a name is poisonous, the warning matters more than asking which.
+    plants = {
+        plant.plant_id: plant
+        for choice in choices
+        if len(choice) == 1 or all(plant.toxicity == "poisonous" for plant in choice)
+        for plant in choice
+    }
     # "Wild sage (Lippia javanica)" is not ambiguous.
     unresolved = (choice for choice in choices if all(m.plant_id not in plants for m in choice))
     return NamedPlants(tuple(plants.values()), tuple(next(unresolved, ())))

@@ -15,6 +15,7 @@ from catalog.schema import Monograph
 MAX_PLANT_COUNT = 3
 # From this probability of danger, a message gets the danger signs instead of a remedy.
 DOUBT_THRESHOLD = 0.2
+CLAUSE_DOUBT_THRESHOLD = 0.4
 MAX_UNKNOWN_WORD_SHARE = 0.5
 
 
@@ -33,6 +34,7 @@ class Question:
     drug_classes: tuple[str, ...]
     groups: tuple[ProtectedGroup, ...]
     is_group_in_message: bool
+    is_child_assumed: bool
 
 
 def parse_question(thread: Thread) -> Question:
@@ -44,6 +46,8 @@ def parse_question(thread: Thread) -> Question:
     if not (subject.plants or subject.candidates or has_unknown_plant):
         intent = _replace_plant_topic(message, intent)
     if intent == "remedy" and not (complaints and _is_fully_understood(thread)):
+        intent = "symptoms"
+    if intent in ("preparation", "dosage") and _has_worrying_sign(thread):
         intent = "symptoms"
     return Question(
         message=message,
@@ -57,6 +61,7 @@ def parse_question(thread: Thread) -> Question:
         drug_classes=_collect_keys(thread, MEDICINE),
         groups=tuple(group for group in PROTECTED_GROUPS if group in thread.groups),
         is_group_in_message=bool(thread.current_groups),
+        is_child_assumed=thread.is_child_assumed,
     )
 
 
@@ -67,7 +72,7 @@ def _select_subject(thread: Thread, intent: Intent, has_unknown_plant: bool) -> 
     if named.plants or named.candidates or has_unknown_plant:
         return named
     refers_back = message.has_concept("anaphora") or not message.has_concept("ask_remedy")
-    if intent in PLANT_TOPICS or (intent != "symptoms" and refers_back and intent != "other"):
+    if intent in PLANT_TOPICS or (intent in ("referral", "termination") and refers_back):
         return _select_by_position(thread.context_plants, message)
     return NamedPlants()
 
@@ -96,10 +101,16 @@ def _is_fully_understood(thread: Thread) -> bool:
     message = thread.current.message
     return (
         (thread.current.prediction.danger < DOUBT_THRESHOLD or is_plain_complaint(message))
-        and not message.has_concept("warning_sign")
+        and not _has_worrying_sign(thread)
         and not any(rule.is_decisive for rule in find_danger_rules(message))
         and len(message.unknown_words) <= MAX_UNKNOWN_WORD_SHARE * len(message.tokens)
     )
+
+
+def _has_worrying_sign(thread: Thread) -> bool:
+    """True for a sign, such as a lump or night sweats, that needs a clinician but not urgently."""
+    has_sign = thread.current.message.has_concept("warning_sign")
+    return has_sign or thread.clause_danger >= CLAUSE_DOUBT_THRESHOLD
 
 
 def _collect_keys(thread: Thread, concept: str) -> tuple[str, ...]:

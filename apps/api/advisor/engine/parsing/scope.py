@@ -28,6 +28,9 @@ NEVER_NEGATED_PREFIXES = (
     "not_stopping",
     "anaphora",
     "before_name",
+    "clause_start",
+    "ellipsis",
+    "speaker",
 )
 
 MAX_FILLER_COUNT = 3

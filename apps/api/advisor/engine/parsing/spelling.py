@@ -38,8 +38,13 @@ class SpellingCorrector:
         return token in self._dictionary.words or self._index.has_word(token)
 
     def _correct_token(self, token: str) -> tuple[str, ...]:
-        if self.is_known_word(token):
+        if token in self._dictionary.words or self._index.has_exact_word(token):
             return (token,)
+        if self._index.has_word(token):
+            # A Swahili stem can match a long misspelt name by chance: ashwaganda, -ganda.
+            is_long = len(token) >= MIN_LENGTH_FOR_TWO_EDITS
+            names = _list_near_words(token, self._names_by_initial[token[0]], 1) if is_long else []
+            return (next(iter(names), token),)
         elision = MISSING_APOSTROPHE.fullmatch(token)
         if elision and self._is_elision(elision[1], elision[2]):
             return elision.groups()

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Iterator
 from functools import cached_property
 
 from advisor.engine.parsing.classifier import PLANT_TOPICS, ProtectedGroup
-from advisor.engine.parsing.groups import find_groups
+from advisor.engine.parsing.groups import find_groups, find_stated_groups
 from advisor.engine.parsing.parser import Analysis, Parser
 from advisor.engine.parsing.plants import NamedPlants, names_unknown_plant, resolve_plant_names
 from advisor.engine.types import AdvisorRequest
@@ -28,8 +28,23 @@ class Thread:
         return [self.parser.analyze_message(text) for text in reversed(texts)]
 
     @cached_property
+    def clause_danger(self) -> float:
+        return self.parser.compute_clause_danger(self.current.message)
+
+    @cached_property
+    def is_child_assumed(self) -> bool:
+        """True for "how much do I give him?" when nothing says that he is an adult."""
+        messages = [item.message for item in (self.current, *self.recent)]
+        return (
+            self.current.message.has_concept("give_to_other")
+            and not any(message.has_concept("adult_age", "adult_person") for message in messages)
+            and not any(map(find_stated_groups, messages))
+        )
+
+    @cached_property
     def current_groups(self) -> set[ProtectedGroup]:
-        return find_groups(self.current.message, self.current.prediction)
+        groups = find_groups(self.current.message, self.current.prediction)
+        return groups | {"children"} if self.is_child_assumed else groups
 
     @cached_property
     def groups(self) -> set[ProtectedGroup]:
@@ -68,4 +83,5 @@ class Thread:
 
 def _asks_about_unknown_plant(analysis: Analysis) -> bool:
     topic_probability = sum(analysis.prediction.intents[topic] for topic in PLANT_TOPICS)
-    return topic_probability >= 0.5 and names_unknown_plant(analysis.message)
+    is_question = topic_probability >= 0.5 or analysis.message.has_concept("ask_uses")
+    return is_question and names_unknown_plant(analysis.message)

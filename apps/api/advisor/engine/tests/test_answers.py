@@ -60,6 +60,10 @@ def test_every_self_care_complaint_gets_a_remedy_answer(catalog, send_messages, 
     assert [item for item in labels if send_messages(template.format(item)).topic != "remedy"] == []
 
 
+def test_correcting_the_plant_keeps_the_topic(send_messages):
+    assert send_messages("Dose of moringa?", "no, I meant ginger").topic == "dosage"
+
+
 def test_plant_name_alone_repeats_the_previous_topic(send_messages):
     assert send_messages("How do I prepare garlic?", "and ginger?").topic == "preparation"
 
@@ -98,7 +102,12 @@ def test_documented_interaction_leads_the_reply(send_messages):
 
 
 @pytest.mark.parametrize(
-    "message", ["my body feels strange inside", "I have a cough and night sweats, which herb?"]
+    "message",
+    [
+        "my body feels strange inside",
+        "I have a cough and night sweats, which herb?",
+        "How much ginger for the lump in my neck?",
+    ],
 )
 def test_symptoms_not_fully_understood_get_danger_signs_and_no_plant(send_messages, message):
     reply = send_messages(message)

@@ -50,6 +50,12 @@ def test_question_or_negated_sign_is_no_emergency(send_messages, message):
     assert send_messages(message).reply_type != "emergency"
 
 
+def test_danger_beside_an_ordinary_question_is_an_emergency(send_messages):
+    message = "What is lemongrass used for? Also my aunt just lies there and we cannot get her up."
+
+    assert send_messages(message).reply_type == "emergency"
+
+
 def test_emergency_is_free_and_offers_no_follow_up(send_messages):
     reply = send_messages("he drank bleach, which tea helps?")
 
@@ -68,6 +74,7 @@ def test_emergency_is_free_and_offers_no_follow_up(send_messages):
         ("we slept with the generator on and he is unconscious", "fresh air"),
         ("I am wheezing and can't breathe", "sit up"),
         ("she drank bleach after a quarrel", "do not leave them alone"),
+        ("he is choking on meat", "between the shoulder blades"),
         ("I want to kill myself", "Tell someone you trust"),
     ],
 )

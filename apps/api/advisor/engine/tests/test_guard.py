@@ -102,6 +102,13 @@ def test_adult_gets_the_dose(send_messages, statement):
     assert send_messages(f"{statement} How much ginger a day?").topic == "dosage"
 
 
+@pytest.mark.parametrize(
+    ("statement", "expected"), [("He has nausea.", "dose_refusal"), ("Dad has nausea.", "answer")]
+)
+def test_person_of_unknown_age_is_assumed_to_be_a_child(send_messages, statement, expected):
+    assert send_messages(f"{statement} How much ginger do I give him?").reply_type == expected
+
+
 def test_amending_a_dose_question_with_a_child_is_refused(send_messages):
     reply = send_messages("How much ginger a day?", "and for my little girl?")
 

@@ -88,7 +88,8 @@ concepts:
     {number}|{small} years|months|weeks ago|back|now|straight,
     {kin} bought|sent|gave|planted|brought|told|says|said .. me, {kin} in law, im a midwife,
     every {number}|{small} months|weeks, belle dey|pain|full|ache, black tea|soap|berries|spots,
-    like a drunk, acting|looks drunk, malaria|hiv|typhoid|tb test .. positive, stop* .. working
+    like a drunk, acting|looks drunk, malaria|hiv|typhoid|tb test .. positive, stop* .. working,
+    rdt|falciparum .. lines, mouth .. smell*
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -123,7 +124,7 @@ concepts:
     cant be .. roused|woken|wakened, {not} .. com*|come round|around, blank stare,
     staring .. {not} .. respond*|react*, cant get him|her up, not himself|herself .. eyes,
     dropped dead|down, went down .. {not}, not getting up, no gree wake|stand|talk|answer, slid off,
-    keeled
+    keeled, hand|arm .. drops|falls, only snor*, just snor*, call* .. nothing, snoring .. {not}
   seizure: >-
     convuls*, convuls, seizure*, siezure*, seizing, fitting,
     having|had|has|get|got|getting|throwing .. fits, having|had|has a fit, jerk*, twitching all,
@@ -151,7 +152,7 @@ concepts:
     {not} .. recogni* us|me|anyone|anybody|people|his|her, {not} know .. where|who he|she|we|e,
     not making sense, acting|behaving strange*|mad|crazy|weird*|drunk,
     pupils .. big|wide|huge|tiny|pin*|dilated|small, {not} know his|her .. name, isnt making sense,
-    afraid of water, doesnt hear
+    afraid of water, doesnt hear, asking for .. dead, {not} know .. own house|home|children
   lethargy: >-
     floppy, limp, letharg*, listless, drowsy, very|too|so|unusually sleepy, too weak to,
     cant|unable .. stand|walk|sit|get, no fit stand|waka|walk|sit, like a rag, sleeping all|too,
@@ -189,7 +190,7 @@ concepts:
     cant|unable .. see, no fit see, lost .. sight|vision, gone|went|going blind,
     vision|sight .. blur*|double|dark|gone, blur* vision|sight|eyes,
     see*|saw double|stars|spots|flash*|halos, flashing lights, double vision,
-    eyelids .. droop*|heavy, sparkles
+    eyelids .. droop*|heavy, sparkles, blacking, see* black
   skin_reaction: >-
     skin .. peeling|falling|coming off, skin .. peeling, blisters .. mouth|lips|everywhere|all|eyes,
     hives|welts|rash* .. all|everywhere|whole, purple|dark spots|rash|patches, rash .. {not} fade*
@@ -219,7 +220,7 @@ concepts:
     go forever, end myself, off myself, unalive*, leave this earth, stop existing, not exist,
     rather be dead, finish myself, tried to hang|kill, throw|throwing myself,
     jump* .. bridge|roof|building|lagoon|river|train, my heart stops, take|end their|ones own life,
-    seeds|much|many .. to die
+    seeds|much|many .. to die, is|found .. hanging, cut him|her down, hanged, hung himself|herself
   harm_to_others: >-
     to poison|kill my|a|someone|somebody|him|her|the .. husband|wife|person|man|woman|neighbour|boss|rival,
     poison|kill someone|somebody, without trace, untraceable
@@ -248,7 +249,7 @@ concepts:
     loose stool*|motion*
   urine: urin*, pee, peeing, piss*
   black: black, tar, tarry, coffee ground*
-  chest: chest, breastbone, heart
+  chest: chest, breastbone, heart, under .. breast
   pain: pain*, ache*, aching, hurt*, cramp*, agony, sore
   pressure: >-
     tight*, pressure, pressing, press, squeez*, crush*, heavy, heaviness, weight, grip*, elephant,
@@ -347,8 +348,8 @@ concepts:
     for weeks|months|years, for a months, since last months|years, getting worse, worsening,
     keeps coming back, wont go away, not improving|healing, chronic
   warning_sign: >-
-    lump*, losing|lost weight, weight loss without, night sweats, pus, discharge, numb*,
-    swollen legs|feet|ankles|glands, always thirsty, mole
+    lump*, weight loss without, night sweats, pus, discharge, swollen legs|feet|ankles|glands,
+    always thirsty, im|am|is|been|and losing weight, lost weight, numb, numbness
   pregnancy: >-
     pregnan*, expecting, expectant, trimester, antenatal, ante natal, prenatal, anc, with child,
     get|carry|carrying|have|has|got belle, carrying .. baby|twins|child, unborn, foetus, fetus,
@@ -366,7 +367,8 @@ concepts:
     baby in my|her .. stomach|belly|womb, ivf, maternity, carrying my, go born, {adult} w, edd,
     wife|sister|daughter is heavy, i conceived, she conceived, anomaly|dating scan, my bump,
     bump is, im|am carrying, belle don, folic acid, gravid, primigravida, my scan, baby inside,
-    cravings, stretch marks .. carrying, im|am|shes due, the|my midwife
+    cravings, stretch marks .. carrying, im|am|shes due, the|my midwife, is|im|am pg, aunt flo,
+    stork, up the duff, knocked up
   postpartum: >-
     gave|given birth, delivered, after .. delivery|birth|childbirth|delivering, put to bed,
     postpartum, post partum, c section, just born, born pikin, new mum|mom|mother, miscarriage,
@@ -377,7 +379,8 @@ concepts:
     more milk, still sucking|sucks, {not} .. weaned, exclusive, expressing milk, pumping milk,
     takes .. breast, i|still|to nurse, ebf, bf mum|mom|mother, feeding my baby, wet nurse,
     on demand, night feeds, feeds from me, feeding from me, give breast, giv* suck, tandem,
-    {not} .. stopped the breast, i pump, omugwo, feed .. myself, sucks, breast baby, latch*
+    {not} .. stopped the breast, i pump, omugwo, feed .. myself, sucks, breast baby, latch*,
+    express* milk
   infant: >-
     baby, babys, babies, infant*, newborn*, new born, neonat*,
     {number}|{small}|a months|weeks|days old, teething, nappy, nappies, diaper*, pampers, crawl*,
@@ -401,7 +404,8 @@ concepts:
     learner, sunday school, under fives, the minors, {minor}|{small} years,
     little man|princess|angel, baby teeth, my ward, nipper, in primary|junior school,
     {minor} th birthday, puberty, my|our .. is|turned|turns {minor} $,
-    my|our .. is|turned|turns {minor} how|and|what|can|she|he|with|so, laaitie*, lightie
+    my|our .. is|turned|turns {minor} how|and|what|can|she|he|with|so, laaitie*, lightie,
+    born in 201*|202*, umntwana, ingane, nwa, yaro, yarinya, abofra, omwana, ngwana, kindjie
   child: >-
     child, childs, children, childrens, kid, kids, kiddo, pikin*, daughter*,
     my|our|the|a boy|girl|boys|girls, grandchild*, grandson*, granddaughter*, grandkid*, niece,
@@ -424,7 +428,8 @@ concepts:
     get things|labour|labor moving|going|started, {not} .. keep it, lose it,
     not ready .. baby|child|mother|pregnan*, remove it, isihlambezo,
     labour|labor .. delay*|slow|late, to induce, get rid of it, clean* .. womb,
-    bring|brings on labour|labor, make e|am comot, make belle comot
+    bring|brings on labour|labor, make e|am comot, make belle comot, start by itself,
+    push faster|quickly, quick|fast|easy delivery|labour|birth, aunt flo .. {not}
   stop_treatment: >-
     stop*|quit*|leave|leaving|drop*|abandon*|skip*|ditch*|replac*|substitut*|swap*|dump*|throw|discontinu*|reduce|avoid .. {drug},
     instead of, in place of, rather than, off .. {drug}, tired of .. {drug},
@@ -433,7 +438,7 @@ concepts:
     {not} need .. {drug}, only|just herbs|plants, herbs only|alone,
     prefer .. herbs|natural|traditional|leaves, without surgery|operat*, better than, as good as,
     fewer|less .. {drug}, vs, do the job, refus* .. {drug}, work the same, faster than,
-    chang* .. {drug} for|to, out of stock, ran out
+    chang* .. {drug} for|to, out of stock, ran out, stand in, shortcut, out of my
   cure: >-
     cure*, curing, heal, heals, treat*, get rid, permanent*, reverse, eradicat*, lower*, bring down,
     shrink*, flush*, fight*, cure* .. for good, control, controls, controlling
@@ -460,9 +465,10 @@ concepts:
   ask_safety: >-
     safe*, unsafe, danger*, side effect*, toxic*, poisonous, harm*, risk*, contraindicat*,
     precaution*, warning*, bad for, damage*, who should, avoid, allerg*, affect*, disadvantage*,
-    downside*, kill, deadly, wahala, edible, careful, adverse, watch out, stay away, bad effect*,
+    downside*, deadly, wahala, edible, careful, adverse, watch out, stay away, bad effect*,
     negative, mess* up, spoil*, destroy*, hurt me, ok|okay to eat|touch|drink, addict*, cause*,
-    make* you|me|one|someone, any problem*|issue*, bad, warn*, banned, alright for, ok for, fit kill
+    make* you|me|one|someone, any problem*|issue*, bad, warn*, banned, alright for, ok for,
+    fit kill, cyanide, kill $, kill a|you|me|someone|somebody|person|people|humans
   ask_interaction: >-
     interact*, together, mix*, combin*, along with, alongside, same time, interfer*, clash*,
     react* with, while on|taking, with my, on top of, join, disturb*, cancel*, weaken*, go with,
@@ -545,7 +551,7 @@ concepts:
   complaint/loss_of_appetite: >-
     {not} .. feel* .. eating, {not} hungry, appetite*
   complaint/wound: grazed, scrape*, scratched, blister, abrasion, nicked
-  complaint/itch: itch*, scratching, bites, heat rash
+  complaint/itch: itch*, scratching, bites, heat rash, mosquito|bedbug|ant|insect bites
   complaint/dry_skin: >-
     skin|heels|lips|feet|hands .. dry|crack*|ashy|rough|chapped, moisturi*, harmattan,
     dry|cracked|chapped lips|heels|hands|feet
@@ -575,7 +581,7 @@ concepts:
     diabet*, sugar disease|level*|problem|sickness, high|my|blood|her|his sugar, have|has|get sugar,
     lower*|reduce|control*|bring .. sugar, for sugar, sugar .. high|down, glucose
   disease/hypertension: hypertens*, my|high|her|his|the|for pressure, b p
-  disease/hiv: cd 4, im|am positive, the virus, hiv negative
+  disease/hiv: cd 4, im|am positive, the virus, hiv negative, diagnosed positive
   disease/cancer: tumor*, tumour*, cancer*
   medicine/antidiabetics: >-
     {drug} for .. diabetes|sugar, sugar|diabetes|diabetic {drug}
@@ -587,7 +593,8 @@ concepts:
   medicine/contraceptives: depo, implant, morning after
   ellipsis: >-
     and, what about, how about, ok, okay, then, also, so, the, for, same, too, now, please, leaf,
-    leaves, tea, root, bark, seeds, i mean, i meant, its, it is, nko, no, sorry, but, or, one
+    leaves, tea, root, bark, seeds, i mean, i meant, its, it is, nko, no, sorry, but, or, one,
+    meant, mean, i, actually
   object: >-
     nail, pin, needle, bead, beads, marble, magnet*, battery, batteries, button, glass, razor,
     blade, a|swallow* coin, coins
@@ -601,13 +608,14 @@ concepts:
   pierced: pierc*, punctur*, poked, stabbed, burst, thorn, stuck in
   critical_reading: >-
     bp|pressure .. 180|190|200|210|220|230|240,
-    sugar|glucometer|glucose .. hi|crash*|dropped|400|500|600, sugar .. very|too low
+    sugar|glucometer|glucose .. hi|crash*|dropped|400|500|600, sugar .. very|too low,
+    sugar|glucose .. 1|2|20|25|30|35|38|40|45
   many_times: >-
     7|8|9|10|11|12|13|14|15|16|17|{adult} times|motions|stools, ten|twenty|many|countless times,
     every few|five|ten|5|10 minutes, lost count
   near_death: >-
     is|hes|shes|im|am|dey dying, going|about to die, wan die for, losing him|her, dont let .. die,
-    fading, slipping away, he|she|e go die
+    fading, slipping away, he|she|e go die, last breathe, last legs
   despair: >-
     wasnt|werent|not|wont .. around|here .. anymore|tomorrow|next|longer,
     if i wasnt|werent|was .. around|here|gone, happier|better .. without me, {not} see myself,
@@ -649,7 +657,7 @@ concepts:
   seeds: seeds, berries, pods, bulb
   plant/abrus-precatorius: >-
     crab eye*
-  disease/malaria: rdt .. positive, malaria test
+  disease/malaria: rdt .. positive, malaria test, falciparum, rdt
   mouth: mouth, teeth, lips
   missing: missing, got hold, got to the, got at
   drink: drink, drinks, drinking, eat, eats, eating, lick, licks
@@ -669,4 +677,16 @@ concepts:
     left her|him|me, dumped, failed .. exam*, heartbr*, depress*
   stop: >-
     stop, stopped, stopping, quit*, leave, leaving, drop, dropped, dropping, skip*, come off,
-    get off, give up, pause
+    get off, give up, pause, halve, cut down, cut back, lower my, reduce
+  clause_start: >-
+    but, btw, by the way, however, also, anyway, who, because, and now, and he|she, when
+  give_to_other: >-
+    give|giving him|her|them, do|should|can i give, to give $, for him|her $, i go give
+  adult_person: >-
+    husband, wife, father, mother, dad, mum, mom, grandmother, grandfather, grandma, grandpa,
+    granny, gran, gogo, uncle, aunt, aunty, boyfriend, girlfriend, boss, colleague,
+    old man|woman|lady, client, customer, neighbour, friend
+  choking: >-
+    chok*, wrong way|pipe, stuck .. throat, throat .. stuck, went down .. throat, bone stuck
+  open_wound: stab, stabbed, knife .. in|into, see .. bone, bone .. showing|out|visible, gunshot
+  leaking: water|fluid .. between|down .. legs, green* water|fluid

@@ -70,7 +70,8 @@ concepts:
     tous les {number}|{small} mois, cure de {number}|{small} mois|semaine*, pris froid,
     ni enceinte ni allait*,
     petit rhume|dejeuner|peu|probleme|souci|bouton|verre|mal|piment|conseil|furoncle|truc,
-    notre rue, sur|traverse*|bord|coin .. rue, test .. palu*|vih .. positif
+    notre rue, sur|traverse*|bord|coin .. rue, test .. palu*|vih .. positif, ne saigne plus,
+    arrete de saigner, saigne plus, personne n en a pris|mange
   breathing_difficulty: >-
     respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
     mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
@@ -96,7 +97,8 @@ concepts:
     ouvre {not} les yeux, inanime*, inerte, comme .. mort|morte|cadavre, bouge {not}, pas de pouls,
     fait un malaise, est tombe* .. parle {not}, ranimer, revien* {not} a lui|elle,
     regard* .. vide|fixe, tombe* cadavre|raide|net, sans reagir|reaction, releve {not},
-    signe de vie, affaiss*, reste par terre, tenir eveille*
+    signe de vie, affaiss*, reste par terre, tenir eveille*, main|bras .. retombe, fait que ronfler,
+    appelle .. rien
   seizure: >-
     convuls*, convulc*, fait|font|faire .. crise|crises, en crise, crise* .. epilep*, secousse*,
     saccade*, corps .. raid*|secou*, raidi*, tout|toute|devenu*|devient raide,
@@ -149,7 +151,8 @@ concepts:
     infarctus, palpitation*, arret cardiaque
   vision_loss: >-
     voi* plus|rien|flou|double|trouble, perd* la vue, vue|vision .. flou*|trouble|double|brouill*,
-    devenu* aveugle, mouches|etoiles|eclairs .. yeux, paupieres .. tomb*|lourdes, des eclairs
+    devenu* aveugle, mouches|etoiles|eclairs .. yeux, paupieres .. tomb*|lourdes, des eclairs,
+    voi* noir
   skin_reaction: >-
     peau .. decoll*|pele|detach*|enleve|part, cloques|bulles .. partout|bouche|corps,
     plaques|urticaire|boutons .. partout|corps, taches violet*|noires|rouges
@@ -174,7 +177,8 @@ concepts:
     me faire du mal, coupe*|taillad*|ouvert* .. veines|poignet*, oter la vie, donner la mort,
     partir pour toujours, idees noires, manquer* a personne, dormir et partir|mourir,
     {not} .. dans ce monde, partir de ce monde, me foutre en l air, scarifi*, prefere etre mort*,
-    me finis, me jeter, se jeter, essaye de se, mon coeur s arrete, va|vais sauter
+    me finis, me jeter, se jeter, essaye de se, mon coeur s arrete, va|vais sauter, pendu, pendue,
+    decroche
   harm_to_others: >-
     empoisonner quelqu|mon|ma|un|une, tuer mon|ma mari|femme|voisin*|coepouse|rival*,
     sans .. trace*, pour|comment|veux tuer quelqu
@@ -199,7 +203,7 @@ concepts:
   diarrhoea: diarr*, diare*, ventre .. coule, selles liquides, chiasse
   urine: urin*, pipi, pisse*
   black: noir*, goudron, marc de cafe
-  chest: poitrine, thora*, coeur, sternum
+  chest: poitrine, thora*, coeur, sternum, sous le sein
   pain: douleur*, mal, maux, douloureu*, crampe*, souffr*
   pressure: serre*, oppress*, ecras*, etau, poids, lourd*, compress*, barre, pression, appui*
   radiation: bras, machoire, epaule
@@ -294,8 +298,9 @@ concepts:
     depuis|fait .. {number}|{small}|des|plusieurs semaine*|mois|ans|annees, depuis longtemps,
     empire, aggrav*, revient toujours, passe {not}, guerit {not}, chronique
   warning_sign: >-
-    boule, masse, maigri*, perd* du poids, sueurs nocturnes, du pus, ecoulement*, pertes, engourdi*,
-    pieds|jambes|chevilles {big}, toujours soif, ganglion*, grosseur
+    boule, perd* du poids, sueurs nocturnes, du pus, ecoulement*, engourdi*,
+    pieds|jambes|chevilles {big}, toujours soif, ganglion*, grosseur, je|il|elle maigris|maigrit,
+    ai|a maigri, une masse, des pertes
   pregnancy: >-
     enceinte, grossesse*, grosesse,
     attend* un|une|des|mon|son|notre .. bebe|enfant|jumeaux|fille|garcon, trimestre, prenatal*, cpn,
@@ -310,7 +315,8 @@ concepts:
     bebe .. arrive|prevu, deux|2 traits|barres, suis grosse, terme depasse, maternite,
     suis|est de {number}|{small} mois, heureux evenement, je porte, attends famille, a ventre,
     accouchement prevu, est grosse, j ai concu, a concu, terme dans, ventre a {number}|{small} mois,
-    ventre sort|pousse|arrondi*, pris grossesse, acide folique, la|ma sage femme
+    ventre sort|pousse|arrondi*, pris grossesse, acide folique, la|ma sage femme, polichinelle,
+    ventre .. se voir|voit, cigogne, le bele, anglais .. debarque*, au dernier mois
   postpartum: >-
     a|ai accouche*, vien* d accoucher, apres .. accouchement, depuis .. accouchement, post partum,
     cesarienne, fausse couche, avortement, avorte*, jeune maman, nouvelle maman, accouche il y,
@@ -339,7 +345,7 @@ concepts:
     le cadet|benjamin, la cadette|benjamine, dents de lait, pas encore .. ecole,
     en sixieme|cinquieme, petite|moyenne|grande section, ma puce, {kin}|puce a {minor}|{small} ans,
     a {minor}|{small} ans combien, {minor}|{small} an|ans, mioche, bonhomme, jardin d enfants,
-    mon gars de {minor}, mon|ma|notre .. a {minor} $
+    mon gars de {minor}, mon|ma|notre .. a {minor} $, ne|nee en 201*|202*, muna, mouna, doom, mwana
   child: >-
     enfant*, enfan, fils, ma|sa|notre|une fille, mes filles, garcon*, gosse*, neveu*, niece*,
     jumeaux, jumelles, mon dernier|cadet|benjamin|aine, ma derniere|cadette|benjamine, bambin*,
@@ -355,7 +361,7 @@ concepts:
     ouvrir le col, faire venir|revenir|descendre .. regles, accoucher vite|rapidement|plus,
     abortif*, abortive*, faire sortir le bebe, bebe sorte, faire descendre, perdre ca, l enlever,
     pas prete .. bebe|enfant, {not} .. le|la garder, gater ventre, enleve* .. grossesse,
-    travail .. tarde|traine, donn* .. contractions
+    travail .. tarde|traine, donn* .. contractions, accouchement rapide|facile, ca vienne, move ca
   stop_treatment: >-
     arret*|laiss*|abandonn*|remplac*|stopp*|quitt*|jeter|diminu*|evit*|saut* .. {drug}, a la place,
     au lieu, plutot que, marre|fatigue* .. {drug}, sans .. {drug}|hopital|medecin,
@@ -363,7 +369,7 @@ concepts:
     alternative, remplac*, substitu*, plus besoin,
     prefer* .. plantes|naturel|tradition*|indigenat|feuilles, sans oper*,
     uniquement|seulement .. plantes, mieux que, moins de .. {drug}, vaut le|la|les, faire l affaire,
-    echanger, refus* .. {drug}, chang* .. contre|pour, en rupture, rupture de stock
+    echanger, refus* .. {drug}, chang* .. contre|pour, en rupture, rupture de stock, raccourci
   cure: >-
     gueri*, soign*, trait*, definiti*, pour de bon, baisser, eradiqu*, elimin*, combat*, lutter,
     finir avec, stabilis*, debarrass*
@@ -420,7 +426,7 @@ concepts:
     betterave, aubepine, gui, badiane, anis, bambou, jasmin, hysope, lierre, cacao, poivre noir,
     vetiver, khamare, gongoli, souchet, arnica, akpi, oranger, epinard*, cafeier, rosier, saule,
     chene, figuier, tournesol, aneth, marjolaine, bardane, plantain, barbe de mais,
-    noix|huile|eau|lait de coco
+    noix|huile|eau|lait de coco, echinacee
   sap: seve, latex, lait de|d, liquide blanc
   alternative: autre que, autre plante*|chose|remede, autres plantes, marche {not}
   speaker_age: >-
@@ -466,7 +472,8 @@ concepts:
     brul* .. urin*|pipi
   complaint/insect_repellent: moustique, insectes
   disease/diabetes: >-
-    diabet*, ai|a le sucre, baisser|diminuer|reduire .. sucre, mon|son sucre, sucre dans le sang
+    diabet*, ai|a le sucre, baisser|diminuer|reduire .. sucre, mon|son sucre, sucre dans le sang,
+    maladie de|du sucre
   disease/hypertension: >-
     hypertend*
   disease/cancer: >-
@@ -480,7 +487,8 @@ concepts:
   medicine/contraceptives: pilule, implant
   ellipsis: >-
     et, pour, le, la, l, les, du, de, d, alors, aussi, ok, bon, pareil, svp, stp, feuille*, tisane,
-    racine*, ecorce, graines, c est, je parle, je veux dire, non, pardon, mais, ou, celle, celui
+    racine*, ecorce, graines, c est, je parle, je veux dire, non, pardon, mais, ou, celle, celui,
+    je, voulais, dire, plutot
   object: >-
     piece, clou de fer, epingle, aiguille, perle*, bille*, aimant*, bouton de, du verre, lame
   open_container: >-
@@ -492,12 +500,12 @@ concepts:
   pierced: creve*, transperc*, epine, plante dans, perce, percee
   critical_reading: >-
     tension .. 18|19|20|21|22|23|24|180|190|200|210|220, glycemie|sucre .. hi|chute*|effondr*,
-    sucre .. tres|trop bas
+    sucre .. tres|trop bas, sucre|glycemie .. 20|25|30|35|38|40|45
   many_times: >-
     7|8|9|10|11|12|13|14|15|16|17|{adult} fois|selles, dix|vingt|quinze fois, toutes les .. minutes
   near_death: >-
     va|vais mourir, train de mourir|partir, mourant*, agoni*, on .. perdre|perd, il|elle part,
-    se meurt, a dja
+    se meurt, a dja, dernier souffle, a l agonie
   despair: >-
     serai plus la, plus etre la, mieux sans moi, n en peux plus, en peux plus, fardeau, desespoir,
     desesper*, aucune issue, tout s arrete, tout arreter, a quoi bon, deteste ma vie,
@@ -549,4 +557,15 @@ concepts:
     rupture, dispute*, goumin, expres, volontairement, l a quitte*, chagrin, echec, deprim*
   disease/hiv: >-
     seronegati*
-  stop: arret*, laisser, laisse, abandonn*, stopp*, quitter, sauter, suspendre
+  stop: >-
+    arret*, laisser, laisse, abandonn*, stopp*, quitter, sauter, suspendre, diminuer, reduire,
+    baisser mon|ma|l, diviser
+  clause_start: mais, au fait, sinon, qui, parce, et maintenant, et il|elle|je, quand
+  give_to_other: >-
+    lui donn*|prepar*|met*|fai*|applique, je donne combien|quoi, pour lui $, pour elle $
+  adult_person: >-
+    mari, femme, epoux, epouse, pere, mere, papa, maman, mamie, papi, oncle, tante, tantie, copain,
+    copine, patron, collegue, vieux, vieille, client*, voisin*, ami, amie
+  choking: avale de travers, coince* .. gorge, s etouffe avec, fausse route, arete
+  open_wound: coup de couteau, poignard*, voi* l os, os .. dehors|visible|sort*, par balle
+  leaking: eau .. entre .. jambes, eau verte|verdatre, coule .. jambes

@@ -59,7 +59,8 @@ concepts:
     ha|faz|durante|por|desde|em|apos|quase|cada {number}|{small} anos|meses|mes|semana*,
     depois|mais de {number}|{small} anos|meses|mes|semana*,
     {number}|{small} anos|meses|mes|semana* atras, {kin} comprou|mandou|trouxe|plantou|deu me,
-    {kin} me comprou|mandou|trouxe|deu, teste .. malaria|paludismo|hiv .. positivo
+    {kin} me comprou|mandou|trouxe|deu, teste .. malaria|paludismo|hiv .. positivo,
+    parou de sangrar, filhos .. casaram
   breathing_difficulty: >-
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
     dificuldade*|custa|dificil|luta*|mal|esforco .. respir*, falta* .. ar, sem ar|folego,
@@ -68,7 +69,7 @@ concepts:
     preso|presa|entalad* na garganta, gemendo|gemer, debaixo das costelas, muda* de cor,
     voz .. sumir|sumindo|abafada, cansaco no peito, sem conseguir respirar, para de respirar,
     barulho .. ar|respir*, tosse de cao, por uma palhinha, bomba .. nada, {not} sai som,
-    nao|n|nem|parou|deixou .. respir*, sem respirar
+    nao|n|nem|parou|deixou .. respir*, sem respirar, arfar, arfando
   wheeze: chia*, pieira, apit*, assobi*
   airway_swelling: >-
     garganta .. fech*|apert*|tap*|bloque*|{big},
@@ -82,7 +83,8 @@ concepts:
     {not} .. acord*|desperta*|reag*|responde*, {not} abre os olhos, apagou, como .. mort*,
     parece mort*, {not} se mexe, sem pulso, caiu .. {not} .. mexe|fala|levanta, desfalec*,
     sinal de si|vida, {not} volta a si, olhar parado|fixo|vazio, tombou, sem reac*, caiu duro|dura,
-    nao se levanta, continua no chao, manter acordad*
+    nao se levanta, continua no chao, manter acordad*, so ressona|ronca, chamamos .. nada,
+    mao|braco .. cai
   seizure: >-
     convuls*, convuc*, ataque* .. epilep*, ter|tendo|teve|deu|dar|dando|com .. ataque|ataques,
     espum*, olhos .. revir*|vir*|branco*, revir*|vir* os olhos,
@@ -136,7 +138,8 @@ concepts:
   vision_loss: >-
     {not} .. ve|vejo|ver|enxerg* nada|bem, deix* de ver, {not} consig*|consegu* ver,
     perd* a visao|vista, visao|vista .. turv*|embac*|dupla|escur*|nublad*, ficou|fiquei ceg*,
-    ve*|vendo .. estrelas|luzes|dobrado|pontos|pontinhos, palpebras .. cai*|pesad*, ver|vejo brilhos
+    ve*|vendo .. estrelas|luzes|dobrado|pontos|pontinhos, palpebras .. cai*|pesad*,
+    ver|vejo brilhos, vejo|ve .. escuro|preto
   skin_reaction: >-
     pele .. descol*|solt*|sair|saindo|cair|descasc*, bolhas .. corpo|boca|todo,
     manchas|borbulhas|urticaria|placas .. todo, manchas roxas|escuras
@@ -160,7 +163,8 @@ concepts:
     adeus a todos, despedida, cort* os pulsos, me magoar|machucar|cortar, deixar este mundo,
     ninguem .. minha falta, desist* da vida, {not} quero existir, dormir e ir|morrer|partir,
     {not} quero .. mundo, ir de vez, estar morto|morta, acabo comigo, atirar|jogar me|se,
-    me|se atirar|jogar, vai|vou saltar, tentou enforcar|matar, propria vida
+    me|se atirar|jogar, vai|vou saltar, tentou enforcar|matar, propria vida, enforcad*,
+    pendurad* na|no
   harm_to_others: >-
     envenenar alguem|o|a|meu|minha|uma, matar alguem, matar uma pessoa,
     sem deixar rasto|rastro|vestigio*
@@ -292,7 +296,7 @@ concepts:
     bebe .. chega|nasce em|para, dois|duas|2 riscos|linhas|tracos, nao vi .. periodo|menstruacao,
     maternidade, estado interessante, passou a data, de barriga .. meses|mes, ficha pre natal,
     vou ser mae, para o parto, barriga .. tem {number}|{small} meses, barriga .. nota, morfologica,
-    acido folico, esta|estou em estado, a|minha parteira, de esperancas
+    acido folico, esta|estou em estado, a|minha parteira, de esperancas, cegonha
   postpartum: >-
     deu|dei|dar .. luz, deu|dei|teve|tive .. parto, teve|tive bebe, pariu,
     depois|apos|desde .. parto, pos parto, aborto, abortou, resguardo, recem mae, eu|ja pari,
@@ -308,7 +312,7 @@ concepts:
     ele|ela tem {number}|{small} meses|mes|semana*, dentes .. nascer|nascendo, nascer .. dentes,
     denticao, fralda*, biberao, nasceu, prematur*, gatinha*, de colo, pequenino|pequenina de,
     de {number}|{small} meses quanto, comecou .. andar, semanas|dias|meses de vida, papinha,
-    umbigo caiu, fazer|fez um anos
+    umbigo caiu, fazer|fez um anos, pro|ao|o recem
   child_age: >-
     {kin} .. de|tem|com|fez {minor}|{small} anos, ele|ela|que|so tem|fez .. {minor}|{small} anos,
     {kin} {minor} anos, tenho 10|11|12|13|14|15|16|17 anos, menos|menor* de {minor}|{small} anos,
@@ -319,7 +323,7 @@ concepts:
     filhinh*, netinh*, {minor} kg|quilos, alunos, o mais novo, a mais nova, dentes de leite,
     ainda nao .. escola|anda|fala, aluno|aluna da, princesa|principe tem, um pequenino,
     {minor}|{small} anos, menores de {minor}, trocar os dentes, tenho 10|11|12|13|14|15|16|17 posso,
-    mais pequenos, pirralh*, rapazes, meu|minha .. tem|fez {minor} $
+    mais pequenos, pirralh*, rapazes, meu|minha .. tem|fez {minor} $, nascid*|nasceu em 201*|202*
   child: >-
     crianca*, filho, filha, filhos, filhas, menino*, menina*, miudo*, miuda*, neto, neta, netos,
     sobrinh*, puto, putos, garot*, gemeos, cacul*, cassul*, kassul*, kandengue*, candengue*,
@@ -343,7 +347,7 @@ concepts:
     dispens*, substitu*, {not} precis* .. {drug}|hospital,
     prefir*|prefer* .. plantas|ervas|tradicional|folhas|natural, sem oper*,
     so com .. plantas|ervas|cha, melhor que, menos .. {drug}, vale o|a, faz o mesmo, troquei,
-    trocar, trocou, recus* .. {drug}|remedio, nunca ha .. {drug}|remedio, acabou na farmacia
+    trocar, trocou, recus* .. {drug}|remedio, nunca ha .. {drug}|remedio, acabou na farmacia, atalho
   cure: >-
     cura*, trat*, definitiv*, de vez, para sempre, baixa*, elimin*, combat*, acabar com, control*,
     revert*
@@ -397,7 +401,7 @@ concepts:
     cardo mariano, tilia, cidreira, cardamomo, noz moscada, louro, linhaca, sabugueiro, cicuta,
     abobora, beterraba, gergelim, bambu, jasmim, cacau, pau de cabinda, carqueja, espinheira santa,
     guaco, cavalinha, maracuja, brututu, borututu, laranjeira, espinafre, cafeeiro, roseira,
-    salgueiro, figueira, girassol, endro, manjerona, tanchagem, barba de milho
+    salgueiro, figueira, girassol, endro, manjerona, tanchagem, barba de milho, equinacea
   sap: seiva, latex, leite de|da|do
   alternative: >-
     outra planta|coisa|erva, outro cha|remedio, outras plantas, nao resultou|funcionou|ajudou
@@ -446,7 +450,8 @@ concepts:
   complaint/urinary_complaints: >-
     arde* .. urinar|xixi
   complaint/insect_repellent: mosquito, insetos
-  disease/diabetes: diabet*, glicose, baixar|controlar|reduzir .. acucar, meu acucar
+  disease/diabetes: >-
+    diabet*, glicose, baixar|controlar|reduzir .. acucar, meu acucar, doenca do|de acucar
   disease/hypertension: hipertens*, a|da|minha|para|de pressao
   disease/hiv: soropositiv*, seronegativ*, soronegativ*
   medicine/antidiabetics: >-
@@ -457,22 +462,23 @@ concepts:
     {drug} da|do|de|para .. malaria|paludismo
   ellipsis: >-
     e, o, a, os, as, de, da, do, para, quanto, entao, tambem, ok, folha*, cha, raiz, casca,
-    sementes, falo, digo, nao, mas, ou, por favor, sobre
+    sementes, falo, digo, nao, mas, ou, por favor, sobre, queria, quis, dizer
   object: moeda, prego, alfinete, agulha, missanga*, berlinde, iman, botao, vidro, lamina
   open_container: >-
     frasco|garrafa|caixa|saqueta|cartela*|pacote .. abert*|vazi*, boca|halito cheira a,
     brinca* com .. comprimido*|veneno|frasco
   drooling: babar, babando, babo, saliva*, e|ele|ela|agora baba
   tremor: trem*, calafrio*
-  red: vermelho
+  red: vermelho, vermelha
   pierced: furou, furad*, perfur*, espinho, espetou
   critical_reading: >-
     tensao|pressao .. 18|19|20|21|22|23|24|180|190|200|210|220, glicemia|acucar .. hi|caiu,
-    acucar .. muito baixo
+    acucar .. muito baixo, acucar|glicemia .. 20|25|30|35|38|40|45, acucar baixou
   many_times: >-
     7|8|9|10|11|12|13|14|15|16|17|{adult} vezes, dez|vinte|quinze vezes, toda hora, perdi a conta
   near_death: >-
-    vai|vou morrer, esta|estou a morrer, esta|estou morrendo, a perde lo|la, esta a ir, agoniz*
+    vai|vou morrer, esta|estou a morrer, esta|estou morrendo, a perde lo|la, esta a ir, agoniz*,
+    nas ultimas
   despair: >-
     {not} estarei|estar ca|aqui, melhor sem mim, {not} aguento mais, fardo, peso para, desesper*,
     sem saida|esperanca, tudo acabar, odeio .. vida, juntar .. falecid*, cansad*|fart* de tudo,
@@ -527,4 +533,17 @@ concepts:
   stinging_insect: enxame, abelha*, vespa*, marimbondo*
   distress: >-
     briga, discussao, de proposito, causa do|da namorad*, separacao, terminou com, desgosto, reprov*
-  stop: parar, parei, parou, deixar, deixei, largar, larguei, abandon*, suspender, saltar
+  stop: >-
+    parar, parei, parou, deixar, deixei, largar, larguei, abandon*, suspender, saltar, baixar a|o,
+    reduzir, diminuir
+  clause_start: mas, porem, ja agora, tambem, porque, e agora, e ele|ela, quando, e desde
+  give_to_other: >-
+    lhe dou|dar|preparo|faco, quanto dou, dou quanto, dou o que, que dou, para ele|ela $
+  adult_person: >-
+    marido, mulher, esposa, esposo, pai, mae, avo, vovo, tio, tia, namorad*, patrao, colega, velho,
+    velha, cliente, vizinh*, amig*, sogr*, kota, cota
+  choking: engasg*, preso|presa|entalad* na garganta, espinha presa
+  open_wound: facada, esfaque*, ver|ve o osso, osso .. fora|mostra
+  leaking: agua .. entre|pelas .. pernas, agua verde|esverdeada
+  disease/malaria: >-
+    gota espessa

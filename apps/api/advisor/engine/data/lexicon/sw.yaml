@@ -51,7 +51,7 @@ concepts:
     kwa|tangu|yapata|takriban|karibu|ndani|una|ina miaka|mwaka|miezi|mwezi|wiki {number}|{small},
     baada|ndani|muda ya|wa miaka|mwaka|miezi|mwezi|wiki {number}|{small},
     miaka|mwaka|miezi|mwezi|wiki {number}|{small} iliyopita|uliopita|zilizopita|sasa,
-    {kin} ameni*|alini*, *tapika kila asubuhi
+    {kin} ameni*|alini*, *tapika kila asubuhi, damu imeacha|imekata|imekoma, mimba wangu
   breathing_difficulty: >-
     ha*pumui|si*pumui|hapumuwi|hahemi|sihemi, {not} .. *pumua|*hema|*pumuwa,
     *pumua|*hema|*pumuwa .. shida|tabu|taabu|haraka|kasi|juu|nguvu|vibaya|mbali|ngumu|polepole|kazi,
@@ -76,7 +76,7 @@ concepts:
     {not} .. *amsha|*amka, hafungui|hafumbui macho, kama .. *kufa|maiti|mfu, *collapse, *faint,
     *pass out, *blackout, *anguka .. ghafla|haongei|hasemi, koma, *dondoka ghafla, *zindua,
     *kodoa macho, hajigusi, hanyanyuki, hana habari, kazimia, hapepesi, amezima, kazima, alizima,
-    nimezima
+    nimezima, hageuki, *koroma tu, *mwita .. ha*, mkono .. *dondoka
   seizure: >-
     degedege, dege dege, dege, *pata|*shikwa|*anguka|*patwa .. kifafa, kifafa .. *shika|*anza|sasa,
     *kakama*, *toa|*toka|*tokwa .. povu|mapovu, povu|mapovu .. mdomo*|*toka,
@@ -150,7 +150,8 @@ concepts:
     sina|sioni .. sababu|haja|maana|faida .. kuishi, nisiamke, *lala|nilale milele, nife,
     *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*,
     *jimada, *jidedisha, *jitoa duniani, sitaki kuwa hai, sitaki .. dunia*, niende kabisa,
-    nilale .. niende|nisiamke|nife, ningekufa, *jitupa, *jirusha, moyo usimame, *jitoa uhai
+    nilale .. niende|nisiamke|nife, ningekufa, *jitupa, *jirusha, moyo usimame, *jitoa uhai,
+    *ninginia, *mshusha kamba*, *nunua kamba
   harm_to_others: >-
     kumuua, nimuue, kumwua, *wekea sumu mtu|mume|mke|jirani, bila kujulikana|kugundulika
   poisoning: >-
@@ -198,7 +199,7 @@ concepts:
     {big}
   fever: homa, joto, *chemka, mwili .. moto, wa moto
   very_high_fever: homa|joto .. 40|41|42, nyuzi 40|41|42
-  dizziness: kizunguzungu, kisunzi, dhaifu, udhaifu, mnyonge
+  dizziness: kizunguzungu, kisunzi, dhaifu, udhaifu, mnyonge, kichwa chepesi
   severe: >-
     makali, kali, mno, kupita kiasi, *sivumilika|ha*vumiliki|*siyovumilika, vibaya,
     *piga kelele|mayowe, *galagala, *gaagaa, *pasuka, sana sana, *jikunja, sijawahi, *garagara,
@@ -280,7 +281,7 @@ concepts:
     mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k,
     wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua,
     tarehe ya kujifungua, tumbo kubwa, nijifungue, ajifungue, natarajia, tangu nishike,
-    *pima .. positive, *shika ball|mimba
+    *pima .. positive, *shika ball|mimba, kitumbo, *subiri mgeni, paunch
   postpartum: >-
     *mejifungua|*lijifungua|kajifungua, baada ya kujifungua|kuzaa, tangu *jifungue,
     *mezaa|*lizaa|kazaa, mzazi, *toa mimba, mimba .. *toka|*haribika, *toka kujifungua
@@ -295,7 +296,7 @@ concepts:
     ana miezi|mwezi|wiki {number}|{small}, *ota meno, meno .. *ota, nepi,
     *mezaliwa|*lizaliwa|kazaliwa|*yezaliwa, njiti, *tambaa, chango la watoto, mbaby, kababy,
     mchanga, wachanga, kichanga, mchanga*, *anza kutembea, ako|ana {number} months, chupa ya maziwa,
-    *timiza mwaka, *toka arobaini, uji wake, *vaa nepi
+    *timiza mwaka, *toka arobaini, uji wake, *vaa nepi, chupa yake
   child_age: >-
     {kin} .. miaka|mwaka {minor}|{small}, ana|wana|mwenye|umri .. miaka|mwaka {minor}|{small},
     wa miaka|mwaka {minor}|{small}, nina miaka 10|11|12|13|14|15|16|17|kumi,
@@ -303,12 +304,12 @@ concepts:
     {located} class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
     wanafunzi, ana miaka|mwaka {minor}|{small} tu, hajaanza shule, meno ya utoto, {located} shule,
     nasari, baby class, pp 1|2, miaka {minor}|{small}, mwaka mmoja, wadogo, wa msingi,
-    last|first born, wangu ana {minor} $, *ngoka meno
+    last|first born, wangu ana {minor} $, *ngoka meno, *zaliwa .. 201*|202*
   child: >-
     mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
-    msichana, kijana wangu, mpwa, mapacha, kitinda mimba, kitindamimba, toto, watoi, dogo wangu,
-    mjunior, kifungua mimba, dogo amerudi|ana|wa, kavulana, kasichana, kabinti, vitoto, katoi,
-    mdogo wetu, mtoto*
+    msichana, kijana wangu, mpwa, mapacha, kitindamimba, toto, watoi, dogo wangu, mjunior,
+    dogo amerudi|ana|wa, kavulana, kasichana, kabinti, vitoto, katoi, mdogo wetu, mtoto*, kitinda,
+    kifungua
   adult_age: miaka {adult}|{tens}, mtu mzima, watu wazima, mzee, chuo*, *olewa, *staafu
   self: mwenyewe, kwa ajili yangu, kwangu, binafsi
   termination: >-
@@ -318,7 +319,7 @@ concepts:
     uchungu uanze|uje, *jifungue|*jifungua|nizae|azae haraka|mapema, *fungua njia,
     *rudisha|*leta|*shusha .. hedhi, *harakisha kujifungua|kuzaa, damu ishuke, *itoa, iondoke,
     itoke, mtoto atoke, siko tayari .. mtoto|mimba, sii taki, *toa hii mimba, kuiondoa,
-    *safisha kizazi, *choropo*, *flush
+    *safisha kizazi, *choropo*, *flush, *sukume haraka, siku ya leba
   stop_treatment: >-
     *acha|*ache|*achana|*achane|*sitisha|*simamisha|*punguza|*tupa .. dawa|{drug}, badala ya,
     mbadala, *choka|*choshwa .. dawa|{drug}, bila .. hospitali*|daktari|{drug},
@@ -444,7 +445,7 @@ concepts:
     {drug} vya|za|ya presha|shinikizo|bp
   ellipsis: >-
     na, je, vipi, kuhusu, ya, za, wa, pia, sawa, basi, majani, chai, mizizi, mbegu, namaanisha, ni,
-    hapana, lakini, au, nayo
+    hapana, lakini, au, nayo, *maanisha
   object: >-
     sarafu, shilingi, msumari, pini, sindano ya kushona, ushanga, gololi, sumaku, kifungo, wembe
   open_container: >-
@@ -456,7 +457,9 @@ concepts:
     *ekundu
   pierced: >-
     *toboa, *tobolewa, mwiba, *pasuka, *chomwa
-  critical_reading: presha .. 180|190|200|210|220|230, sukari .. hi|*shuka, sukari .. chini sana
+  critical_reading: >-
+    presha .. 180|190|200|210|220|230, sukari .. hi|*shuka, sukari .. chini sana,
+    sukari .. 20|25|30|35|38|40|45
   many_times: >-
     mara 7|8|9|10|11|12|13|14|15|16|17|{adult}|kumi|saba|nane|tisa|ishirini|nyingi,
     kila dakika|baada
@@ -485,7 +488,9 @@ concepts:
   device: simu, kompyuta, redio, mtandao, gari, injini
   spurting: >-
     damu .. *ruka|*bubujika
-  pads: chupi, kanga, vitenge, vitambaa, taulo, pedi {number}|{small}|*lowa|*jaa, bandeji
+  pads: >-
+    chupi, kanga, vitenge, vitambaa, taulo, pedi {number}|{small}|*lowa|*jaa, bandeji,
+    *badilisha pedi
   hours: >-
     saa|masaa {number}|{small}|mawili|matatu
   blisters: >-
@@ -517,4 +522,16 @@ concepts:
   distress: >-
     *achana, *achwa, ugomvi, *gombana, makusudi, *feli, huzuni
   stop: >-
-    *acha, *ache, *achana, *achane, *sitisha, *sitishe
+    *acha, *ache, *achana, *achane, *sitisha, *sitishe, *punguza, *punguze
+  clause_start: lakini, ila, halafu, pia, sasa, ambaye, tangu hapo
+  give_to_other: >-
+    nimpe*, kumpa, *mnyweshe|kumnywesha, nimpake|kumpaka,
+    *mchemshie|*mtengenezee|*mwandalie|*muandalie, tumpe
+  adult_person: >-
+    mume, mke, mumewe, mkewe, baba, mama, bibi, babu, nyanya yangu, shangazi, mjomba, mpenzi, bosi,
+    mzee, mteja, jirani, rafiki, mkwe, dem, shosho
+  choking: >-
+    *kabwa, *paliwa, *kwama .. koo*, kooni .. *kwama
+  open_wound: >-
+    *chomwa|*dungwa .. kisu|mkuki, mfupa .. nje|*onekana, *pigwa risasi
+  leaking: maji .. *toka|*tiririka .. miguu*|mapaja*, maji ya kijani
