@@ -1,4 +1,4 @@
-"""Wakes the requests that wait for a Celery task."""
+"""Notifies the requests that wait for a Celery task."""
 
 import time
 from datetime import timedelta

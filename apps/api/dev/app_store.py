@@ -54,8 +54,8 @@ def create_signer(name: str, issuer: Signer | None, *, oid: str = "", is_ca: boo
     return Signer(key, builder.sign(issuer_key, hashes.SHA256()))
 
 
-def convert_to_milliseconds(moment: datetime) -> int:
-    return int(moment.timestamp() * 1000)
+def convert_to_milliseconds(time: datetime) -> int:
+    return int(time.timestamp() * 1000)
 
 
 def get_timestamp(days: float = 0) -> int:

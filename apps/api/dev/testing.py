@@ -54,7 +54,7 @@ def post_scan(client: APIClient, content: bytes | None = None, key: UUID | None 
 
 
 def run_concurrently(action: Callable[[], Result], thread_count: int) -> list[Result]:
-    """Start `action` in `thread_count` threads at the same moment, and return the results."""
+    """Start `action` in `thread_count` threads simultaneously, and return the results."""
     barrier = Barrier(thread_count)
 
     def run_action(thread_index: int) -> Result:

@@ -14,7 +14,7 @@ from plans.stores.google_api import acknowledge_subscription
 from plans.subscriptions import record_purchase
 
 RECHECK_INTERVAL = timedelta(hours=6)
-# A subscription on hold can recover. Google forgets a purchase token 60 days after its expiry.
+# A subscription on hold can recover. Google deletes a purchase token 60 days after its expiry.
 TOKEN_LIFETIME_AFTER_EXPIRY = timedelta(days=60)
 
 

@@ -65,7 +65,7 @@ def run_metered_job(
 
 @contextmanager
 def work_on_reservation(reservation_id: UUID) -> Iterator[Reservation | None]:
-    """Yield the reservation, or None if it has ended, and wake its requests afterwards."""
+    """Yield the reservation, or None if it has ended, and notify its requests afterwards."""
     try:
         yield find_active_reservation(reservation_id)
     finally:

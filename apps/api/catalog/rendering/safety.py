@@ -26,23 +26,23 @@ SAFETY_FIELDS = {
 
 
 def render_safety(context: RenderContext) -> str:
-    """Return the verdict, the hazards and the gaps. Contraindications are a separate list."""
+    """Return the toxicity, the hazards and the gaps. Contraindications are a separate list."""
     is_poisonous = context.monograph.toxicity == "poisonous"
     return join_paragraphs(
         render_toxicity(context),
         format_bullets(render_hazards(context)),
         render_missing_topics(context),
-        # The summary's advice on combining would contradict the verdict on a poisonous plant.
+        # The summary's advice on combining would contradict the warning on a poisonous plant.
         "" if is_poisonous else render_interaction_summary(context),
     )
 
 
 def render_toxicity(context: RenderContext) -> str:
     monograph = context.monograph
-    verdict = context.translate_text(context.phrases.toxicity[monograph.toxicity])
+    toxicity = context.translate_text(context.phrases.toxicity[monograph.toxicity])
     if monograph.safety_assessment is None:
-        return verdict
-    return f"{verdict} {context.render_statement(monograph.safety_assessment)}"
+        return toxicity
+    return f"{toxicity} {context.render_statement(monograph.safety_assessment)}"
 
 
 def render_hazards(context: RenderContext) -> list[str]:

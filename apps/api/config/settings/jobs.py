@@ -8,7 +8,7 @@ REDIS_URL = env.str("REDIS_URL")
 # Separates deployments, or test runs, that share one Redis database.
 REDIS_KEY_PREFIX = env.str("REDIS_KEY_PREFIX", default="mizizi:")
 
-# Shorter than the app's timeouts (30 s and 45 s), so the app receives the server's verdict.
+# Shorter than the app's timeouts (30 s and 45 s), so the app receives the server's response.
 SCAN_DEADLINE = timedelta(seconds=15)
 REPLY_DEADLINE = timedelta(seconds=30)
 

@@ -30,7 +30,7 @@ async def socket():
     await communicator.disconnect()
 
 
-async def authenticate(socket, token):
+async def authenticate_socket(socket, token):
     await socket.send_json_to({"token": token})
     assert await socket.receive_json_from(timeout=10) == {"type": "ready"}
 
@@ -40,7 +40,7 @@ async def receive_close_code(socket):
 
 
 async def test_member_receives_own_events_and_not_those_of_moderators(socket, profile, token):
-    await authenticate(socket, token)
+    await authenticate_socket(socket, token)
 
     await database_sync_to_async(publish_event)(MODERATOR_GROUP, "queueChanged")
     await database_sync_to_async(publish_event)(get_profile_group(profile.id), "planChanged")
@@ -49,7 +49,7 @@ async def test_member_receives_own_events_and_not_those_of_moderators(socket, pr
 
 
 async def test_moderator_receives_queue_events(socket, moderator_token):
-    await authenticate(socket, moderator_token)
+    await authenticate_socket(socket, moderator_token)
 
     await database_sync_to_async(publish_event)(MODERATOR_GROUP, "queueChanged")
 
@@ -57,7 +57,7 @@ async def test_moderator_receives_queue_events(socket, moderator_token):
 
 
 async def test_sign_out_closes_the_socket(socket, token):
-    await authenticate(socket, token)
+    await authenticate_socket(socket, token)
     client = APIClient(headers={"Authorization": f"Bearer {token}"})
 
     await database_sync_to_async(client.post)("/auth/signout")

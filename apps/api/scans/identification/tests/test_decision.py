@@ -33,7 +33,7 @@ TAXONOMY = Taxonomy(
 )
 
 
-def decide(hemlock=0.0, guava_label=0.0, **probabilities):
+def decide_from_probabilities(hemlock=0.0, guava_label=0.0, **probabilities):
     probabilities["other_plant"] = 1 - sum(probabilities.values())
     class_probabilities = np.array([probabilities.get(name, 0) for name in TAXONOMY.class_names])
     return decide_identification(class_probabilities, np.array([hemlock, guava_label]), TAXONOMY)
@@ -52,82 +52,84 @@ def test_status_changes_at_the_thresholds(confidence, expected_status):
 
 
 def test_probable_taxon_is_identified_with_its_probability():
-    identification = decide(neem=0.97)
+    identification = decide_from_probabilities(neem=0.97)
 
     assert (identification.status, identification.confidence) == ("identified", 0.97)
 
 
 def test_confidence_never_claims_certainty():
-    assert decide(neem=1).confidence == 0.99
+    assert decide_from_probabilities(neem=1).confidence == 0.99
 
 
 def test_candidates_are_the_best_three_in_order():
-    identification = decide(neem=0.2, guava=0.4, baobab=0.1, castor=0.001)
+    identification = decide_from_probabilities(neem=0.2, guava=0.4, baobab=0.1, castor=0.001)
 
     assert list_names(identification.candidates) == ["guava", "neem", "baobab"]
 
 
 def test_moderately_probable_taxon_is_uncertain():
-    assert decide(neem=0.7).confidence == 0.59
+    assert decide_from_probabilities(neem=0.7).confidence == 0.59
 
 
 def test_taxon_with_too_little_training_data_is_capped():
-    assert decide(baobab=0.99).confidence == 0.59
+    assert decide_from_probabilities(baobab=0.99).confidence == 0.59
 
 
 def test_poisonous_runner_up_caps_a_non_poisonous_match_and_warns():
-    identification = decide(neem=0.96, castor=0.04)
+    identification = decide_from_probabilities(neem=0.96, castor=0.04)
 
     assert identification.confidence == 0.59
     assert list_names(identification.poisonous_candidates) == ["castor"]
 
 
 def test_improbable_poisonous_runner_up_has_no_effect():
-    identification = decide(neem=0.99, castor=0.002)
+    identification = decide_from_probabilities(neem=0.99, castor=0.002)
 
     assert (identification.status, identification.poisonous_candidates) == ("identified", [])
 
 
 def test_poisonous_runner_up_does_not_cap_a_poisonous_match():
-    assert decide(castor=0.95, oleander=0.05).status == "identified"
+    assert decide_from_probabilities(castor=0.95, oleander=0.05).status == "identified"
 
 
 def test_poisonous_label_of_the_backbone_caps_a_non_poisonous_match_and_warns():
-    identification = decide(neem=0.99, hemlock=0.4)
+    identification = decide_from_probabilities(neem=0.99, hemlock=0.4)
 
     assert identification.confidence == 0.59
     assert list_names(identification.poisonous_candidates) == ["hemlock"]
 
 
 def test_unknown_plant_keeps_its_poison_warning():
-    identification = decide(castor=0.2)
+    identification = decide_from_probabilities(castor=0.2)
 
     assert (identification.status, identification.photo_tip) == ("no_plant", "unknown_plant")
     assert list_names(identification.poisonous_candidates) == ["castor"]
 
 
 def test_possible_non_plant_gets_no_match():
-    identification = decide(neem=0.6, not_plant=0.4)
+    identification = decide_from_probabilities(neem=0.6, not_plant=0.4)
 
     assert (identification.status, identification.photo_tip) == ("no_plant", "not_plant")
 
 
 def test_possible_non_plant_keeps_its_poison_warning():
-    assert list_names(decide(castor=0.6, not_plant=0.4).poisonous_candidates) == ["castor"]
+    assert list_names(
+        decide_from_probabilities(castor=0.6, not_plant=0.4).poisonous_candidates
+    ) == ["castor"]
 
 
 @pytest.mark.parametrize(
     ("name", "expected_status"), [("castor", "identified"), ("neem", "uncertain")]
 )
 def test_poison_needs_a_lower_probability_than_a_remedy(name, expected_status):
-    assert decide(**{name: 0.85}).status == expected_status
+    assert decide_from_probabilities(**{name: 0.85}).status == expected_status
 
 
 @pytest.mark.parametrize(
     ("guava_label", "expected_status"), [(0.4, "identified"), (0.05, "uncertain")]
 )
 def test_agreement_of_the_backbone_lowers_the_required_probability(guava_label, expected_status):
-    assert decide(guava=0.85, guava_label=guava_label).status == expected_status
+    assert decide_from_probabilities(guava=0.85, guava_label=guava_label).status == expected_status
 
 
 @given(st.lists(st.floats(-6, 6), min_size=7, max_size=7), st.floats(0, 1))
