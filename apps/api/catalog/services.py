@@ -51,10 +51,6 @@ def fetch_reference_photos(monographs: Iterable[Monograph]) -> PhotosByName:
     return get_reference_photos(names)
 
 
-def build_catalog_body(language: Language) -> dict[str, Any]:
-    return _build_body(language, get_reference_photos())
-
-
 def get_encoded_catalog(language: Language) -> EncodedCatalog:
     """Return the cached body. It is encoded again when an operator changes a reference photo."""
     return _encode_catalog(language, json.dumps(get_reference_photos()))
