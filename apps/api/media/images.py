@@ -2,11 +2,14 @@
 
 import struct
 from io import BytesIO
-from typing import IO
+from typing import IO, Literal
 
 from PIL import ExifTags, Image
 
 from core.errors import ApiError, ErrorCode
+
+ImageSize = Literal["full", "thumbnail"]
+ImageFiles = dict[ImageSize, bytes]
 
 MAX_UPLOAD_BYTES = 1536 * 1024
 MAX_UPLOAD_PIXEL_COUNT = 25_000_000
@@ -76,6 +79,10 @@ def encode_jpeg(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=80)
     return output.getvalue()
+
+
+def encode_image_files(image: Image.Image) -> ImageFiles:
+    return {"full": encode_jpeg(image), "thumbnail": encode_jpeg(create_thumbnail(image))}
 
 
 def create_thumbnail(image: Image.Image) -> Image.Image:

@@ -1,11 +1,9 @@
-from typing import Literal
 from uuid import uuid4
 
 from django.db import models
 
+from media.images import ImageSize
 from users.models import Profile
-
-ImageSize = Literal["full", "thumbnail"]
 
 
 class Audience(models.TextChoices):

@@ -5,6 +5,7 @@ from typing import TypedDict
 
 from PIL import Image
 
+from media.images import encode_image_files
 from media.models import Audience, ReferencePhoto, StoredImage
 from media.store import attach_images, store_image
 
@@ -41,6 +42,6 @@ def get_reference_photos(
 
 
 def store_reference_image(image: Image.Image) -> StoredImage:
-    stored_image = store_image(image, owner=None)
+    stored_image = store_image(encode_image_files(image), owner=None)
     attach_images(StoredImage.objects.filter(key=stored_image.key), Audience.MEMBERS)
     return stored_image

@@ -3,7 +3,7 @@ from typing import get_args
 from rest_framework import serializers
 
 from core.serializers import CamelCaseSerializer, UploadField
-from media.models import ImageSize
+from media.images import ImageSize
 
 
 class ImageUploadSerializer(CamelCaseSerializer):

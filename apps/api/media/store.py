@@ -6,22 +6,20 @@ from typing import get_args
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
 from django.db.models import QuerySet
-from PIL import Image
 
-from media.images import create_thumbnail, encode_jpeg
-from media.models import Audience, ImageSize, StoredImage
+from media.images import ImageFiles, ImageSize
+from media.models import Audience, StoredImage
 from users.models import Profile
 
 
 def store_image(
-    image: Image.Image, *, owner: Profile | None, audience: Audience = Audience.OWNER
+    files: ImageFiles, *, owner: Profile | None, audience: Audience = Audience.OWNER
 ) -> StoredImage:
-    """Store a decoded `image` and its thumbnail. It is purged unless `attach_images` follows."""
+    """Store the `files` of one image. It is purged unless `attach_images` follows."""
     # The row comes first, so the purge also finds the files of an interrupted write.
     stored_image = StoredImage.objects.create(owner=owner, audience=audience)
-    copies: dict[ImageSize, Image.Image] = {"full": image, "thumbnail": create_thumbnail(image)}
-    for size, copy in copies.items():
-        default_storage.save(stored_image.get_file_name(size), ContentFile(encode_jpeg(copy)))
+    for size, content in files.items():
+        default_storage.save(stored_image.get_file_name(size), ContentFile(content))
     return stored_image
 
 

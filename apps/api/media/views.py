@@ -13,10 +13,10 @@ from rest_framework.views import APIView
 
 from core.rate_limits import RateLimit
 from core.serializers import parse_input
-from media.images import decode_upload
 from media.models import StoredImage
 from media.serializers import ImageQuerySerializer, ImageUploadSerializer, UploadedImageSerializer
 from media.store import read_image_file, store_image
+from media.uploads import convert_upload
 from users.authentication import get_profile
 
 UPLOAD_RATE_LIMIT = RateLimit("uploads-per-profile", 60, timedelta(hours=1))
@@ -35,7 +35,7 @@ class ImageUploadView(APIView):
         profile = get_profile(request)
         UPLOAD_RATE_LIMIT.consume(profile.id)
         upload = parse_input(ImageUploadSerializer, request.data)["image"]
-        stored_image = store_image(decode_upload(upload.read()), owner=profile)
+        stored_image = store_image(convert_upload(upload.read()), owner=profile)
         return Response(UploadedImageSerializer(stored_image).data, status=201)
 
 

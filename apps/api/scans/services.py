@@ -9,8 +9,8 @@ from django.db.models import QuerySet
 
 from core.errors import ApiError, ErrorCode
 from core.rate_limits import RateLimit
-from media.images import decode_upload
 from media.store import delete_images, store_image
+from media.uploads import convert_upload
 from plans.metered_jobs import run_metered_job
 from plans.models import Reservation, Resource
 from scans.models import COUNTED_STATUSES, FINISHED_STATUSES, Scan, ScanStatus
@@ -25,7 +25,7 @@ def submit_scan(*, profile: Profile, idempotency_key: UUID, upload: bytes) -> Sc
     """Return the finished scan of `upload`. A repeated `idempotency_key` returns the same scan."""
     SCAN_RATE_LIMIT.consume(profile.id)
     FREE_SCAN_RATE_LIMIT.ensure_available(profile.id)
-    image = decode_upload(upload)
+    image_files = convert_upload(upload)
     upload_sha256 = hashlib.sha256(upload).hexdigest()
     scans_with_key = profile.scans.filter(idempotency_key=idempotency_key)
 
@@ -34,7 +34,7 @@ def submit_scan(*, profile: Profile, idempotency_key: UUID, upload: bytes) -> Sc
             idempotency_key=idempotency_key,
             defaults={
                 "upload_sha256": upload_sha256,
-                "image": store_image(image, owner=profile),
+                "image": store_image(image_files, owner=profile),
                 "language": profile.language,
                 "status": ScanStatus.PENDING,
             },
