@@ -1,7 +1,9 @@
 """Full-text search that ignores case and accents, and completes the words typed."""
 
+from datetime import timedelta
+
 from django.contrib.postgres.search import SearchQuery, SearchVector
-from django.db.models import QuerySet, Value
+from django.db.models import Count, F, Q, QuerySet, Value
 
 from community.catalog_match import find_entry_monograph, list_local_names
 from community.models import CommunityEntry
@@ -9,6 +11,9 @@ from core.text import normalize_text
 
 # PostgreSQL's configuration without stemming, because entries are in four languages.
 SEARCH_CONFIG = "simple"
+# A query is common when it matches `COMMON_MATCH_COUNT` of the newest `SAMPLE_SIZE` entries.
+SAMPLE_SIZE = 500
+COMMON_MATCH_COUNT = 10
 
 
 def build_search_vector(entry: CommunityEntry) -> SearchVector:
@@ -20,9 +25,22 @@ def build_search_vector(entry: CommunityEntry) -> SearchVector:
 
 
 def filter_by_search(entries: QuerySet[CommunityEntry], search: str) -> QuerySet[CommunityEntry]:
+    """Filter `entries`, which the caller will sort by their annotation `published_at`."""
     # Normalization leaves letters and digits only, so no word is a tsquery operator.
     prefixes = [f"{word}:*" for word in normalize_text(search).split()]
     if not prefixes:
         return entries
     query = SearchQuery(" & ".join(prefixes), search_type="raw", config=SEARCH_CONFIG)
-    return entries.filter(search_vector=query)
+    matches = entries.filter(search_vector=query)
+    if is_common_query(entries, query):
+        return matches
+    # PostgreSQL cannot estimate prefixes, and would test every entry in date order to fill a page.
+    # With a sort key that no index has, and no join, it uses the search index instead.
+    matches = matches.annotate(published_at=F("status_changed_at") + timedelta())
+    return matches.select_related(None).prefetch_related("author")
+
+
+def is_common_query(entries: QuerySet[CommunityEntry], query: SearchQuery) -> bool:
+    newest_entries = entries.order_by("-status_changed_at")[:SAMPLE_SIZE]
+    counts = newest_entries.aggregate(match_count=Count("id", filter=Q(search_vector=query)))
+    return bool(counts["match_count"] >= COMMON_MATCH_COUNT)

@@ -1,6 +1,6 @@
 """Which entries a profile may read."""
 
-from django.db.models import Q, QuerySet
+from django.db.models import F, Q, QuerySet
 
 from community.models import CommunityEntry, EntryStatus
 from community.search import filter_by_search
@@ -17,6 +17,7 @@ def get_published_entries(
     """Return the approved entries that match `search` and the field values in `filters`."""
     hidden_author_ids = list(reader.hidden_authors.values_list("author_id", flat=True))
     entries = get_entries().filter(status=EntryStatus.APPROVED, **filters)
+    entries = entries.annotate(published_at=F("status_changed_at"))
     return filter_by_search(entries.exclude(author_id__in=hidden_author_ids), search)
 
 

@@ -35,6 +35,21 @@ def test_list_applies_filters_and_search(api_client, two_entries, query, expecte
     assert list_titles(api_client, **query) == expected_titles
 
 
+@pytest.mark.parametrize("common_match_count", [1, 100], ids=["common", "rare"])
+def test_search_pages_are_the_same_for_common_and_rare_words(
+    api_client, publish_entry, monkeypatch, common_match_count
+):
+    monkeypatch.setattr("community.search.COMMON_MATCH_COUNT", common_match_count)
+    monkeypatch.setattr("community.views.entries.PublicationPagination.page_size", 2)
+    for title in ("Morning one", "Morning two", "Evening tea", "Morning three"):
+        publish_entry(title=title)
+
+    cursor = api_client.get("/community", {"search": "morn"}).json()["nextCursor"]
+
+    assert list_titles(api_client, search="morn") == ["Morning three", "Morning two"]
+    assert list_titles(api_client, search="morn", cursor=cursor) == ["Morning one"]
+
+
 @settings(suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(st.text(st.sampled_from("ab'\"&|!():*<->\\ é½"), max_size=20))
 def test_search_operators_are_plain_text(api_client, search):

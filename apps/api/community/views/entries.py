@@ -24,7 +24,7 @@ from users.authentication import get_profile
 
 
 class PublicationPagination(NewestFirstPagination):
-    ordering = "-status_changed_at"
+    ordering = "-published_at"
 
 
 @extend_schema_view(
