@@ -13,6 +13,7 @@ from uuid import uuid4
 import httpx
 from django.conf import settings
 
+from config.settings.environment import BASE_DIR
 from dev.stack.processes import HOST, Process, find_free_port, is_listening, wait_until
 from dev.stack.services import MailServer, PostgresServer, RedisServer
 
@@ -48,23 +49,24 @@ class Deployment:
 
     def run_command(self, *arguments: str) -> None:
         command = [sys.executable, "manage.py", *arguments]
-        subprocess.check_output(command, cwd=settings.BASE_DIR, env=self.environment)
+        subprocess.check_output(command, cwd=BASE_DIR, env=self.environment)
 
-    def start_process(self, arguments: str) -> Process:
+    def start_process(self, arguments: str, **variables: str) -> Process:
         process = Process(
             [sys.executable, "-m", *arguments.split()],
             self.directory / f"process-{len(self.processes)}.log",
-            cwd=settings.BASE_DIR,
-            env=self.environment,
+            cwd=BASE_DIR,
+            env={**self.environment, **variables},
         )
         self.processes.append(process)
         self.cleanup.callback(process.stop)
         return process
 
-    def start_api(self) -> Process:
+    def start_api(self, **variables: str) -> Process:
+        """Start an API process. `variables` override those of the deployment."""
         port = find_free_port()
         options = f"--host {HOST} --port {port} --lifespan off --no-proxy-headers"
-        process = self.start_process(f"uvicorn config.asgi:application {options}")
+        process = self.start_process(f"uvicorn config.asgi:application {options}", **variables)
         wait_until(lambda: is_listening(port), f"the API listens on port {port}")
         self.api_urls.append(f"http://{HOST}:{port}")
         return process
