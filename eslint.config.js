@@ -72,6 +72,13 @@ module.exports = defineConfig([
         },
       ],
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'no-restricted-imports': [
+        'error',
+        ...['zod', '@hookform/resolvers/zod'].map((name) => ({
+          name,
+          message: "It adds 0.5 MB to the bundle. Use 'zod/v3' and standardSchemaResolver.",
+        })),
+      ],
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Use the dev entry.' }],
       'no-restricted-syntax': [
         'error',

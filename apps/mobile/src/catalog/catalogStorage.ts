@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api';
 import { type Language, LANGUAGES } from '@/i18n';

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useServices } from '@/services';
 import { useAccount } from '@/session';

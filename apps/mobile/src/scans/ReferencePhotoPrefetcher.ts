@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type ApiClient, getMediaPath, ignoreNotFound, type Schemas } from '@/api';
 import type { MediaCache } from '@/media/MediaCache';

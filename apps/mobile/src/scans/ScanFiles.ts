@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api';
 import { type AccountStorage, createShapeSchema, parseStored, serializeStored } from '@/storage';

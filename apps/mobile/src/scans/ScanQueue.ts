@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand';
 
 import { type AccountStorage, createSerialExecutor } from '@/storage';

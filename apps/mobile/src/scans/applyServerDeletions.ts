@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ApiClient, Page, Schemas } from '@/api';
 import type { AccountStorage } from '@/storage';

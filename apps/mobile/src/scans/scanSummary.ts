@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getMediaPath, type Schemas } from '@/api';
 import { normalizeText } from '@/i18n';

@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import { z, type ZodType } from 'zod/v3';
 
 /** Increase `version` when `schema` changes incompatibly, and convert old data in `migrate`. */
 export interface StoredFormat<Value> {

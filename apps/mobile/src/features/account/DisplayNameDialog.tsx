@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/api';
 import { ConfirmDialog, TextField } from '@/components';
@@ -21,7 +21,10 @@ export function DisplayNameDialog({ onClose }: { onClose: () => void }): ReactEl
   const api = useApi();
   const session = useSession();
   const { displayName } = useProfile();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
+  const form = useForm({
+    resolver: standardSchemaResolver(formSchema),
+    defaultValues: { displayName },
+  });
   const { field, fieldState } = useController({ control: form.control, name: 'displayName' });
 
   const saveName = useMutation({
@@ -32,7 +35,7 @@ export function DisplayNameDialog({ onClose }: { onClose: () => void }): ReactEl
   });
   const submitForm = form.handleSubmit((values) => saveName.mutate(values));
   const lengthError =
-    fieldState.error?.type === 'too_big'
+    field.value.trim().length > MAX_LENGTH
       ? t('errors:length.max', { maxLength: MAX_LENGTH })
       : t('errors:length.min', { minLength: MIN_LENGTH });
 

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useServices } from '@/services';
 import { parseStored, serializeStored } from '@/storage';

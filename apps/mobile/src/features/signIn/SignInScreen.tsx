@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -33,7 +33,10 @@ export function SignInScreen({ passkeySlot }: { passkeySlot?: ReactNode }): Reac
   const hasSavedResults = useSessionState((state) => state.account !== null);
   const isScreenTall = useWindowDimensions().height >= sizes.tallScreen;
   const requestCode = useRequestCode();
-  const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(emailFormSchema),
+    defaultValues: { email: '' },
+  });
 
   // The form stays usable while offline, because the reported network state can be wrong.
   const isOffline = !useIsOnline() || isConnectionError(requestCode.error);

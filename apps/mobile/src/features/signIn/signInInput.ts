@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const CODE_LENGTH = 6;
 
@@ -9,12 +9,7 @@ export const emailFormSchema = z.object({
   email: z
     .string()
     .transform((email) => email.replace(/\s/g, '').toLowerCase())
-    .pipe(
-      z
-        .email({ pattern: z.regexes.html5Email })
-        .max(MAX_EMAIL_LENGTH)
-        .regex(/@.+\..{2,}$/),
-    ),
+    .pipe(z.string().email().max(MAX_EMAIL_LENGTH)),
 });
 
 /** Keeps the digits of typed or pasted text, such as "123 456". */

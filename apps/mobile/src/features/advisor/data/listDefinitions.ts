@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import { z, type ZodType } from 'zod/v3';
 
 import type { Page } from '@/api';
 import { createShapeSchema, type StoredFormat } from '@/storage';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type Language, LANGUAGES } from '@/i18n';
 

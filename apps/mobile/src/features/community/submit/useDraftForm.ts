@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
@@ -13,7 +13,10 @@ interface DraftForm {
 
 /** A form that stores every change, so that neither Back nor a restart loses anything. */
 export function useDraftForm(store: DraftStore, initialDraft: Draft): DraftForm {
-  const form = useForm({ resolver: zodResolver(submissionSchema), defaultValues: initialDraft });
+  const form = useForm({
+    resolver: standardSchemaResolver(submissionSchema),
+    defaultValues: initialDraft,
+  });
   const [storageError, setStorageError] = useState<unknown>(null);
 
   useEffect(() => {
