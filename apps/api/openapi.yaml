@@ -1700,6 +1700,10 @@ components:
           $ref: '#/components/schemas/PlanState'
         retryAfterSeconds:
           type: integer
+        isAccountDeleted:
+          type: boolean
+          description: 'With 401: the phone must erase its copy of the account''s
+            data.'
       required:
       - code
       - detail

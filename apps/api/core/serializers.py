@@ -91,3 +91,6 @@ class ErrorSerializer(CamelCaseSerializer):
     )
     plan_state = PlanStateSerializer(required=False)
     retry_after_seconds = serializers.IntegerField(required=False)
+    is_account_deleted = serializers.BooleanField(
+        required=False, help_text="With 401: the phone must erase its copy of the account's data."
+    )

@@ -4,11 +4,11 @@ from typing import Any
 
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from rest_framework.authentication import TokenAuthentication
-from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
 
+from core.errors import ApiError, ErrorCode
 from users.models import Profile, Session, User
-from users.sessions import find_session
+from users.sessions import find_session, is_account_deleted
 
 
 class SessionTokenAuthentication(TokenAuthentication):
@@ -17,7 +17,9 @@ class SessionTokenAuthentication(TokenAuthentication):
     def authenticate_credentials(self, key: str) -> tuple[User, Session]:
         session = find_session(key)
         if session is None:
-            raise AuthenticationFailed
+            detail = "The token is invalid, expired or revoked."
+            extra_fields = {"isAccountDeleted": is_account_deleted(key)}
+            raise ApiError(ErrorCode.NOT_AUTHENTICATED, detail, extra_fields)
         return session.profile.user, session
 
 

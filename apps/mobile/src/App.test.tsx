@@ -210,6 +210,15 @@ describe('session', () => {
     expect([[...app.disk.files.keys()], [...app.disk.values.keys()]]).toEqual([[], ['device']]);
   });
 
+  test('an account deleted on another phone is erased at the next launch', async () => {
+    const app = await renderWithResult();
+    app.server.state.deleteAccount(app.account);
+
+    await app.restart();
+
+    expect([app.routeName, app.disk.files.size]).toEqual(['Onboarding', 0]);
+  });
+
   test('the data of an account deleted elsewhere goes when its address registers again', async () => {
     const app = await renderWithResult();
     app.server.state.accountsByToken.clear();

@@ -84,6 +84,18 @@ def test_request_ends_every_session(profile, api_client, undelivered_erasure):
     assert other_device.get("/me").status_code == 401
 
 
+def test_other_device_learns_of_the_deletion_before_and_after_the_erasure(
+    profile, api_client, undelivered_erasure
+):
+    other_device = create_client(profile)
+
+    api_client.delete("/me")
+    assert other_device.get("/me").json()["isAccountDeleted"]
+
+    erase_deleted_account(profile.id)
+    assert other_device.get("/me").json()["isAccountDeleted"]
+
+
 def test_request_releases_the_address(api_client, undelivered_erasure):
     api_client.delete("/me")
 

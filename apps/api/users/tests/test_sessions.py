@@ -17,6 +17,12 @@ def test_sign_out_revokes_the_token(api_client):
     assert (response.status_code, response.json()["code"]) == (401, "not_authenticated")
 
 
+def test_revoked_token_is_not_reported_as_a_deleted_account(api_client):
+    api_client.post("/auth/signout")
+
+    assert api_client.get("/me").json()["isAccountDeleted"] is False
+
+
 def test_sign_out_keeps_the_other_devices_signed_in(profile, api_client):
     other_device = create_client(profile)
 

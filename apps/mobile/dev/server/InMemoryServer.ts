@@ -47,8 +47,9 @@ export class InMemoryServer {
     const { state } = this;
     const account = state.accountsByToken.get(request.token ?? '');
     function requireAccount(): ServerAccount {
-      if (!account) throw new HttpError(401, 'not_authenticated');
-      return account;
+      if (account) return account;
+      const isAccountDeleted = state.deletedAccountTokens.has(request.token ?? '');
+      throw new HttpError(401, 'not_authenticated', { isAccountDeleted });
     }
     try {
       if (request.token) requireAccount();

@@ -26,6 +26,7 @@ export interface ServerAccount {
 export class ServerState {
   readonly accountsByEmail = new Map<string, ServerAccount>();
   readonly accountsByToken = new Map<string, ServerAccount>();
+  readonly deletedAccountTokens = new Set<string>();
   /** The results of the next scans. While it is empty, results rotate through the canned ones. */
   nextScanKinds: ScanKind[] = [];
   /** The kinds of the next replies. While it is empty, every reply is the canned answer. */
@@ -54,6 +55,15 @@ export class ServerState {
     };
     this.accountsByEmail.set(email, account);
     return account;
+  }
+
+  deleteAccount(account: ServerAccount): void {
+    this.accountsByEmail.delete(account.profile.email);
+    for (const [token, owner] of this.accountsByToken) {
+      if (owner !== account) continue;
+      this.accountsByToken.delete(token);
+      this.deletedAccountTokens.add(token);
+    }
   }
 
   createSession(email: string): Schemas['Session'] {

@@ -9,6 +9,7 @@ interface ErrorDetails {
   fieldErrors?: Record<string, string[]>;
   planState?: Schemas['PlanState'];
   retryAfterSeconds?: number;
+  isAccountDeleted?: boolean;
 }
 
 /** The only error that the API client rejects with. It holds no request, and so no token. */
@@ -17,6 +18,7 @@ export class ApiError extends Error {
   readonly fieldErrors: Record<string, string[]>;
   readonly planState?: Schemas['PlanState'];
   readonly retryAfterSeconds?: number;
+  readonly isAccountDeleted: boolean;
 
   constructor(
     readonly code: ApiErrorCode,
@@ -28,6 +30,7 @@ export class ApiError extends Error {
     this.fieldErrors = details.fieldErrors ?? {};
     this.planState = details.planState;
     this.retryAfterSeconds = details.retryAfterSeconds;
+    this.isAccountDeleted = details.isAccountDeleted ?? false;
   }
 }
 

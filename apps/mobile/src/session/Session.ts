@@ -106,7 +106,7 @@ export class Session {
     await this.endSession(keepResultsOpen ? {} : { profile: null, account: null });
   }
 
-  /** Call after `DELETE /me`. Deletes the account's data on this phone and opens Onboarding. */
+  /** Deletes this phone's copy of an account that the server has deleted, and opens Onboarding. */
   async eraseAccount(): Promise<void> {
     const { account } = this.state;
     await Promise.all([
@@ -135,6 +135,7 @@ export class Session {
           onLanguageSent: (language) => this.updateProfile({ language }),
           onPlanState: (planState) => this.setPlanState(planState),
           onExpired: () => void this.expire(),
+          onAccountDeleted: () => void this.eraseAccount(),
         })
       : createAnonymousConnection(this.services);
     this.store.setState({ ...changes, connection });

@@ -25,6 +25,7 @@ interface ConnectionCallbacks {
   onLanguageSent(language: Language): void;
   onPlanState(planState: Schemas['PlanState']): void;
   onExpired(): void;
+  onAccountDeleted(): void;
 }
 
 export function createAnonymousConnection(services: AppServices): Connection {
@@ -43,7 +44,8 @@ export function createConnection(
     token,
     signal: abortController.signal,
     onError(error: ApiError) {
-      if (error.code === 'not_authenticated') callbacks.onExpired();
+      if (error.isAccountDeleted) callbacks.onAccountDeleted();
+      else if (error.code === 'not_authenticated') callbacks.onExpired();
       if (error.planState) callbacks.onPlanState(error.planState);
     },
   };

@@ -9,10 +9,7 @@ export const accountRoutes: Routes = {
     createResponse(Object.assign(account.profile, body)),
 
   'DELETE /me': ({ state, account }) => {
-    state.accountsByEmail.delete(account.profile.email);
-    for (const [token, owner] of state.accountsByToken) {
-      if (owner === account) state.accountsByToken.delete(token);
-    }
+    state.deleteAccount(account);
     return NO_CONTENT;
   },
 };

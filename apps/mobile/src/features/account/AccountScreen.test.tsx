@@ -142,6 +142,16 @@ describe('deletion', () => {
     expect(app.disk.files.size).toBeGreaterThan(0);
   });
 
+  it('keeps the results when the session expires after a failed request', async () => {
+    const app = await typeConfirmation('DELETE');
+    app.network.failNext('DELETE /me', 'unreachable');
+    await pressButton(app, 'Delete for good');
+    app.server.state.accountsByToken.clear();
+    await pressButton(app, 'Delete for good');
+    expect(app.routeName).toBe('SignIn');
+    expect(app.disk.files.size).toBeGreaterThan(0);
+  });
+
   it('clears the phone although the response was lost', async () => {
     const app = await typeConfirmation('DELETE');
     app.network.failNext('DELETE /me', 'lostResponse');
