@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { MediaImage } from './MediaImage';
 import { formatCredit, getThumbnailPath, type Photo } from './photos';
@@ -10,16 +10,8 @@ import { PhotoViewer } from './PhotoViewer';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface PhotoStripProps {
-  photos: readonly Photo[];
-  size?: number;
-}
-
-/** Credited thumbnails that open the viewer. Renders nothing without photos. */
-export function PhotoStrip({
-  photos,
-  size = sizes.thumbnail,
-}: PhotoStripProps): ReactElement | null {
+/** Credited thumbnails, three to a row, that open the viewer. Renders nothing without photos. */
+export function PhotoStrip({ photos }: { photos: readonly Photo[] }): ReactElement | null {
   const { t } = useTranslation();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const credit = [...new Set(photos.map(formatCredit))].filter(Boolean).join(' · ');
@@ -27,26 +19,20 @@ export function PhotoStrip({
   if (photos.length === 0) return null;
   return (
     <View style={styles.strip}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.strip}
-      >
+      <View style={styles.grid}>
         {photos.map((photo, index) => (
           <Touchable
             key={photo.url}
             label={t('photo.open', { position: index + 1, total: photos.length })}
             onPress={() => setViewerIndex(index)}
+            style={styles.cell}
           >
-            <MediaImage
-              path={getThumbnailPath(photo)}
-              style={{ width: size, height: size, borderRadius: radii.thumbnail }}
-            />
+            <MediaImage path={getThumbnailPath(photo)} style={styles.photo} />
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
       {credit ? (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary">
           {t('photo.credit', { credit })}
         </Text>
       ) : null}
@@ -55,4 +41,9 @@ export function PhotoStrip({
   );
 }
 
-const styles = StyleSheet.create({ strip: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  strip: { gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.3%', padding: spacing.xs },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radii.thumbnail },
+});

@@ -42,5 +42,5 @@ export function SafetyPanel({
 const styles = StyleSheet.create({
   panel: { borderColor: colors.dangerOutline, backgroundColor: colors.dangerTint },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -11,6 +11,8 @@ export interface TextProps extends NativeTextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** Text that is already large grows less, so that long words still fit on a line. */
+const MAX_TITLE_SCALE = 1.5;
 
 export function Text({
   variant = 'body',
@@ -20,10 +22,11 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
+  const isTitle = typography[variant].fontSize >= typography.title.fontSize;
   const isBold = typography[variant].fontFamily !== fonts.regular;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

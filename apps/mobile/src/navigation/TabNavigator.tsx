@@ -77,5 +77,10 @@ export function TabNavigator(): ReactElement {
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xxs, borderColor: colors.chipOutline, elevation: 0 },
   // Extends into the padding of the library's tab button.
-  label: { alignSelf: 'stretch', maxWidth: '150%', marginHorizontal: -spacing.md, letterSpacing: -0.2 },
+  label: {
+    alignSelf: 'stretch',
+    maxWidth: '150%',
+    marginHorizontal: -spacing.md,
+    letterSpacing: -0.2,
+  },
 });

@@ -44,7 +44,7 @@ export function LeadPhoto({ photo, isWide = false }: LeadPhotoProps): ReactEleme
         />
       </Touchable>
       {credit ? (
-        <Text variant="caption" color="textSecondary" align="right" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" align="right">
           {t('common:photo.credit', { credit })}
         </Text>
       ) : null}

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   label: { flex: 2 },
-  names: { flex: 3.5 },
+  names: { flex: 3.5, minWidth: 0 },
 });

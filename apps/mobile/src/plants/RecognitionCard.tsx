@@ -6,8 +6,6 @@ import { Card, CitedText, PhotoStrip, Text } from '@/components';
 import { RelatedPlant } from './RelatedPlant';
 import type { Plant } from './types';
 
-const PHOTO_SIZE = 96;
-
 interface RecognitionCardProps {
   plant: Plant;
   isScanResult: boolean;
@@ -22,7 +20,7 @@ export function RecognitionCard({ plant, isScanResult }: RecognitionCardProps): 
           {t('match.request')}
         </Text>
       )}
-      <PhotoStrip photos={plant.referencePhotos} size={PHOTO_SIZE} />
+      <PhotoStrip photos={plant.referencePhotos} />
       <CitedText>{plant.features}</CitedText>
       {plant.species.length > 0 && (
         <Text role="heading" variant="label">

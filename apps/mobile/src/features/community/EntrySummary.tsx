@@ -23,10 +23,10 @@ export function EntrySummary({ entry, caption }: { entry: Entry; caption: string
         <View style={styles.tile}>{placeholder}</View>
       )}
       <View style={styles.texts}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={3}>
           {entry.title}
         </Text>
-        <Text variant="bodySmall" color="textMedium" isItalic numberOfLines={1}>
+        <Text variant="bodySmall" color="textMedium" isItalic numberOfLines={2}>
           {entry.plantName}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>

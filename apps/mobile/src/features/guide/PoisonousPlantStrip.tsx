@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ChipRow, getThumbnailPath, IconDisc, MediaImage, Text, Touchable } from '@/components';
 import { type Plant, useOpenGuidePlant } from '@/plants';
 import { radii, spacing } from '@/theme';
 
-const PHOTO_SIZE = 104;
+const TILE_WIDTH = 104;
 /** Bounds the thumbnails that opening the guide downloads. */
 const MAX_PLANT_COUNT = 6;
 const MIN_PLANT_COUNT = 3;
@@ -15,6 +15,7 @@ const MIN_PLANT_COUNT = 3;
 export function PoisonousPlantStrip({ plants }: { plants: readonly Plant[] }): ReactElement | null {
   const { t } = useTranslation(['guide', 'common']);
   const openGuidePlant = useOpenGuidePlant();
+  const { fontScale } = useWindowDimensions();
   const tiles = plants
     .filter(({ toxicity }) => toxicity === 'poisonous')
     .flatMap((plant) => plant.referencePhotos.slice(0, 1).map((photo) => ({ plant, photo })))
@@ -32,15 +33,13 @@ export function PoisonousPlantStrip({ plants }: { plants: readonly Plant[] }): R
             key={plant.plantId}
             label={`${plant.commonName}, ${t('common:toxicity.poisonous')}`}
             onPress={() => openGuidePlant(plant.plantId)}
-            style={styles.tile}
+            style={[styles.tile, { width: TILE_WIDTH * Math.max(fontScale, 1) }]}
           >
             <MediaImage path={getThumbnailPath(photo)} style={styles.photo} />
             <View style={styles.mark}>
               <IconDisc icon="skull" tone="urgent" size={28} />
             </View>
-            <Text variant="labelSmall" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-              {plant.commonName}
-            </Text>
+            <Text variant="labelSmall">{plant.commonName}</Text>
           </Touchable>
         ))}
       </ChipRow>
@@ -50,7 +49,7 @@ export function PoisonousPlantStrip({ plants }: { plants: readonly Plant[] }): R
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  tile: { width: PHOTO_SIZE, gap: spacing.xs },
-  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radii.panel },
+  tile: { gap: spacing.xs },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radii.panel },
   mark: { position: 'absolute', top: spacing.xs, left: spacing.xs },
 });

@@ -2,10 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, BulletList, Card, Text } from '@/components';
-import { colors } from '@/theme';
+import { Badge, BulletList, Card, Illustration, Text } from '@/components';
+import { colors, spacing } from '@/theme';
 
 import type { PlanOffer } from './planQueries';
+
+const ILLUSTRATIONS = { trial: 'plant', practitioner: 'remedy', institution: 'library' } as const;
 
 interface PlanCardProps {
   offer: PlanOffer;
@@ -27,13 +29,16 @@ export function PlanCard({ offer, isCurrent, price, children }: PlanCardProps): 
   return (
     <Card style={isCurrent && styles.current}>
       {isCurrent && <Badge tone="solid" icon="checkmark" label={t('current')} />}
-      <View>
-        <Text role="heading" variant="title">
-          {t(`common:plans.${plan}`)}
-        </Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {t(`audience.${plan}`)}
-        </Text>
+      <View style={styles.titleRow}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="title">
+            {t(`common:plans.${plan}`)}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {t(`audience.${plan}`)}
+          </Text>
+        </View>
+        <Illustration name={ILLUSTRATIONS[plan]} size={64} />
       </View>
       {price}
       <BulletList icon="checkmark" items={features} />
@@ -46,5 +51,7 @@ export function PlanCard({ offer, isCurrent, price, children }: PlanCardProps): 
 }
 
 const styles = StyleSheet.create({
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
   current: { borderColor: colors.brand },
 });

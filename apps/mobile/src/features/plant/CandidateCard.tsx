@@ -7,8 +7,6 @@ import { useFormatters } from '@/i18n';
 import { PlantName } from '@/plants';
 import { colors, spacing } from '@/theme';
 
-const PHOTO_SIZE = 96;
-
 /** Has no link to the guide: a guess must not lead to a preparation or a dose. */
 export function CandidateCard({ candidate }: { candidate: Schemas['Candidate'] }): ReactElement {
   const { formatPercent } = useFormatters();
@@ -23,7 +21,7 @@ export function CandidateCard({ candidate }: { candidate: Schemas['Candidate'] }
         </Text>
       </View>
       <ToxicityBadge toxicity={candidate.toxicity} />
-      <PhotoStrip photos={candidate.referencePhotos} size={PHOTO_SIZE} />
+      <PhotoStrip photos={candidate.referencePhotos} />
       {candidate.features ? <Text variant="bodySmall">{candidate.features}</Text> : null}
     </Card>
   );

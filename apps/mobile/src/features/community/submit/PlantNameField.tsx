@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildSearchIndex, searchPlants, useCatalog } from '@/catalog';
 import { Icon, Notice, SettingsGroup, Touchable, ToxicityBadge } from '@/components';
-import { normalizeText } from '@/i18n';
+import { capitalizeText, normalizeText } from '@/i18n';
 import { PlantName } from '@/plants';
 import { spacing } from '@/theme';
 
@@ -42,7 +42,10 @@ export function PlantNameField(): ReactElement {
               onPress={() => setValue('plantName', plant.scientificName, { shouldValidate: true })}
             >
               <View style={styles.name}>
-                <PlantName commonName={matchedName ?? null} scientificName={plant.scientificName} />
+                <PlantName
+                  commonName={matchedName ? capitalizeText(matchedName) : null}
+                  scientificName={plant.scientificName}
+                />
                 {plant.toxicity === 'poisonous' && <ToxicityBadge toxicity="poisonous" />}
               </View>
               <Icon name="add-circle-outline" size={24} />
