@@ -1,5 +1,6 @@
 import { generateEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { addVirtualAuthenticator } from './support/passkeys';
 import type { Phone } from './support/Phone';
 
 async function buyPractitioner(phone: Phone): Promise<void> {
@@ -14,20 +15,6 @@ async function deleteAccount(phone: Phone): Promise<void> {
   await phone.press('account:deletion.action');
   await phone.page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await phone.press('account:deletion.confirm');
-}
-
-async function addVirtualAuthenticator({ page }: Phone): Promise<void> {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('WebAuthn.enable');
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
 }
 
 async function signOut(phone: Phone): Promise<void> {
