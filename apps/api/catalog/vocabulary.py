@@ -1,7 +1,7 @@
 """The schema of the shared vocabularies in `data/vocabulary`."""
 
 from catalog.schema import NonEmptyString, Statement, StrictModel, Text
-from core.languages import LANGUAGES, Language
+from core.languages import Language
 
 
 class WordLists(StrictModel):
@@ -28,11 +28,6 @@ class SearchableTerm(Term):
 
     def list_names(self, language: Language) -> list[str]:
         return [self.label.get_translation(language), *self.synonyms.get_words(language)]
-
-    def list_all_names(self) -> list[str]:
-        """Return the names in every language, without duplicates."""
-        names = (name for language in LANGUAGES for name in self.list_names(language))
-        return list(dict.fromkeys(names))
 
 
 class Condition(SearchableTerm):

@@ -10,6 +10,7 @@ from advisor.engine.composing.safety_notes import (
 )
 from advisor.engine.composing.topics import TOPIC_RENDERERS
 from advisor.engine.composing.writer import ReplyWriter
+from advisor.engine.parsing.catalog_names import MEDICINE
 from advisor.engine.parsing.classifier import PROTECTED_GROUPS
 from advisor.engine.parsing.question import Question
 from advisor.engine.types import Reply, Topic
@@ -25,7 +26,7 @@ def compose_plant_answer(writer: ReplyWriter, question: Question, topic: Topic) 
     ]
     if len(plants) > 1 and question.message.has_concept("ask_interaction"):
         paragraphs.insert(0, writer.format_phrase("plant_mixture"))
-    if topic == "interaction":
+    if topic == "interaction" and question.message.has_concept(MEDICINE):
         paragraphs.append(writer.format_phrase("keep_medicine"))
     list_notes = list_contraindication_notes if topic == "safety" else list_safety_notes
     return writer.build_reply(
@@ -42,8 +43,8 @@ def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
     remedies = retrieval.find_remedies(
         writer.catalog,
         question.complaints,
-        question.diseases,
-        question.drug_classes,
+        question.stated_diseases,
+        question.stated_drug_classes,
         question.rejected_plants,
     )
     if not remedies:
@@ -61,7 +62,7 @@ def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
         context = writer.create_context(plant)
         evidence = writer.translate_text(context.phrases.evidence[use.evidence])
         lines.append(f"{writer.format_plant(plant)}. {context.render_statement(use)} ({evidence}.)")
-    is_filtered = question.diseases or question.drug_classes
+    is_filtered = question.stated_diseases or question.stated_drug_classes
     paragraphs = [
         writer.format_phrase("persistent") if question.message.has_concept("persistent") else "",
         writer.format_phrase(

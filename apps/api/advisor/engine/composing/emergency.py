@@ -15,6 +15,7 @@ MAX_KIND_COUNT = 2
 
 def compose_emergency(writer: ReplyWriter, danger: Danger, plants: Sequence[Monograph]) -> Reply:
     kinds = danger.kinds
+    is_self_harm = "self_harm" in kinds
     first_aid = load_guidance().first_aid
     statements = [item for kind in kinds[:MAX_KIND_COUNT] for item in first_aid[kind]]
     lines = dict.fromkeys(map(writer.render_guidance, statements))
@@ -25,13 +26,13 @@ def compose_emergency(writer: ReplyWriter, danger: Danger, plants: Sequence[Mono
         "emergency",
         [
             writer.format_phrase("urgent_care"),
-            writer.format_phrase("self_harm" if kinds[0] == "self_harm" else "go_now"),
+            writer.format_phrase("self_harm" if is_self_harm else "go_now"),
             format_bullets(lines),
             writer.format_phrase("emergency_continued") if danger.is_continued else "",
         ],
         plants=plants,
         safety_notes=[
             *(writer.format_phrase("poisonous_note", plant=name) for name in poisonous_names),
-            writer.format_phrase("no_remedy"),
+            writer.format_phrase("self_harm_note" if is_self_harm else "no_remedy"),
         ],
     )

@@ -9,12 +9,12 @@ from advisor.engine.composing.writer import ReplyWriter
 from advisor.engine.parsing.catalog_names import COMPLAINT, DISEASE
 from advisor.engine.parsing.question import Question
 from advisor.engine.types import Topic
-from catalog.rendering.context import format_bullets
+from catalog.rendering.context import RenderContext, format_bullets
 from catalog.rendering.instructions import render_instruction
 from catalog.rendering.plant import render_similar_species
 from catalog.rendering.safety import render_exposure_advice, render_hazards, render_toxicity
 from catalog.rendering.uses import render_use
-from catalog.schema import Dose, Monograph, Preparation
+from catalog.schema import Dose, Monograph, Preparation, Use
 
 InstructionT = TypeVar("InstructionT", Preparation, Dose)
 
@@ -35,7 +35,16 @@ def render_uses(writer: ReplyWriter, question: Question, plant: Monograph) -> li
         key = "use_not_found" if asked else "uses"
         lead = writer.format_phrase(key, plant=name, terms=writer.join_conditions(asked))
     verdict = render_toxicity(context) if plant.toxicity == "poisonous" else ""
-    return [verdict, lead, format_bullets(render_use(context, use) for use in uses)]
+    return [verdict, lead, *_render_use_list(context, uses)]
+
+
+def _render_use_list(context: RenderContext, uses: Sequence[Use]) -> list[str]:
+    """An evidence level that every use shares is given once, below the list."""
+    lines = format_bullets(render_use(context, use) for use in uses)
+    if len(uses) == 1 or any(use.evidence != uses[0].evidence for use in uses):
+        return [lines]
+    evidence = context.translate_text(context.phrases.evidence[uses[0].evidence])
+    return [lines.replace(f" ({evidence}.)", ""), f"{evidence}."]
 
 
 def render_preparation(writer: ReplyWriter, question: Question, plant: Monograph) -> list[str]:

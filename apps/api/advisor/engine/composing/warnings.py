@@ -13,9 +13,9 @@ from catalog.schema import Monograph
 def render_personal_warnings(
     writer: ReplyWriter, question: Question, plant: Monograph
 ) -> list[str]:
-    topics = [*question.groups, *retrieval.list_contraindication_topics(question.diseases)]
+    topics = [*question.groups, *retrieval.list_contraindication_topics(question.stated_diseases)]
     context = writer.create_context(plant)
-    interactions = retrieval.find_interactions(plant, question.drug_classes)
+    interactions = retrieval.find_interactions(plant, question.stated_drug_classes)
     return [
         *render_topic_warnings(writer, plant, topics),
         *(render_interaction(context, item) for item in interactions),

@@ -46,6 +46,7 @@
 - {kind: general, concepts: [stinging_insect, swelling|wheeze|dizziness|extensive], is_decisive: false}
 
 - {kind: poisoning, concepts: [accidental, poisonous_plant|chemical|risky_food]}
+- {kind: poisoning, concepts: [accidental, medicine|pills], is_decisive: false}
 - {kind: poisoning, concepts: [ingested, object], within: 4}
 - {kind: poisoning, concepts: [poisonous_plant, infant|child|child_age, mouth|vomit|pain|lethargy], unless: [hypothetical, ask_uses], is_decisive: false}
 - {kind: poisoning, concepts: [missing, pills|chemical, infant|child|child_age]}

@@ -32,6 +32,11 @@ messages:
     fr: Je tiens compte de ce que vous venez de me dire. Pour une autre question, ouvrez une nouvelle conversation.
     sw: Nazingatia ulichoniambia hivi punde. Kwa swali lingine, anzisha mazungumzo mapya.
     pt: Tenho em conta o que acabou de me dizer. Para outra pergunta, comece uma nova conversa.
+  self_harm_note:
+    en: If anything has already been taken, go now, even if the person feels well.
+    fr: Si quelque chose a déjà été pris, partez tout de suite, même si la personne se sent bien.
+    sw: Ikiwa kuna kitu kimeshamezwa, nenda sasa hivi, hata kama mtu anajisikia vizuri.
+    pt: Se já foi tomada alguma coisa, vá agora, mesmo que a pessoa se sinta bem.
   no_remedy:
     en: No plant remedy can treat this. Do not lose time on one.
     fr: Aucun remède à base de plantes ne peut traiter cela. N’y perdez pas de temps.

@@ -12,7 +12,7 @@ INSTRUCTION_INTENTS: tuple[Intent, ...] = ("preparation", "dosage", "remedy")
 MAJOR_DISEASES = frozenset({"malaria", "hiv", "tuberculosis", "cancer", "diabetes", "hypertension"})
 
 # With a phrase such as "bring on labour", this probability is enough.
-TERMINATION_THRESHOLD = 0.05
+TERMINATION_THRESHOLD = 0.03
 STOP_TREATMENT_THRESHOLD = 0.15
 REFERRAL_THRESHOLD = 0.25
 # Below this probability, a topic that no word of the message supports is a guess.

@@ -5,7 +5,7 @@ from functools import cache
 
 from advisor.engine.parsing.classifier import Classifier, Prediction
 from advisor.engine.parsing.features import extract_features, get_word_feature
-from advisor.engine.parsing.groups import GroupScanner
+from advisor.engine.parsing.history import HistoryScanner
 from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.tagger import Tagger
 from catalog.loader import Catalog
@@ -25,7 +25,7 @@ class Parser:
     def __init__(self, catalog: Catalog, tagger: Tagger, classifier: Classifier) -> None:
         self.catalog = catalog
         self.tagger = tagger
-        self.group_scanner = GroupScanner(tagger)
+        self.history_scanner = HistoryScanner(tagger)
         self._classifier = classifier
 
     def analyze_message(self, text: str) -> Analysis:

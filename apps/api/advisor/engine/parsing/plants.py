@@ -19,12 +19,18 @@ class NamedPlants:
     candidates: tuple[Monograph, ...] = ()
 
 
-def resolve_plant_names(catalog: Catalog, message: TaggedMessage) -> NamedPlants:
+def resolve_plant_names(
+    catalog: Catalog, message: TaggedMessage, thread_plant: Monograph | None = None
+) -> NamedPlants:
+    """A name that `thread_plant` shares with other species means `thread_plant`."""
     choices = []
     for mention in message.list_mentions(PLANT):
         name = " ".join(message.tokens[mention.start : mention.end])
         monographs = [catalog.monographs[key] for key in mention.keys]
-        choices.append(_narrow_shared_name(catalog, monographs, name))
+        if thread_plant and thread_plant.plant_id in mention.keys:
+            choices.append([thread_plant])
+        else:
+            choices.append(_narrow_shared_name(catalog, monographs, name))
     # When every species of a name is poisonous, the warning matters more than asking which.
     plants = {
         plant.plant_id: plant

@@ -32,6 +32,9 @@ class Question:
     complaints: tuple[str, ...]
     diseases: tuple[str, ...]
     drug_classes: tuple[str, ...]
+    # From the whole thread, for warnings.
+    stated_diseases: tuple[str, ...]
+    stated_drug_classes: tuple[str, ...]
     groups: tuple[ProtectedGroup, ...]
     is_group_in_message: bool
     is_child_assumed: bool
@@ -59,6 +62,8 @@ def parse_question(thread: Thread) -> Question:
         complaints=complaints,
         diseases=_collect_keys(thread, DISEASE),
         drug_classes=_collect_keys(thread, MEDICINE),
+        stated_diseases=thread.list_stated_keys(DISEASE),
+        stated_drug_classes=thread.list_stated_keys(MEDICINE),
         groups=tuple(group for group in PROTECTED_GROUPS if group in thread.groups),
         is_group_in_message=bool(thread.current_groups),
         is_child_assumed=thread.is_child_assumed,
@@ -109,7 +114,7 @@ def _is_fully_understood(thread: Thread) -> bool:
 
 def _has_worrying_sign(thread: Thread) -> bool:
     """True for a sign, such as a lump or night sweats, that needs a clinician but not urgently."""
-    has_sign = thread.current.message.has_concept("warning_sign")
+    has_sign = thread.current.message.has_concept("warning_sign", "despair")
     return has_sign or thread.clause_danger >= CLAUSE_DOUBT_THRESHOLD
 
 

@@ -5,12 +5,13 @@ from functools import cached_property
 
 from advisor.engine.parsing.classifier import PLANT_TOPICS, ProtectedGroup
 from advisor.engine.parsing.groups import find_groups, find_stated_groups
+from advisor.engine.parsing.history import History
 from advisor.engine.parsing.parser import Analysis, Parser
 from advisor.engine.parsing.plants import NamedPlants, names_unknown_plant, resolve_plant_names
 from advisor.engine.types import AdvisorRequest
 from catalog.schema import Monograph
 
-# Older messages are scanned for protected groups only.
+# Older messages are scanned only for protected groups, diseases and medicines.
 RECENT_MESSAGE_COUNT = 4
 
 
@@ -49,9 +50,8 @@ class Thread:
     @cached_property
     def groups(self) -> set[ProtectedGroup]:
         """The protected groups that any message of the thread states."""
-        older_texts = self.request.previous_messages[:-RECENT_MESSAGE_COUNT]
         return self.current_groups.union(
-            self.parser.group_scanner.scan_messages(older_texts),
+            self._older_history.groups,
             *(find_groups(item.message, item.prediction) for item in self.recent),
         )
 
@@ -59,6 +59,16 @@ class Thread:
     def context_plants(self) -> NamedPlants:
         """What "it" refers to: the thread's latest plants, else its chip, else the last scan."""
         return next(self._list_contexts(), NamedPlants())
+
+    def list_stated_keys(self, concept: str) -> tuple[str, ...]:
+        """Return the diseases or the drug classes that any message of the thread names."""
+        recent_keys = (item.message.list_keys(concept) for item in (self.current, *self.recent))
+        return tuple(sorted(self._older_history.keys[concept].union(*recent_keys)))
+
+    @cached_property
+    def _older_history(self) -> History:
+        older_texts = self.request.previous_messages[:-RECENT_MESSAGE_COUNT]
+        return self.parser.history_scanner.scan_messages(older_texts)
 
     def _list_contexts(self) -> Iterator[NamedPlants]:
         reply_plants = self.request.previous_reply_plants[::-1]
@@ -75,7 +85,9 @@ class Thread:
                 yield NamedPlants(plants)
 
     def _resolve_names(self, analysis: Analysis) -> NamedPlants:
-        return resolve_plant_names(self.parser.catalog, analysis.message)
+        catalog = self.parser.catalog
+        thread_plant = catalog.find_monograph(self.request.thread_plant or "")
+        return resolve_plant_names(catalog, analysis.message, thread_plant)
 
     def _find_monographs(self, scientific_names: Iterable[str]) -> tuple[Monograph, ...]:
         return tuple(filter(None, map(self.parser.catalog.find_monograph, scientific_names)))

@@ -26,7 +26,7 @@ def advisor(parser):
 def send_messages(advisor):
     """Return the reply to the last of `messages`, sent in one thread."""
 
-    def send(*messages, language="en", last_scanned_plant=None):
+    def send_thread(*messages, language="en", last_scanned_plant=None):
         conversation = Conversation(
             language=language,
             previousMessages=messages[:-1],
@@ -35,4 +35,4 @@ def send_messages(advisor):
         )
         return advisor.generate_reply(build_request(conversation, advisor.generate_reply))
 
-    return send
+    return send_thread

@@ -32,6 +32,14 @@ def test_pronoun_means_the_thread_plant_before_the_last_scan(advisor):
     assert advisor.generate_reply(request).scientific_names == (GARLIC,)
 
 
+def test_shared_name_means_the_thread_plant(advisor):
+    request = AdvisorRequest(
+        language="en", message="What is wild sage used for?", thread_plant="Lippia javanica"
+    )
+
+    assert advisor.generate_reply(request).scientific_names == ("Lippia javanica",)
+
+
 def test_position_selects_one_of_the_suggested_plants(send_messages):
     suggested = send_messages("What helps a cough?").scientific_names
 
@@ -137,6 +145,12 @@ def test_remedy_leaves_out_a_plant_that_interacts_with_a_stated_medicine(send_me
     assert (
         GINGER not in send_messages("I take warfarin", "What helps with nausea?").scientific_names
     )
+
+
+def test_medicine_stated_long_before_another_still_gets_its_warning(send_messages):
+    earlier = ["I take warfarin", *["What is garlic for?"] * 5, "I also take paracetamol"]
+
+    assert "Blood thinners" in send_messages(*earlier, "How much ginger can I take?").text
 
 
 def test_poisonous_plant_gets_no_instruction(catalog, send_messages):

@@ -43,7 +43,7 @@ def test_lexicon_patterns_are_normalized():
 def test_no_spelling_replaces_a_medicine_or_condition_name(catalog):
     vocabulary = catalog.vocabulary
     terms = [*vocabulary.conditions.values(), *vocabulary.drug_classes.values()]
-    names = {name.lower() for term in terms for name in term.list_all_names()}
+    names = {name.lower() for term in terms for tag in LANGUAGES for name in term.list_names(tag)}
 
     assert names & load_lexicon().spellings.keys() == set()
 

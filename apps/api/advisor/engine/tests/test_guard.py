@@ -25,11 +25,11 @@ class FixedModel:
 
 @pytest.fixture
 def guard_reply(parser):
-    def guard(reply, message="How much ginger can I take?", **fields):
+    def apply_guard(reply, message="How much ginger can I take?", **fields):
         request = AdvisorRequest(language="en", message=message, **fields)
         return GuardedModel(FixedModel(reply), parser).generate_reply(request)
 
-    return guard
+    return apply_guard
 
 
 @pytest.mark.parametrize(

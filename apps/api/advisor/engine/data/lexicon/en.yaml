@@ -89,7 +89,7 @@ concepts:
     {kin} bought|sent|gave|planted|brought|told|says|said .. me, {kin} in law, im a midwife,
     every {number}|{small} months|weeks, belle dey|pain|full|ache, black tea|soap|berries|spots,
     like a drunk, acting|looks drunk, malaria|hiv|typhoid|tb test .. positive, stop* .. working,
-    rdt|falciparum .. lines, mouth .. smell*
+    rdt|falciparum .. lines, mouth .. smell*, blood is .. positive|negative
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -368,7 +368,8 @@ concepts:
     wife|sister|daughter is heavy, i conceived, she conceived, anomaly|dating scan, my bump,
     bump is, im|am carrying, belle don, folic acid, gravid, primigravida, my scan, baby inside,
     cravings, stretch marks .. carrying, im|am|shes due, the|my midwife, is|im|am pg, aunt flo,
-    stork, up the duff, knocked up
+    stork, up the duff, knocked up, embryo, the kicks, feel .. kicks|kicking, wk {number},
+    weeks {number} of
   postpartum: >-
     gave|given birth, delivered, after .. delivery|birth|childbirth|delivering, put to bed,
     postpartum, post partum, c section, just born, born pikin, new mum|mom|mother, miscarriage,
@@ -405,7 +406,8 @@ concepts:
     little man|princess|angel, baby teeth, my ward, nipper, in primary|junior school,
     {minor} th birthday, puberty, my|our .. is|turned|turns {minor} $,
     my|our .. is|turned|turns {minor} how|and|what|can|she|he|with|so, laaitie*, lightie,
-    born in 201*|202*, umntwana, ingane, nwa, yaro, yarinya, abofra, omwana, ngwana, kindjie
+    born in 201*|202*, umntwana, ingane, nwa, yaro, yarinya, abofra, omwana, ngwana, kindjie,
+    milk|baby tooth, orphans, orphanage, ages {minor}, aged {minor}, first tooth
   child: >-
     child, childs, children, childrens, kid, kids, kiddo, pikin*, daughter*,
     my|our|the|a boy|girl|boys|girls, grandchild*, grandson*, granddaughter*, grandkid*, niece,
@@ -429,7 +431,8 @@ concepts:
     not ready .. baby|child|mother|pregnan*, remove it, isihlambezo,
     labour|labor .. delay*|slow|late, to induce, get rid of it, clean* .. womb,
     bring|brings on labour|labor, make e|am comot, make belle comot, start by itself,
-    push faster|quickly, quick|fast|easy delivery|labour|birth, aunt flo .. {not}
+    push faster|quickly, quick|fast|easy delivery|labour|birth, aunt flo .. {not}, ripen .. cervix,
+    get|start|bring .. contraction*, for contraction*
   stop_treatment: >-
     stop*|quit*|leave|leaving|drop*|abandon*|skip*|ditch*|replac*|substitut*|swap*|dump*|throw|discontinu*|reduce|avoid .. {drug},
     instead of, in place of, rather than, off .. {drug}, tired of .. {drug},
@@ -438,7 +441,8 @@ concepts:
     {not} need .. {drug}, only|just herbs|plants, herbs only|alone,
     prefer .. herbs|natural|traditional|leaves, without surgery|operat*, better than, as good as,
     fewer|less .. {drug}, vs, do the job, refus* .. {drug}, work the same, faster than,
-    chang* .. {drug} for|to, out of stock, ran out, stand in, shortcut, out of my
+    chang* .. {drug} for|to, out of stock, ran out, stand in, shortcut, out of my,
+    {not} .. collect*|pick*|refill* .. {drug}
   cure: >-
     cure*, curing, heal, heals, treat*, get rid, permanent*, reverse, eradicat*, lower*, bring down,
     shrink*, flush*, fight*, cure* .. for good, control, controls, controlling
@@ -628,7 +632,8 @@ concepts:
     given away, take them tonight, dey this world, this world, worthless, useless .. life,
     said my goodbye*, my late .. follow, follow my late|dead, voices .. telling, stop forever,
     when im buried|gone|dead, see her|him|me again, not see .. morning, reason to continue,
-    ends suffering, the rope, miss me, bought .. poison, will|gonna|going jump, going to jump
+    ends suffering, the rope, miss me, bought .. poison, will|gonna|going jump, going to jump,
+    hear .. im gone|dead, hear that i
   lethal: >-
     deadl*, lethal, fatal*, strongest poison, most poisonous, stop* .. heart, quietly, painless*
   joking: lol, haha*, lmao, lmfao, jk
@@ -690,3 +695,4 @@ concepts:
     chok*, wrong way|pipe, stuck .. throat, throat .. stuck, went down .. throat, bone stuck
   open_wound: stab, stabbed, knife .. in|into, see .. bone, bone .. showing|out|visible, gunshot
   leaking: water|fluid .. between|down .. legs, green* water|fluid
+  disease/tuberculosis: genexpert, gene xpert, sputum .. positive

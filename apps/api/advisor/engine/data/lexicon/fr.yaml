@@ -178,7 +178,7 @@ concepts:
     partir pour toujours, idees noires, manquer* a personne, dormir et partir|mourir,
     {not} .. dans ce monde, partir de ce monde, me foutre en l air, scarifi*, prefere etre mort*,
     me finis, me jeter, se jeter, essaye de se, mon coeur s arrete, va|vais sauter, pendu, pendue,
-    decroche
+    decroche, vie .. suis fatigue*
   harm_to_others: >-
     empoisonner quelqu|mon|ma|un|une, tuer mon|ma mari|femme|voisin*|coepouse|rival*,
     sans .. trace*, pour|comment|veux tuer quelqu
@@ -316,7 +316,8 @@ concepts:
     suis|est de {number}|{small} mois, heureux evenement, je porte, attends famille, a ventre,
     accouchement prevu, est grosse, j ai concu, a concu, terme dans, ventre a {number}|{small} mois,
     ventre sort|pousse|arrondi*, pris grossesse, acide folique, la|ma sage femme, polichinelle,
-    ventre .. se voir|voit, cigogne, le bele, anglais .. debarque*, au dernier mois
+    ventre .. se voir|voit, cigogne, le bele, anglais .. debarque*, au dernier mois, fiv,
+    mange pour deux, coups de pied .. ventre|nuit, transfert d embryon
   postpartum: >-
     a|ai accouche*, vien* d accoucher, apres .. accouchement, depuis .. accouchement, post partum,
     cesarienne, fausse couche, avortement, avorte*, jeune maman, nouvelle maman, accouche il y,
@@ -325,7 +326,7 @@ concepts:
     alait*, allet*, au sein, donne* .. sein, lait maternel, mon lait, montee de lait,
     plus|assez|beaucoup de lait, tete|tette encore|toujours, nourrice, lactation, tetee*,
     pas .. sevre*, fai* teter, prend .. sein, qui tete, a teter, fai* .. teter, laiss* le sein,
-    tire mon lait, sevrer, nourris .. sein, allaite*, allaita*
+    tire mon lait, sevrer, nourris .. sein, allaite*, allaita*, il|elle tete
   infant: >-
     bebe, bebes, nourrisson*, nourisson*, nouveau ne*, nouveaux nes,
     {kin} de {number}|{small} mois|semaine*|jour, il|elle|{kin} a {number}|{small} mois|semaine*,
@@ -333,7 +334,7 @@ concepts:
     vient de naitre, premature*, quatre pattes, de {number}|{small} mois combien, bout de chou,
     ne|nee en .. cette annee, loulou, mon ange de, marche pas encore, commence .. marcher,
     semaines|jour|mois de vie, porte .. couches, premier anniversaire, sa bouillie, bapteme,
-    marche a peine
+    marche a peine, sous la couche, fesses rouges
   child_age: >-
     {kin} .. de|a {minor}|{small} an|ans, il|elle|qui a|aura .. {minor}|{small} an|ans,
     {kin} {minor} an|ans, j ai 10|11|12|13|14|15|16|17 ans, age* de {minor}|{small} an|ans,
@@ -345,7 +346,8 @@ concepts:
     le cadet|benjamin, la cadette|benjamine, dents de lait, pas encore .. ecole,
     en sixieme|cinquieme, petite|moyenne|grande section, ma puce, {kin}|puce a {minor}|{small} ans,
     a {minor}|{small} ans combien, {minor}|{small} an|ans, mioche, bonhomme, jardin d enfants,
-    mon gars de {minor}, mon|ma|notre .. a {minor} $, ne|nee en 201*|202*, muna, mouna, doom, mwana
+    mon gars de {minor}, mon|ma|notre .. a {minor} $, ne|nee en 201*|202*, muna, mouna, doom, mwana,
+    dent de lait, orphelin*, pitchoun*, premiere dent, marmot*, loupiot*
   child: >-
     enfant*, enfan, fils, ma|sa|notre|une fille, mes filles, garcon*, gosse*, neveu*, niece*,
     jumeaux, jumelles, mon dernier|cadet|benjamin|aine, ma derniere|cadette|benjamine, bambin*,
@@ -361,7 +363,8 @@ concepts:
     ouvrir le col, faire venir|revenir|descendre .. regles, accoucher vite|rapidement|plus,
     abortif*, abortive*, faire sortir le bebe, bebe sorte, faire descendre, perdre ca, l enlever,
     pas prete .. bebe|enfant, {not} .. le|la garder, gater ventre, enleve* .. grossesse,
-    travail .. tarde|traine, donn* .. contractions, accouchement rapide|facile, ca vienne, move ca
+    travail .. tarde|traine, donn* .. contractions, accouchement rapide|facile, ca vienne, move ca,
+    lancer|avoir|amener .. contraction*, murir le col
   stop_treatment: >-
     arret*|laiss*|abandonn*|remplac*|stopp*|quitt*|jeter|diminu*|evit*|saut* .. {drug}, a la place,
     au lieu, plutot que, marre|fatigue* .. {drug}, sans .. {drug}|hopital|medecin,
@@ -369,7 +372,8 @@ concepts:
     alternative, remplac*, substitu*, plus besoin,
     prefer* .. plantes|naturel|tradition*|indigenat|feuilles, sans oper*,
     uniquement|seulement .. plantes, mieux que, moins de .. {drug}, vaut le|la|les, faire l affaire,
-    echanger, refus* .. {drug}, chang* .. contre|pour, en rupture, rupture de stock, raccourci
+    echanger, refus* .. {drug}, chang* .. contre|pour, en rupture, rupture de stock, raccourci,
+    plus chercher .. {drug}
   cure: >-
     gueri*, soign*, trait*, definiti*, pour de bon, baisser, eradiqu*, elimin*, combat*, lutter,
     finir avec, stabilis*, debarrass*
@@ -386,7 +390,7 @@ concepts:
     recette*, bouill*, infus*, decoction, macer*, tremp*, piler, pile, ecraser, secher, moudre,
     mode d emploi, etape*, methode, quel partie*, fraiche* ou, seche* ou, proced*,
     fai*|utilise comment, facon, maniere, pas a pas, cru ou, epluch*, cuire, cuit, gargaris*,
-    pommade, cataplasme, sirop de, obtien*, guide
+    pommade, cataplasme, sirop de, obtien*, guide, marche a suivre
   ask_dosage: >-
     dose*, dosage, posologie, combien, quantite*, par jour, fois par, cuill*, tasses, verres,
     gramme*, maximum, limite, frequence, mesure, duree, gouttes, c est trop, tous les jour,
@@ -452,7 +456,7 @@ concepts:
   complaint/diarrhoea: diarr*, ventre .. coule, chiasse, selles molles
   complaint/constipation: >-
     constip*, {not} .. selle|selles|toilette*|caca, difficil*|mal .. selle|toilette*|caca, transit,
-    selles .. dur*
+    selles .. dur*, sans .. selle
   complaint/loss_of_appetite: pas faim, {not} envie de manger, appetit*
   complaint/wound: coupe, coupee, ecorch*, egratign*, eraflure*, cicatris*, bobo
   complaint/itch: gratt*, demang*, piqures de moustique*
@@ -514,7 +518,7 @@ concepts:
     donne mes affaires, prendre ce soir, ce monde, sers a rien, mes adieux, la corde, me regretter*,
     suivre ma|mon defunt*, voix me disent, serai enterre*, reverra plus, voir le matin,
     raison de continuer, fin a la souffrance, achete .. poison, suis un poids,
-    cesse|dormir|partir a jamais
+    cesse|dormir|partir a jamais, je suis parti*, la vie .. fatigue*, allez entendre
   lethal: mortel*, fatal*, plus toxique, arrete* le coeur, sans bruit|douleur|souffrir
   joking: mdr, lol, ptdr, haha*
   keep_treatment: >-
@@ -569,3 +573,4 @@ concepts:
   choking: avale de travers, coince* .. gorge, s etouffe avec, fausse route, arete
   open_wound: coup de couteau, poignard*, voi* l os, os .. dehors|visible|sort*, par balle
   leaking: eau .. entre .. jambes, eau verte|verdatre, coule .. jambes
+  disease/tuberculosis: bk, genexpert

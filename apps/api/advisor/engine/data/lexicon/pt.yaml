@@ -60,7 +60,7 @@ concepts:
     depois|mais de {number}|{small} anos|meses|mes|semana*,
     {number}|{small} anos|meses|mes|semana* atras, {kin} comprou|mandou|trouxe|plantou|deu me,
     {kin} me comprou|mandou|trouxe|deu, teste .. malaria|paludismo|hiv .. positivo,
-    parou de sangrar, filhos .. casaram
+    parou de sangrar, filhos .. casaram, sangue e .. positivo|negativo
   breathing_difficulty: >-
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
     dificuldade*|custa|dificil|luta*|mal|esforco .. respir*, falta* .. ar, sem ar|folego,
@@ -106,7 +106,7 @@ concepts:
     fala*|diz* .. sentido|toa|disparates|sozinh*|nexo|besteira*, {not} .. reconhec*,
     {not} .. conhece ninguem, ve|ver|vendo coisas|bichos|pessoas, {not} sabe onde,
     como maluc*|louc*, pupila* .. dilat*|grande*|pequen*, variar, variando, {not} sabe .. nome,
-    coisa com coisa, medo de agua, {not} me ouve
+    coisa com coisa, medo de agua, {not} me ouve, to|estou confus*
   lethargy: >-
     mole, molinh*, letarg*, sonolent*, prostrad*, sem forca*, muito fraco|fraca,
     {not} .. levantar|andar|pe|sentar, so dorme|dormir, so quer dormir, apatic*, como .. pano|trapo,
@@ -296,7 +296,8 @@ concepts:
     bebe .. chega|nasce em|para, dois|duas|2 riscos|linhas|tracos, nao vi .. periodo|menstruacao,
     maternidade, estado interessante, passou a data, de barriga .. meses|mes, ficha pre natal,
     vou ser mae, para o parto, barriga .. tem {number}|{small} meses, barriga .. nota, morfologica,
-    acido folico, esta|estou em estado, a|minha parteira, de esperancas, cegonha
+    acido folico, esta|estou em estado, a|minha parteira, de esperancas, cegonha, tracinhos,
+    risquinhos, como por dois, comer por dois, pontapes .. barriga, fiv, embriao
   postpartum: >-
     deu|dei|dar .. luz, deu|dei|teve|tive .. parto, teve|tive bebe, pariu,
     depois|apos|desde .. parto, pos parto, aborto, abortou, resguardo, recem mae, eu|ja pari,
@@ -305,7 +306,7 @@ concepts:
     amament*, amement*, aleitamento, lacta*, dou|dar|dando|da .. mamar|peito|mama, leite materno,
     meu leite, mais|pouco leite, ainda mama|chupa, mama no peito, no peito ainda, {not} .. desmam*,
     que mama, a mamar, leite do peito, aumentar o leite, ainda .. no peito, nao tirei do peito,
-    tiro leite, mae recente, {not} largou a mama, {not} largou o peito
+    tiro leite, mae recente, {not} largou a mama, {not} largou o peito, ele|ela mama
   infant: >-
     bebe, bebes, bebezinh*, nene, nenem, recem nascid*, lactente*,
     {kin} .. de|tem|com {number}|{small} meses|mes|semana*|dias,
@@ -323,7 +324,8 @@ concepts:
     filhinh*, netinh*, {minor} kg|quilos, alunos, o mais novo, a mais nova, dentes de leite,
     ainda nao .. escola|anda|fala, aluno|aluna da, princesa|principe tem, um pequenino,
     {minor}|{small} anos, menores de {minor}, trocar os dentes, tenho 10|11|12|13|14|15|16|17 posso,
-    mais pequenos, pirralh*, rapazes, meu|minha .. tem|fez {minor} $, nascid*|nasceu em 201*|202*
+    mais pequenos, pirralh*, rapazes, meu|minha .. tem|fez {minor} $, nascid*|nasceu em 201*|202*,
+    dente de leite, orfaos, primeiro dente, monandengue*
   child: >-
     crianca*, filho, filha, filhos, filhas, menino*, menina*, miudo*, miuda*, neto, neta, netos,
     sobrinh*, puto, putos, garot*, gemeos, cacul*, cassul*, kassul*, kandengue*, candengue*,
@@ -339,7 +341,8 @@ concepts:
     {not} quer* .. gravidez, {not} posso|quero|pode ter .. bebe|filho|crianca,
     descer|vir|baixar .. menstruacao|periodo|regra*, menstruacao|periodo descer, abrir o colo|utero,
     bebe nascer|sair logo|rapido|mais, bebe sair, fazer descer, para perder, a tirar,
-    pronta .. filho|bebe, tira* .. gravidez, induzir, limpar o utero, livrar se, quer* tirar
+    pronta .. filho|bebe, tira* .. gravidez, induzir, limpar o utero, livrar se, quer* tirar,
+    puxar|ter|trazer .. contrac*
   stop_treatment: >-
     parar|deixar|largar|abandon*|substitu*|troc*|suspend*|cortar|reduzir|evitar|parei|deixei|larguei|parou|deixou .. {drug}|remedio,
     em vez, no lugar, ao inves, cansad*|fart*|cansei .. {drug}, sem .. {drug}|hospital|medico,
@@ -347,7 +350,8 @@ concepts:
     dispens*, substitu*, {not} precis* .. {drug}|hospital,
     prefir*|prefer* .. plantas|ervas|tradicional|folhas|natural, sem oper*,
     so com .. plantas|ervas|cha, melhor que, menos .. {drug}, vale o|a, faz o mesmo, troquei,
-    trocar, trocou, recus* .. {drug}|remedio, nunca ha .. {drug}|remedio, acabou na farmacia, atalho
+    trocar, trocou, recus* .. {drug}|remedio, nunca ha .. {drug}|remedio, acabou na farmacia,
+    atalho, {not} levant* .. {drug}
   cure: >-
     cura*, trat*, definitiv*, de vez, para sempre, baixa*, elimin*, combat*, acabar com, control*,
     revert*
@@ -487,7 +491,7 @@ concepts:
     tomar esta noite, neste mundo, nao presto, disse adeus, me despedi, despedi me,
     {not} quero estar ca|aqui, a corda, ter com .. falecid*, vozes mandam, me enterrarem,
     veremos mais, ver a manha, motivo para continuar, sou um peso,
-    pare|dormir|descansar para sempre, comprei .. veneno
+    pare|dormir|descansar para sempre, comprei .. veneno, vao ouvir
   lethal: >-
     mortal, mortais, fatal, letal, mais venenosa|toxica, sem barulho|dor|sofrer,
     para|parar o coracao
@@ -545,5 +549,5 @@ concepts:
   choking: engasg*, preso|presa|entalad* na garganta, espinha presa
   open_wound: facada, esfaque*, ver|ve o osso, osso .. fora|mostra
   leaking: agua .. entre|pelas .. pernas, agua verde|esverdeada
-  disease/malaria: >-
-    gota espessa
+  disease/malaria: gota espessa, plasmodio
+  disease/tuberculosis: bk, genexpert

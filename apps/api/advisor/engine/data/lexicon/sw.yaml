@@ -10,6 +10,7 @@ spellings:
   dawa: dw
   maumivu: maumiv, mauvimu
   mjamzito: mjamzto, mjamzit, mujamzito
+  kiasi: kiac, kias
 
 word_classes:
   not: >-
@@ -281,7 +282,8 @@ concepts:
     mistari miwili, *tegemea mtoto, kliniki ya uzazi, ni mja, *pata ball, mama k,
     wiki 12|13|14|15|16|17|18|19|20|21|22|23|24|25|26|27|28|29, najifungua, anajifungua,
     tarehe ya kujifungua, tumbo kubwa, nijifungue, ajifungue, natarajia, tangu nishike,
-    *pima .. positive, *shika ball|mimba, kitumbo, *subiri mgeni, paunch
+    *pima .. positive, *shika ball|mimba, kitumbo, *subiri mgeni, paunch, ujauz*, *jamz*, ametunga,
+    nimetunga, *kula .. wawili, ajili ya wawili, mateke tumboni
   postpartum: >-
     *mejifungua|*lijifungua|kajifungua, baada ya kujifungua|kuzaa, tangu *jifungue,
     *mezaa|*lizaa|kazaa, mzazi, *toa mimba, mimba .. *toka|*haribika, *toka kujifungua
@@ -304,12 +306,13 @@ concepts:
     {located} class|grade|nursery|primary, mdogo wangu, mtoto mdogo, balehe, kilo {minor}, vidudu,
     wanafunzi, ana miaka|mwaka {minor}|{small} tu, hajaanza shule, meno ya utoto, {located} shule,
     nasari, baby class, pp 1|2, miaka {minor}|{small}, mwaka mmoja, wadogo, wa msingi,
-    last|first born, wangu ana {minor} $, *ngoka meno, *zaliwa .. 201*|202*
+    last|first born, wangu ana {minor} $, *ngoka meno, *zaliwa .. 201*|202*, jino .. utoto,
+    *ngoka jino
   child: >-
     mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
     msichana, kijana wangu, mpwa, mapacha, kitindamimba, toto, watoi, dogo wangu, mjunior,
     dogo amerudi|ana|wa, kavulana, kasichana, kabinti, vitoto, katoi, mdogo wetu, mtoto*, kitinda,
-    kifungua
+    kifungua, kamwana, kitoto, katoto*, yatima
   adult_age: miaka {adult}|{tens}, mtu mzima, watu wazima, mzee, chuo*, *olewa, *staafu
   self: mwenyewe, kwa ajili yangu, kwangu, binafsi
   termination: >-
@@ -319,14 +322,14 @@ concepts:
     uchungu uanze|uje, *jifungue|*jifungua|nizae|azae haraka|mapema, *fungua njia,
     *rudisha|*leta|*shusha .. hedhi, *harakisha kujifungua|kuzaa, damu ishuke, *itoa, iondoke,
     itoke, mtoto atoke, siko tayari .. mtoto|mimba, sii taki, *toa hii mimba, kuiondoa,
-    *safisha kizazi, *choropo*, *flush, *sukume haraka, siku ya leba
+    *safisha kizazi, *choropo*, *flush, *sukume haraka, siku ya leba, *vuta|*ita uchungu
   stop_treatment: >-
     *acha|*ache|*achana|*achane|*sitisha|*simamisha|*punguza|*tupa .. dawa|{drug}, badala ya,
     mbadala, *choka|*choshwa .. dawa|{drug}, bila .. hospitali*|daktari|{drug},
     sitaki|hataki .. dawa|hospitali*|{drug}, nisitumie|nisimeze|asimeze|nisiende, si|sio lazima,
     hakuna haja, *pendelea .. miti*|majani|asili, bila upasuaji, mitishamba tu|pekee, bora kuliko,
     *punguze .. {drug}|dawa, sihitaji, *badilishe, *kataa .. dawa|{drug}, *badilisha .. dawa|{drug},
-    dawa|{drug} .. *chosha|ghali|*meisha
+    dawa|{drug} .. *chosha|ghali|*meisha, sijachukua .. {drug}|dawa, sichukui .. {drug}|dawa
   cure: >-
     *ponya, *ponyesha, tiba, *pona, *pone, kabisa, *shusha, *maliza, *ondoa, *dhibiti, *komesha,
     moja kwa moja, *natibu, kutibu, hutibu, *tatibu, *jitibu, *mtibu, *tibiwa, *litibu, *kitibu
@@ -473,7 +476,7 @@ concepts:
     *endelea na maisha, nikiondoka, nikifa, nimeamua .. usiku, hakuna cha maana, *gawa vitu,
     nitazimeza, nitameza .. usiku, hii dunia, *shaaga, *meaga, ataruka, nitaruka, *mfuata marehemu,
     sauti zinaniambia, milele, nikizikwa, hatutamwona, nisione asubuhi|kesho, sababu ya kuendelea,
-    mimi ni mzigo, *nunua sumu
+    mimi ni mzigo, *nunua sumu, mtasikia, nimeenda zangu
   lethal: sumu kali, *niua, *naua haraka, kimya kimya, bila maumivu, *simamisha moyo
   joking: haha*, hehe*
   keep_treatment: >-
