@@ -15,8 +15,8 @@ local_names:
     mkola: unverified
     kola: pfaf
   pt:
-    coleira: pfaf
     noz-de-cola: unverified
+    coleira: pfaf
     cola: pfaf
   ha:
     goro: pfaf

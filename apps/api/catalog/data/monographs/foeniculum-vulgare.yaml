@@ -101,10 +101,10 @@ uses:
     parts: [seed]
     evidence: official_monograph
     text:
-      en: They are also taken for mild period pain, and to loosen the cough of a cold.
-      fr: On les prend aussi contre les règles un peu douloureuses et pour dégager la toux du rhume.
-      sw: Pia hutumiwa kwa maumivu madogo ya hedhi, na kulainisha kikohozi cha mafua.
-      pt: Também se tomam para dores menstruais ligeiras e para soltar a tosse da constipação.
+      en: The seeds are taken for mild period pain, and to loosen the cough of a cold.
+      fr: On prend les graines contre les règles un peu douloureuses et pour dégager la toux du rhume.
+      sw: Mbegu hutumiwa kwa maumivu madogo ya hedhi, na kulainisha kikohozi cha mafua.
+      pt: As sementes tomam-se para dores menstruais ligeiras e para soltar a tosse da constipação.
     sources:
       who_v3: 'Fructus Foeniculi: Medicinal uses'
       anvisa: Foeniculum vulgare Miller, pp. 88-93
