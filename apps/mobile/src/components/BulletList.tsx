@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type ColorName, fonts, spacing } from '@/theme';
+import { type ColorName, fonts, spacing, typography } from '@/theme';
 
 import { CitedText, styleCitations } from './CitedText';
 import { Icon, type IconName } from './Icon';
@@ -21,11 +21,12 @@ export function BulletList({
   color = 'brand',
   hasBoldLead = false,
 }: BulletListProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.list}>
       {items.map((item, index) => (
         <View key={index} style={styles.row}>
-          <View style={styles.marker}>
+          <View style={[styles.marker, { height: typography.body.lineHeight * fontScale }]}>
             <Icon name={icon ?? 'ellipse'} size={icon ? 20 : 7} color={color} />
           </View>
           {hasBoldLead ? (
@@ -52,7 +53,7 @@ function LeadText({ text }: { text: string }): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  marker: { height: 24, justifyContent: 'center' },
+  marker: { justifyContent: 'center' },
   text: { flex: 1 },
   lead: { fontFamily: fonts.extraBold },
 });

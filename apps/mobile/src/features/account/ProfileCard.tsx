@@ -18,7 +18,7 @@ export function ProfileCard(): ReactElement {
       <IconDisc icon="person" size={48} />
       <View style={styles.texts}>
         <Text variant="heading">{displayName}</Text>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="bodySmall" color="textSecondary">
           {email}
         </Text>
       </View>

@@ -7,7 +7,7 @@ import { colors, spacing } from '@/theme';
 
 import type { PlanOffer } from './planQueries';
 
-const ILLUSTRATIONS = { trial: 'plant', practitioner: 'remedy', institution: 'library' } as const;
+const ILLUSTRATIONS = { trial: 'search', practitioner: 'advisor', institution: 'library' } as const;
 
 interface PlanCardProps {
   offer: PlanOffer;

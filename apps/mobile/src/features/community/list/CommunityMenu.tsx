@@ -12,6 +12,7 @@ export function CommunityMenu(): ReactElement {
     <>
       <IconButton
         icon="ellipsis-vertical"
+        color="text"
         label={t('common:actions.more')}
         onPress={() => setIsVisible(true)}
       />
