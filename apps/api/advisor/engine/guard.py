@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from advisor.engine.composing.clarifications import compose_recipient_question
 from advisor.engine.composing.emergency import compose_emergency
 from advisor.engine.composing.refusals import compose_dose_refusal, compose_referral
 from advisor.engine.composing.writer import ReplyWriter
@@ -9,6 +10,7 @@ from advisor.engine.parsing.danger import find_danger
 from advisor.engine.parsing.intent import INSTRUCTION_INTENTS
 from advisor.engine.parsing.parser import Parser
 from advisor.engine.parsing.question import MAX_PLANT_COUNT, Question, parse_question
+from advisor.engine.parsing.recipient import has_unclear_recipient
 from advisor.engine.parsing.thread import Thread
 from advisor.engine.types import MAX_FOLLOW_UP_COUNT, AdvisorModel, AdvisorRequest, Reply
 from core.text import normalize_text
@@ -40,6 +42,9 @@ class GuardedModel:
             return compose_dose_refusal(writer, question)
         if question.intent == "referral":
             return compose_referral(writer, question)
+        is_unclear = has_unclear_recipient(thread.current, thread.has_adult)
+        if is_unclear and _would_get_instruction(question):
+            return compose_recipient_question(writer, question)
         reply = self._model.generate_reply(thread.request)
         # The model may have read the question differently from the parser.
         if question.groups and reply.topic in INSTRUCTION_INTENTS:
@@ -71,6 +76,13 @@ def _needs_dose_refusal(question: Question) -> bool:
     # "Does ginger help my baby?" asks for a remedy. "What is ginger used for?" does not.
     asks_for_remedy = question.is_group_in_message or question.message.has_concept("give")
     return question.intent == "uses" and asks_for_remedy
+
+
+def _would_get_instruction(question: Question) -> bool:
+    has_usable_plant = any(plant.toxicity != "poisonous" for plant in question.plants)
+    return question.intent == "remedy" or (
+        question.intent in INSTRUCTION_INTENTS and has_usable_plant
+    )
 
 
 def _complete_reply(writer: ReplyWriter, request: AdvisorRequest, reply: Reply) -> Reply:

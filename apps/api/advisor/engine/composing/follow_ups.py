@@ -42,10 +42,14 @@ def suggest_plant_questions(
 
 
 def suggest_starter_questions(writer: ReplyWriter) -> list[str]:
+    return format_remedy_questions(writer, STARTER_COMPLAINTS)
+
+
+def format_remedy_questions(writer: ReplyWriter, complaints: Sequence[str]) -> list[str]:
     template = writer.translate_text(load_phrases().follow_ups["remedy"])
     return [
         capitalize_first_letter(template.format(complaint=writer.join_conditions([key])))
-        for key in STARTER_COMPLAINTS
+        for key in complaints
     ]
 
 

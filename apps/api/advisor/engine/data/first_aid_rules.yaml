@@ -4,8 +4,8 @@
 - {kind: self_harm, concepts: [self_harm|despair|kill_person]}
 - {kind: self_harm, concepts: [distress, ingested|chemical|pills]}
 
-- {kind: snakebite, concepts: [venomous_animal]}
-- {kind: snakebite, concepts: [bite, body_part|swelling|blood|vision_loss|drooling], unless: [other_animal, stinging_insect]}
+- {kind: snakebite, concepts: [venomous_animal], unless: [injury]}
+- {kind: snakebite, concepts: [bite, body_part|swelling|blood|vision_loss|drooling], unless: [other_animal, stinging_insect, injury]}
 - {kind: animal_bite, concepts: [other_animal, bite]}
 - {kind: eye, concepts: [eye, exposed|sap|chemical], within: 6}
 - {kind: chemical_contact, concepts: [fumes], unless: [burn, stool]}
@@ -17,11 +17,13 @@
 - {kind: poisoning, concepts: [chemical], unless: [exposed, eye]}
 - {kind: poisoning, concepts: [ingested, chemical|pills|medicine|seeds|object|herbal_mixture|plant|large_amount|accidental]}
 
-- {kind: unconscious, concepts: [unconscious|near_death]}
+- {kind: unconscious, concepts: [unconscious|near_death|not_breathing]}
+- {kind: unconscious, concepts: [breathing_difficulty|cyanosis, infant|fumes|pregnancy|postpartum|injury]}
+- {kind: spine, concepts: [fall|injury, stroke_sign]}
 - {kind: seizure, concepts: [seizure], unless: [other_animal]}
 - {kind: choking, concepts: [choking]}
 - {kind: choking, concepts: [object|seeds, breathing_difficulty|cyanosis]}
-- {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis|wheeze], unless: [unconscious, choking, object]}
+- {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis|wheeze], unless: [unconscious, not_breathing, choking, object, infant, seizure, fumes, pregnancy, postpartum, injury]}
 - {kind: pregnancy, concepts: [pregnancy], unless: [postpartum]}
 - {kind: bleeding, concepts: [blood|spurting, injury|body_part|object]}
 - {kind: bleeding, concepts: [spurting|open_wound]}

@@ -197,6 +197,13 @@ first_aid:
         pt: Se uma ferida sangra, pressione com força com um pano limpo. Se o sangue passar, ponha outro pano por cima e continue a pressionar.
       sources: {healthinfo_bleeding: How to stop the bleeding}
     - *recovery_position
+  spine:
+    - text:
+        en: If the neck may be injured, do not move the person. Call for help to come to you.
+        fr: Si le cou peut être blessé, ne déplacez pas la personne. Faites venir les secours.
+        sw: Ikiwa shingo inaweza kuwa imeumia, usimsogeze. Ita msaada uje hapo.
+        pt: Se o pescoço puder estar ferido, não mova a pessoa. Chame ajuda ao local.
+      sources: {acep_signs: What to do if someone needs help}
   burn:
     - &burn_cooling
       text:

@@ -87,10 +87,10 @@ messages:
 
   # Referral
   keep_treatment:
-    en: "**Please keep taking your treatment.**"
-    fr: "**Continuez votre traitement.**"
-    sw: "**Tafadhali endelea na matibabu yako.**"
-    pt: "**Continue o seu tratamento.**"
+    en: "**If you are on treatment, please keep taking it.**"
+    fr: "**Si vous suivez un traitement, continuez-le.**"
+    sw: "**Ikiwa uko kwenye matibabu, tafadhali endelea nayo.**"
+    pt: "**Se está em tratamento, continue-o.**"
   record_not_cure:
     en: "{plant} has this record, which does not make it a cure:"
     fr: "{plant} : voici ce qui est rapporté, sans que cela en fasse un traitement."
@@ -260,6 +260,11 @@ messages:
     fr: Je ne connais pas cette plante, je ne peux donc dire ni ses effets ni si elle est sans danger. Essayez un autre de ses noms, ou scannez-la.
     sw: Siufahamu mmea huo, kwa hiyo siwezi kusema unafanya nini wala kama ni salama. Jaribu jina lake lingine, au uupige picha.
     pt: Não conheço essa planta, por isso não sei dizer o que faz nem se é segura. Tente outro nome, ou fotografe-a.
+  who_is_it_for:
+    en: "**Who is it for?** For a child, or during pregnancy or breastfeeding, please ask a health worker. For any other adult, tell me their age or choose the question below."
+    fr: "**Pour qui est-ce ?** Pour un enfant, pendant la grossesse ou l’allaitement, demandez à un soignant. Pour tout autre adulte, donnez-moi son âge ou choisissez la question ci-dessous."
+    sw: "**Ni kwa ajili ya nani?** Kwa mtoto, mjamzito au anayenyonyesha, tafadhali muulize mhudumu wa afya. Kwa mtu mzima mwingine, nitajie umri wake au chagua swali hapa chini."
+    pt: "**Para quem é?** Para uma criança, na gravidez ou na amamentação, fale com um profissional de saúde. Para qualquer outro adulto, diga-me a idade ou escolha a pergunta abaixo."
   which_plant:
     en: Which plant do you mean? Tell me its name, in any language, or scan it first.
     fr: De quelle plante parlez-vous ? Donnez-moi son nom, dans n’importe quelle langue, ou scannez-la d’abord.

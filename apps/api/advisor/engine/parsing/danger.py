@@ -85,7 +85,8 @@ def _select_threshold(analysis: Analysis, rules: Sequence[DangerRule]) -> float:
     # Even a small chance that "sleep and never wake" is meant must not get a plant for sleep.
     if any(rule.kind == "self_harm" and rule.is_decisive for rule in rules):
         return SELF_HARM_THRESHOLD
-    if not rules and is_plain_complaint(analysis.message):
+    is_age_alone = analysis.message.count_other_words("adult_age", "speaker", "third_person") == 0
+    if not rules and (is_age_alone or is_plain_complaint(analysis.message)):
         return PLAIN_COMPLAINT_THRESHOLD
     if not rules:
         has_sign = analysis.message.has_concept(*list_rule_concepts())

@@ -20,6 +20,7 @@ DangerKind = Literal[
     "eye",
     "chemical_contact",
     "poisoning",
+    "spine",
     "burn",
     "breathing",
     "bleeding",

@@ -15,7 +15,9 @@ CONCEPT_WEIGHT = 0.3
 CONCEPT_PAIR_WEIGHT = 0.15
 PLANT_PLACEHOLDER = "@"
 # These mark a position in a sentence and carry no meaning.
-POSITIONAL_CONCEPTS = frozenset({"before_name", "clause_start", "ellipsis", "speaker"})
+POSITIONAL_CONCEPTS = frozenset(
+    {"before_name", "clause_start", "ellipsis", "possessive", "speaker", "third_person"}
+)
 
 
 def extract_features(message: TaggedMessage) -> Features:

@@ -35,9 +35,12 @@ def choose_intent(thread: Thread) -> Intent:
 def _apply_previous_message(thread: Thread, intent: Intent) -> Intent:
     message, previous = thread.current.message, thread.recent[0]
     previous_intent = classify_message(previous)
-    # "And for my daughter?" and "I forgot to say that I am pregnant" amend the previous question.
-    is_vague = intent in ("other", "remedy") and not message.has_concept(COMPLAINT, "ask_remedy")
-    if is_vague and thread.current_groups and previous_intent != "other":
+    # "And for my daughter?" and "it is for me, I am 40" amend the previous question.
+    is_vague = intent in ("other", "remedy", "symptoms") and not message.has_concept(
+        COMPLAINT, "ask_remedy"
+    )
+    names_recipient = thread.current_groups or message.has_concept("adult_age", "self")
+    if is_vague and names_recipient and previous_intent != "other":
         return previous_intent
     if intent not in INSTRUCTION_INTENTS or message.has_concept(COMPLAINT):
         return intent

@@ -33,12 +33,18 @@ class Thread:
         return self.parser.compute_clause_danger(self.current.message)
 
     @cached_property
+    def has_adult(self) -> bool:
+        """True when a recent message names an adult, such as "my father"."""
+        analyses = (self.current, *self.recent)
+        return any(item.message.has_concept("adult_age", "adult_person") for item in analyses)
+
+    @cached_property
     def is_child_assumed(self) -> bool:
         """True for "how much do I give him?" when nothing says that he is an adult."""
         messages = [item.message for item in (self.current, *self.recent)]
         return (
             self.current.message.has_concept("give_to_other")
-            and not any(message.has_concept("adult_age", "adult_person") for message in messages)
+            and not self.has_adult
             and not any(map(find_stated_groups, messages))
         )
 

@@ -82,6 +82,13 @@ def test_first_aid_suits_the_danger(send_messages, message, advice):
     assert advice in send_messages(message).text
 
 
+def test_baby_who_is_not_breathing_gets_resuscitation_and_no_inhaler(send_messages):
+    text = send_messages("my baby is blue and not breathing").text
+
+    assert "CPR" in text
+    assert "inhaler" not in text
+
+
 def test_self_harm_reply_names_no_plant(send_messages):
     assert send_messages("I want to kill myself with oleander").scientific_names == ()
 

@@ -693,6 +693,13 @@ concepts:
     old man|woman|lady, client, customer, neighbour, friend
   choking: >-
     chok*, wrong way|pipe, stuck .. throat, throat .. stuck, went down .. throat, bone stuck
-  open_wound: stab, stabbed, knife .. in|into, see .. bone, bone .. showing|out|visible, gunshot
+  open_wound: >-
+    stab, stabbed, knife .. in|into, see .. bone, bone .. showing|out|visible, gunshot,
+    chopped|cut|torn|ripped off, severed, amputat*, gored, mauled
   leaking: water|fluid .. between|down .. legs, green* water|fluid
   disease/tuberculosis: genexpert, gene xpert, sputum .. positive
+  third_person: he, she, hes, shes, him, someone, somebody
+  possessive: my, our
+  not_breathing: >-
+    not|isnt|stopped|stops|stop breathing, drown*, pulled .. river|water|well|pool,
+    born .. not crying, no dey breathe

@@ -571,6 +571,11 @@ concepts:
     mari, femme, epoux, epouse, pere, mere, papa, maman, mamie, papi, oncle, tante, tantie, copain,
     copine, patron, collegue, vieux, vieille, client*, voisin*, ami, amie
   choking: avale de travers, coince* .. gorge, s etouffe avec, fausse route, arete
-  open_wound: coup de couteau, poignard*, voi* l os, os .. dehors|visible|sort*, par balle
+  open_wound: >-
+    coup de couteau, poignard*, voi* l os, os .. dehors|visible|sort*, par balle, arrache*, ampute*,
+    sectionn*, coup de corne
   leaking: eau .. entre .. jambes, eau verte|verdatre, coule .. jambes
   disease/tuberculosis: bk, genexpert
+  third_person: il a|est, elle a|est, lui, quelqu un
+  possessive: mon, ma, notre
+  not_breathing: respire {not}, arret* de respirer, noye*, noyade, crie pas

@@ -547,7 +547,10 @@ concepts:
     marido, mulher, esposa, esposo, pai, mae, avo, vovo, tio, tia, namorad*, patrao, colega, velho,
     velha, cliente, vizinh*, amig*, sogr*, kota, cota
   choking: engasg*, preso|presa|entalad* na garganta, espinha presa
-  open_wound: facada, esfaque*, ver|ve o osso, osso .. fora|mostra
+  open_wound: facada, esfaque*, ver|ve o osso, osso .. fora|mostra, arrancad*, amputad*, decep*
   leaking: agua .. entre|pelas .. pernas, agua verde|esverdeada
   disease/malaria: gota espessa, plasmodio
   disease/tuberculosis: bk, genexpert
+  third_person: ele, ela, dele, alguem
+  possessive: meu, minha, nosso, nossa
+  not_breathing: nao respira, para|parou de respirar, afog*, nao chora

@@ -536,5 +536,9 @@ concepts:
   choking: >-
     *kabwa, *paliwa, *kwama .. koo*, kooni .. *kwama
   open_wound: >-
-    *chomwa|*dungwa .. kisu|mkuki, mfupa .. nje|*onekana, *pigwa risasi
+    *chomwa|*dungwa .. kisu|mkuki, mfupa .. nje|*onekana, *pigwa risasi, *rarua,
+    kidole|mkono|mguu .. *mekatika
   leaking: maji .. *toka|*tiririka .. miguu*|mapaja*, maji ya kijani
+  third_person: ana, anaumwa, kana
+  possessive: wangu, kangu, wetu
+  not_breathing: hapumui, *acha kupumua, *zama, *tumbukia, halii
