@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Container
-from functools import cache
+from functools import cache, lru_cache
 
 from catalog.loader import get_catalog
 from catalog.schema import Monograph
@@ -11,6 +11,7 @@ from core.text import normalize_text
 MAX_NAME_WORDS = 5
 
 
+@lru_cache(maxsize=4096)
 def find_entry_monograph(plant_name: str) -> Monograph | None:
     """Return the first poisonous taxon that `plant_name` names, or else the first taxon.
 

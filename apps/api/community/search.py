@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from django.contrib.postgres.search import SearchQuery, SearchVector
-from django.db.models import Count, F, Q, QuerySet, Value
+from django.db.models import F, Q, QuerySet, Value
 
 from community.catalog_match import find_entry_monograph, list_local_names
 from community.models import CommunityEntry
@@ -12,8 +12,8 @@ from core.text import normalize_text
 # PostgreSQL's configuration without stemming, because entries are in four languages.
 SEARCH_CONFIG = "simple"
 # A query is common when it matches `COMMON_MATCH_COUNT` of the newest `SAMPLE_SIZE` entries.
-SAMPLE_SIZE = 500
-COMMON_MATCH_COUNT = 10
+SAMPLE_SIZE = 200
+COMMON_MATCH_COUNT = 4
 
 
 def build_search_vector(entry: CommunityEntry) -> SearchVector:
@@ -41,6 +41,8 @@ def filter_by_search(entries: QuerySet[CommunityEntry], search: str) -> QuerySet
 
 
 def is_common_query(entries: QuerySet[CommunityEntry], query: SearchQuery) -> bool:
-    newest_entries = entries.order_by("-status_changed_at")[:SAMPLE_SIZE]
-    counts = newest_entries.aggregate(match_count=Count("id", filter=Q(search_vector=query)))
-    return bool(counts["match_count"] >= COMMON_MATCH_COUNT)
+    newest_entries = entries.order_by("-status_changed_at").annotate(
+        is_match=Q(search_vector=query)
+    )
+    match_flags = newest_entries.values_list("is_match", flat=True)[:SAMPLE_SIZE]
+    return list(match_flags).count(True) >= COMMON_MATCH_COUNT

@@ -4,6 +4,9 @@ import gc
 
 from threadpoolctl import threadpool_limits
 
+# At the default of 700 new objects, one list request would start many collections.
+COLLECTION_THRESHOLD = 20_000
+
 
 def tune_process() -> None:
     """Call once, after the models are loaded."""
@@ -12,3 +15,4 @@ def tune_process() -> None:
     # Otherwise every full collection pauses a request to traverse the catalog and the lexicons.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(COLLECTION_THRESHOLD)
