@@ -66,6 +66,8 @@ class Deployment:
         """Start an API process. `variables` override those of the deployment."""
         port = find_free_port()
         options = f"--host {HOST} --port {port} --lifespan off --no-proxy-headers"
+        # Longer than a client keeps an idle connection, so the two never close it at once.
+        options += " --timeout-keep-alive 75"
         process = self.start_process(f"uvicorn config.asgi:application {options}", **variables)
         wait_until(lambda: is_listening(port), f"the API listens on port {port}")
         self.api_urls.append(f"http://{HOST}:{port}")
