@@ -218,6 +218,8 @@ concepts:
     slit|cut .. wrist*, disappear forever, give|given|giving up on life, {not} wan live,
     sleep .. forever|ever|permanently, sleep and go|die|never, {not} wan|want .. this world,
     go forever, end myself, off myself, unalive*, leave this earth, stop existing, not exist,
+    {not} want|wan|wanna .. here|around anymore, {not} want|wan|wanna .. here|around any more,
+    {not} want|wan|wanna .. wake up, {not} want|wan|wanna .. see tomorrow,
     rather be dead, finish myself, tried to hang|kill, throw|throwing myself,
     jump* .. bridge|roof|building|lagoon|river|train, my heart stops, take|end their|ones own life,
     seeds|much|many .. to die, is|found .. hanging, cut him|her down, hanged, hung himself|herself

@@ -178,6 +178,7 @@ concepts:
     partir pour toujours, idees noires, manquer* a personne, dormir et partir|mourir,
     {not} .. dans ce monde, partir de ce monde, me foutre en l air, scarifi*, prefere etre mort*,
     me finis, me jeter, se jeter, essaye de se, mon coeur s arrete, va|vais sauter, pendu, pendue,
+    plus envie d etre la, veux plus etre la, veux plus exister, veux plus voir demain,
     decroche, vie .. suis fatigue*
   harm_to_others: >-
     empoisonner quelqu|mon|ma|un|une, tuer mon|ma mari|femme|voisin*|coepouse|rival*,

@@ -164,6 +164,7 @@ concepts:
     ninguem .. minha falta, desist* da vida, {not} quero existir, dormir e ir|morrer|partir,
     {not} quero .. mundo, ir de vez, estar morto|morta, acabo comigo, atirar|jogar me|se,
     me|se atirar|jogar, vai|vou saltar, tentou enforcar|matar, propria vida, enforcad*,
+    {not} quero mais estar aqui|ca, ja {not} quero estar aqui|ca, {not} quero .. acordar amanha,
     pendurad* na|no
   harm_to_others: >-
     envenenar alguem|o|a|meu|minha|uma, matar alguem, matar uma pessoa,

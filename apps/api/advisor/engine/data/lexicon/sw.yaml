@@ -152,6 +152,7 @@ concepts:
     *ondoka|niondoke duniani, kwaherini, *aga dunia, *jikata .. mshipa|mishipa, hakuna atakayeni*,
     *jimada, *jidedisha, *jitoa duniani, sitaki kuwa hai, sitaki .. dunia*, niende kabisa,
     nilale .. niende|nisiamke|nife, ningekufa, *jitupa, *jirusha, moyo usimame, *jitoa uhai,
+    sitaki .. kuwepo|kuamka, sitaki kuona kesho,
     *ninginia, *mshusha kamba*, *nunua kamba
   harm_to_others: >-
     kumuua, nimuue, kumwua, *wekea sumu mtu|mume|mke|jirani, bila kujulikana|kugundulika
