@@ -1,13 +1,6 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import {
-  ScrollView,
-  type ScrollViewInstance,
-  StyleSheet,
-  View,
-  type ViewProps,
-} from 'react-native';
+import { Fragment, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
-import { useReducedMotion } from '@/components';
 import { borderWidths, colors, spacing } from '@/theme';
 
 import { PendingReply } from '../reply/PendingReply';
@@ -29,7 +22,6 @@ interface TranscriptProps {
 export function Transcript(props: TranscriptProps): ReactElement {
   const { header, exchanges, pendingQuestion, canAsk, onAsk } = props;
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [anchor, setAnchor] = useState<{ key: string; y: number } | null>(null);
   const pendingKey = `${PENDING_KEY_PREFIX}${exchanges.at(-1)?.reply.id}`;
@@ -37,21 +29,35 @@ export function Transcript(props: TranscriptProps): ReactElement {
   const isMeasured = viewportHeight > 0;
 
   useEffect(() => {
-    if (!anchor || !isMeasured) return;
-    const animated = anchor.key.startsWith(PENDING_KEY_PREFIX) && !isMotionReduced;
-    scrollRef.current?.scrollTo({ y: anchor.y, animated });
-  }, [anchor, isMeasured, isMotionReduced]);
+    if (!anchor || anchor.key !== newestKey || !isMeasured) return;
+    // An animation could still be running when a quick reply arrives, and pass its start.
+    scrollRef.current?.scrollTo({ y: anchor.y, animated: false });
+  }, [anchor, newestKey, isMeasured]);
 
-  /** The newest exchange fills the viewport, so that its start can reach the top. */
-  function getExchangeProps(key: string): ViewProps {
-    if (key !== newestKey) return { style: styles.exchange };
-    return {
-      style: [styles.exchange, { minHeight: viewportHeight }],
-      onLayout({ nativeEvent: { layout } }) {
-        // A reply is scrolled to once; a pending question also when Retry shows it again.
-        if (anchor?.key !== key || key === pendingKey) setAnchor({ key, y: layout.y });
-      },
-    };
+  function handleMarkerLayout(key: string, y: number): void {
+    // A reply is scrolled to once; a pending question also when Retry shows it again.
+    if (anchor?.key !== key || key === pendingKey) setAnchor({ key, y });
+  }
+
+  /**
+   * The newest exchange fills the viewport, so that its start can reach the top. The marker mounts
+   * when an exchange becomes the newest, and so reports its position even if nothing has moved.
+   */
+  function renderExchange(key: string, content: ReactNode): ReactElement {
+    const isNewest = key === newestKey;
+    return (
+      <Fragment key={key}>
+        {isNewest && (
+          <View onLayout={(event) => handleMarkerLayout(key, event.nativeEvent.layout.y)} />
+        )}
+        <View
+          collapsable={false}
+          style={[styles.exchange, isNewest && { minHeight: viewportHeight }]}
+        >
+          {content}
+        </View>
+      </Fragment>
+    );
   }
 
   return (
@@ -67,18 +73,23 @@ export function Transcript(props: TranscriptProps): ReactElement {
       <View collapsable={false} style={header ? styles.header : null}>
         {header}
       </View>
-      {exchanges.map(({ question, reply }) => (
-        <View key={reply.id} collapsable={false} {...getExchangeProps(reply.id)}>
-          {question && <QuestionBubble text={question.text} />}
-          <Reply message={reply} canAsk={canAsk} onAsk={onAsk} />
-        </View>
-      ))}
-      {pendingQuestion !== null && (
-        <View key={pendingKey} collapsable={false} {...getExchangeProps(pendingKey)}>
-          <QuestionBubble text={pendingQuestion} />
-          <PendingReply />
-        </View>
+      {exchanges.map(({ question, reply }) =>
+        renderExchange(
+          reply.id,
+          <>
+            {question && <QuestionBubble text={question.text} />}
+            <Reply message={reply} canAsk={canAsk} onAsk={onAsk} />
+          </>,
+        ),
       )}
+      {pendingQuestion !== null &&
+        renderExchange(
+          pendingKey,
+          <>
+            <QuestionBubble text={pendingQuestion} />
+            <PendingReply />
+          </>,
+        )}
     </ScrollView>
   );
 }
