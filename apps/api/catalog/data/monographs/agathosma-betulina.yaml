@@ -48,17 +48,14 @@ similar_species:
 toxicity: caution
 hazards:
   - text:
-      en: The essential oil holds a little of a substance that is toxic to the liver, so do not swallow
-        the oil. No liver injury has been linked to the tea.
-      fr: 'L''huile essentielle contient un peu d''une substance toxique pour le foie : ne l''avalez
-        pas. Aucune atteinte du foie n''a été liée à la tisane.'
-      sw: Mafuta yake makali yana kiasi kidogo cha sumu ya ini, hivyo usiyameze. Hakuna madhara ya
-        ini yaliyohusishwa na chai yake.
-      pt: 'O óleo essencial tem um pouco de uma substância tóxica para o fígado: não o engula. Nenhuma
-        lesão do fígado foi associada ao chá.'
+      en: The essential oil holds a little of a substance that is toxic to the liver, so do not swallow the oil. One man had liver failure after drinking a tea of rooibos and buchu every day. Which plant caused it is not known.
+      fr: 'L''huile essentielle contient un peu d''une substance toxique pour le foie : ne l''avalez pas. Un homme a eu une insuffisance du foie après avoir bu chaque jour une tisane de rooibos et de buchu. On ne sait pas quelle plante est en cause.'
+      sw: Mafuta yake makali yana kiasi kidogo cha sumu ya ini, hivyo usiyameze. Ini la mwanamume mmoja lilishindwa kazi baada ya kunywa chai ya rooibos na buchu kila siku. Haijulikani ni mmea upi uliosababisha.
+      pt: 'O óleo essencial tem um pouco de uma substância tóxica para o fígado: não o engula. Um homem teve falência do fígado depois de beber todos os dias um chá de rooibos e buchu. Não se sabe qual das plantas foi a causa.'
     sources:
       sahp2023: chapter 2, section 8.3
       livertox_buchu: Overview
+      engels2013: Abstract; Introduction
   - text:
       en: Buchu can upset the stomach, cause diarrhoea and make the body lose potassium.
       fr: Le buchu peut déranger l'estomac, donner la diarrhée et faire perdre du potassium.
@@ -210,5 +207,9 @@ literature:
     short_name: Natural Medicines
     citation: 'Natural Medicines, Therapeutic Research Center. Buchu: ingredient safety and interactions'
     url: https://naturalmedicines.therapeuticresearch.com/databases/commercial-products/commercial-product.aspx?cpid=280343
+  engels2013:
+    short_name: Engels 2013
+    citation: 'Engels M, Wang C, Matoso A, Maidan E, Wands J. Tea not tincture: hepatotoxicity associated with rooibos herbal tea. ACG Case Rep J 2013;1(1):58-60.'
+    url: https://doi.org/10.14309/crj.2013.20
 review:
   status: model_written

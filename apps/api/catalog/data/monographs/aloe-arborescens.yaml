@@ -107,13 +107,12 @@ contraindications:
       pfaf: LatinName=Aloe+arborescens
   - topic: children
     level: contraindicated
-    under_age_years: 10
+    under_age_years: 12
     note:
-      en: WHO gives this warning for the sap of related aloes, which holds the same purging substances.
-      fr: L'OMS donne cet avertissement pour le suc d'aloès voisins, qui contient les mêmes substances
-        purgatives.
-      sw: WHO inatoa onyo hili kwa utomvu wa mishubiri mingine, wenye kemikali zilezile za kuharisha.
-      pt: A OMS dá este aviso para a seiva de aloés aparentados, que tem as mesmas substâncias purgantes.
+      en: This applies to swallowing the bitter yellow sap, or a drink that contains it.
+      fr: Cela concerne le suc jaune amer avalé, ou toute boisson qui en contient.
+      sw: Hii inahusu kumeza utomvu mchungu wa njano, au kinywaji chenye utomvu huo.
+      pt: Aplica-se a engolir a seiva amarela amarga, ou uma bebida que a contenha.
     sources:
       who_v1: 'Aloe: Contraindications'
       pfaf: LatinName=Aloe+arborescens

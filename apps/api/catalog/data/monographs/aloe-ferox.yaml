@@ -137,20 +137,13 @@ doses:
     part: latex
     route: internal
     text:
-      en: By mouth, 0.06 to 0.17 g of dried sap in a day, or 0.1 g once in the evening, for no longer
-        than 1 to 2 weeks. Take the least that works. This is too little to measure at home, so ask
-        a pharmacist.
-      fr: 'Par la bouche, 0,06 à 0,17 g de suc séché par jour, ou 0,1 g en une prise le soir, pas
-        plus de 1 à 2 semaines. Prenez le minimum efficace. C''est trop peu pour être mesuré à la
-        maison : demandez à un pharmacien.'
-      sw: Kwa kumeza, gramu 0.06 hadi 0.17 za utomvu mkavu kwa siku, au gramu 0.1 mara moja jioni,
-        isizidi wiki 1 hadi 2. Tumia kiasi kidogo zaidi kinachosaidia. Ni kidogo mno kupimwa nyumbani,
-        hivyo muulize mfamasia.
-      pt: 'Por via oral, 0,06 a 0,17 g de seiva seca por dia, ou 0,1 g de uma vez à noite, no máximo
-        1 a 2 semanas. Tome o mínimo que faça efeito. É pouco demais para medir em casa: peça ajuda
-        a um farmacêutico.'
+      en: By mouth, 0.06 to 0.17 g of dried sap in a day, or 0.1 g once in the evening, for no longer than 1 week. Take the least that works. This is too little to measure at home, so ask a pharmacist.
+      fr: 'Par la bouche, 0,06 à 0,17 g de suc séché par jour, ou 0,1 g en une prise le soir, pas plus de 1 semaine. Prenez le minimum efficace. C''est trop peu pour être mesuré à la maison : demandez à un pharmacien.'
+      sw: Kwa kumeza, gramu 0.06 hadi 0.17 za utomvu mkavu kwa siku, au gramu 0.1 mara moja jioni, isizidi wiki 1. Tumia kiasi kidogo kabisa kinachosaidia. Ni kidogo mno kupimwa nyumbani, hivyo muulize mfamasia.
+      pt: 'Por via oral, 0,06 a 0,17 g de seiva seca por dia, ou 0,1 g de uma vez à noite, no máximo 1 semana. Tome o mínimo que faça efeito. É pouco demais para medir em casa: peça ajuda a um farmacêutico.'
     sources:
       who_v1: 'Aloe: Posology, Precautions'
+      pfaf: LatinName=Aloe+arborescens; medicinal uses, on anthraquinone laxatives
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -172,7 +165,7 @@ contraindications:
       who_v1: 'Aloe: Contraindications'
   - topic: children
     level: contraindicated
-    under_age_years: 10
+    under_age_years: 12
     note:
       en: This applies to swallowing the bitter yellow sap, or a drink that contains it.
       fr: Cela concerne le suc jaune amer avalé, ou toute boisson qui en contient.
@@ -180,6 +173,7 @@ contraindications:
       pt: Aplica-se a engolir a seiva amarela amarga, ou uma bebida que a contenha.
     sources:
       who_v1: 'Aloe: Contraindications'
+      pfaf: LatinName=Aloe+arborescens; medicinal uses, on anthraquinone laxatives
   - topic: bowel_obstruction
     level: contraindicated
     note:

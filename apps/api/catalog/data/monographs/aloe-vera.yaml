@@ -179,12 +179,10 @@ doses:
     part: gel
     route: external
     text:
-      en: 'On the skin only: fresh gel, or a product with 10 to 70% gel, 1 to 3 times a day.'
-      fr: 'Sur la peau seulement : gel frais, ou produit contenant 10 à 70 % de gel, 1 à 3 fois par
-        jour.'
-      sw: 'Kwenye ngozi tu: ute mbichi, au bidhaa yenye asilimia 10 hadi 70 ya ute, mara 1 hadi 3
-        kwa siku.'
-      pt: 'Só na pele: gel fresco, ou produto com 10 a 70% de gel, 1 a 3 vezes por dia.'
+      en: 'On the skin only, for minor burns, wounds or irritation: fresh gel, or a product with 10 to 70% gel, 1 to 3 times a day.'
+      fr: 'Sur la peau seulement, pour les brûlures, plaies ou irritations légères : gel frais, ou produit contenant 10 à 70 % de gel, 1 à 3 fois par jour.'
+      sw: 'Kwenye ngozi tu, kwa majeraha madogo ya moto, vidonda vidogo au mwasho: ute mbichi, au bidhaa yenye asilimia 10 hadi 70 ya ute, mara 1 hadi 3 kwa siku.'
+      pt: 'Só na pele, para queimaduras, feridas ou irritações ligeiras: gel fresco, ou produto com 10 a 70% de gel, 1 a 3 vezes por dia.'
     sources:
       who_v1: 'Aloe Vera Gel: Posology'
       anvisa: Aloe vera (L.) Burm.f., p. 32
@@ -192,19 +190,13 @@ doses:
     part: latex
     route: internal
     text:
-      en: For constipation, 0.04 to 0.11 g of dried sap by mouth in a day, for no longer than 1 to
-        2 weeks. This is too little to measure at home, so ask a pharmacist. Take the least that works.
-      fr: 'Contre la constipation, 0,04 à 0,11 g de suc séché par jour, par la bouche, pas plus de
-        1 à 2 semaines. C''est trop peu pour être mesuré à la maison : demandez à un pharmacien. Prenez
-        le minimum efficace.'
-      sw: Kwa kufunga choo, gramu 0.04 hadi 0.11 za utomvu mkavu kwa kumeza kwa siku, isizidi wiki
-        1 hadi 2. Ni kidogo mno kupimwa nyumbani, hivyo muulize mfamasia. Tumia kiasi kidogo zaidi
-        kinachosaidia.
-      pt: 'Para a prisão de ventre, 0,04 a 0,11 g de seiva seca por dia, por via oral, no máximo 1
-        a 2 semanas. É pouco demais para medir em casa: peça ajuda a um farmacêutico. Tome o mínimo
-        que faça efeito.'
+      en: For constipation, 0.04 to 0.11 g of dried sap by mouth in a day, for no longer than 1 week. This is too little to measure at home, so ask a pharmacist. Take the least that works.
+      fr: 'Contre la constipation, 0,04 à 0,11 g de suc séché par jour, par la bouche, pas plus de 1 semaine. C''est trop peu pour être mesuré à la maison : demandez à un pharmacien. Prenez le minimum efficace.'
+      sw: Kwa tatizo la kukosa choo, gramu 0.04 hadi 0.11 za utomvu mkavu kwa kumeza kwa siku, isizidi wiki 1. Ni kidogo mno kupimwa nyumbani, hivyo muulize mfamasia. Tumia kiasi kidogo kabisa kinachosaidia.
+      pt: 'Para a prisão de ventre, 0,04 a 0,11 g de seiva seca por dia, por via oral, no máximo 1 semana. É pouco demais para medir em casa: peça ajuda a um farmacêutico. Tome o mínimo que faça efeito.'
     sources:
       who_v1: 'Aloe: Posology, Precautions'
+      pfaf: LatinName=Aloe+arborescens; medicinal uses, on anthraquinone laxatives
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -227,16 +219,14 @@ contraindications:
     level: contraindicated
     under_age_years: 18
     note:
-      en: The gel lacks safety data at this age. A child under 10 must never swallow the sap.
-      fr: Les données de sécurité du gel manquent à cet âge. Un enfant de moins de 10 ans ne doit
-        jamais avaler le suc.
-      sw: Hakuna taarifa za kutosha za usalama wa ute kwa umri huu. Mtoto chini ya miaka 10 asimeze
-        utomvu kamwe.
-      pt: Faltam dados de segurança do gel nesta idade. Uma criança com menos de 10 anos nunca deve
-        engolir a seiva.
+      en: The gel lacks safety data at this age. A child under 12 must never swallow the sap.
+      fr: Les données de sécurité du gel manquent à cet âge. Un enfant de moins de 12 ans ne doit jamais avaler le suc.
+      sw: Hakuna taarifa za kutosha za usalama wa ute kwa umri huu. Mtoto chini ya miaka 12 asimeze utomvu kamwe.
+      pt: Faltam dados de segurança do gel nesta idade. Uma criança com menos de 12 anos nunca deve engolir a seiva.
     sources:
       anvisa: Aloe vera (L.) Burm.f., p. 32
       who_v1: 'Aloe: Contraindications, Paediatric use'
+      pfaf: LatinName=Aloe+arborescens; medicinal uses, on anthraquinone laxatives
   - topic: allergy
     level: contraindicated
     sources:

@@ -128,13 +128,10 @@ doses:
     part: bark
     route: internal
     text:
-      en: Drink 150 ml, made from 0.4 to 3.75 g of tree bark, up to 4 times a day. Never use the nutshell.
-      fr: Buvez 150 ml, préparés avec 0,4 à 3,75 g d'écorce de l'arbre, jusqu'à 4 fois par jour. N'utilisez
-        jamais la coque de la noix.
-      sw: Kunywa ml 150, zilizotengenezwa kwa gramu 0.4 hadi 3.75 za gome la mti, hadi mara 4 kwa
-        siku. Usitumie kamwe ganda la korosho.
-      pt: Beba 150 ml, feitos com 0,4 a 3,75 g de casca do tronco, até 4 vezes por dia. Nunca use
-        a casca da castanha.
+      en: For mild diarrhoea that is not from an infection, drink 150 ml, made from 0.4 to 3.75 g of tree bark, up to 4 times a day. Never use the nutshell. See a health worker if the diarrhoea continues.
+      fr: Contre une diarrhée légère qui ne vient pas d'une infection, buvez 150 ml, préparés avec 0,4 à 3,75 g d'écorce de l'arbre, jusqu'à 4 fois par jour. N'utilisez jamais la coque de la noix. Consultez si la diarrhée continue.
+      sw: Kwa kuhara kidogo kusikotokana na maambukizi, kunywa ml 150, zilizotengenezwa kwa gramu 0.4 hadi 3.75 za gome la mti, hadi mara 4 kwa siku. Usitumie kamwe ganda la korosho. Mwone mhudumu wa afya kuhara kukiendelea.
+      pt: Na diarreia ligeira que não vem de uma infeção, beba 150 ml, feitos com 0,4 a 3,75 g de casca do tronco, até 4 vezes por dia. Nunca use a casca da castanha. Procure um profissional de saúde se a diarreia continuar.
     sources:
       anvisa: Anacardium occidentale L., p. 39
 contraindications:

@@ -151,7 +151,7 @@ contraindications:
     sources:
       pfaf: LatinName=Artemisia+annua
   - topic: liver_disease
-    level: caution
+    level: contraindicated
     note:
       en: The tea and an extract have injured the liver.
       fr: La tisane et un extrait ont abîmé le foie.
@@ -160,6 +160,7 @@ contraindications:
     sources:
       ruperti2019: Abstract
       savage2019: Abstract
+      trc_sweet_annie: Special Precautions & Warnings
 literature:
   ruperti2019:
     short_name: Ruperti-Repilado 2019
@@ -188,5 +189,9 @@ literature:
     short_name: Natural Medicines
     citation: 'Natural Medicines, Therapeutic Research Center. Sweet Annie: ingredient safety'
     url: https://naturalmedicines.therapeuticresearch.com/databases/commercial-products/commercial-product.aspx?cpid=25155
+  trc_sweet_annie:
+    short_name: TRC Healthcare
+    citation: Sweet Annie. Natural Medicines consumer monograph, TRC Healthcare.
+    url: https://vital.ly/trc/Sweet-annie/monograph=1258/
 review:
   status: model_written

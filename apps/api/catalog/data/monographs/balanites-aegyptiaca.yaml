@@ -53,14 +53,10 @@ features:
 toxicity: caution
 hazards:
   - text:
-      en: Its saponins kill fish. People absorb little of them, but large amounts should not be eaten.
-        The root can cause vomiting and purging.
-      fr: Ses saponines tuent les poissons. L'être humain en absorbe peu, mais il ne faut pas en manger
-        beaucoup. La racine peut faire vomir et purger.
-      sw: Saponini zake huua samaki. Mwili wa binadamu hufyonza kidogo, lakini kiasi kikubwa kisiliwe.
-        Mzizi unaweza kuleta kutapika na kuhara.
-      pt: As suas saponinas matam peixes. As pessoas absorvem pouco, mas não se deve comer muito.
-        A raiz pode causar vómitos e diarreia.
+      en: Its saponins kill fish. People absorb little of them, but large amounts should not be eaten. The root can cause vomiting and purging, and the bark purges too.
+      fr: Ses saponines tuent les poissons. L'être humain en absorbe peu, mais il ne faut pas en manger beaucoup. La racine peut faire vomir et purger, et l'écorce purge aussi.
+      sw: Saponini zake huua samaki. Mwili wa binadamu hufyonza kidogo, lakini kiasi kikubwa kisiliwe. Mzizi unaweza kuleta kutapika na kuhara, na gome pia huharisha.
+      pt: As suas saponinas matam peixes. As pessoas absorvem pouco, mas não se deve comer muito. A raiz pode causar vómitos e diarreia, e a casca também é purgante.
     sources:
       pfaf: LatinName=Balanites+aegyptiaca
       duke: ETHNO=37380

@@ -43,8 +43,7 @@ hazards:
         A poisoned child has low blood sugar and becomes drowsy or unconscious.
       fr: Les remèdes à l'impila tuent les cellules du foie et des reins. Des adultes et des enfants
         en sont morts. L'enfant intoxiqué manque de sucre dans le sang et devient somnolent ou inconscient.
-      sw: Dawa za impila huua seli za ini na figo. Watu wazima na watoto wamekufa. Mtoto aliyedhurika
-        hushukiwa na sukari ya damu na husinzia au kupoteza fahamu.
+      sw: Dawa za impila huua seli za ini na figo. Watu wazima na watoto wamekufa. Kwa mtoto aliyedhurika, sukari ya damu hushuka, naye husinzia au kupoteza fahamu.
       pt: Os remédios de impila matam as células do fígado e dos rins. Já morreram adultos e crianças.
         A criança intoxicada fica com o açúcar baixo, sonolenta ou inconsciente.
     sources:

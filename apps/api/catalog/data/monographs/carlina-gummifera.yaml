@@ -32,12 +32,13 @@ similar_species:
 toxicity: poisonous
 hazards:
   - text:
-      en: The root destroys the liver and can bring coma from low blood sugar. Belly pain and vomiting may start up to three days later, so go to hospital even if the person seems well.
-      fr: 'La racine détruit le foie et peut causer un coma par manque de sucre. Douleurs et vomissements peuvent venir jusqu''à trois jours après : allez à l''hôpital même si la personne semble aller bien.'
-      sw: Mzizi huharibu ini na unaweza kumfanya mtu apoteze fahamu kwa kushusha sukari. Maumivu ya tumbo na kutapika vinaweza kuanza hadi siku tatu baadaye, hivyo nenda hospitali hata kama mtu anaonekana mzima.
-      pt: 'A raiz destrói o fígado e pode causar coma por falta de açúcar. A dor de barriga e os vómitos podem surgir até três dias depois: vá ao hospital mesmo que a pessoa pareça bem.'
+      en: 'Every part is poisonous, including the gum that children chew. The root is the worst: it destroys the liver and can bring coma from low blood sugar. Belly pain and vomiting may start up to three days later, so go to hospital even if the person seems well.'
+      fr: 'Toute la plante est toxique, même la glu que mâchent les enfants. La racine est la plus dangereuse : elle détruit le foie et peut causer un coma par manque de sucre. Douleurs et vomissements peuvent venir jusqu''à trois jours après : allez à l''hôpital même si la personne semble aller bien.'
+      sw: 'Kila sehemu ina sumu, hata gundi ambayo watoto hutafuna. Mzizi ndio hatari zaidi: huharibu ini na unaweza kumfanya mtu apoteze fahamu kwa kushusha sukari. Maumivu ya tumbo na kutapika vinaweza kuanza hadi siku tatu baadaye, hivyo nenda hospitali hata kama mtu anaonekana mzima.'
+      pt: 'Toda a planta é venenosa, até a goma que as crianças mascam. A raiz é a parte mais perigosa: destrói o fígado e pode causar coma por falta de açúcar. A dor de barriga e os vómitos podem surgir até três dias depois: vá ao hospital mesmo que a pessoa pareça bem.'
     sources:
       floretox: Risques principaux; Eléments diagnostiques
+      phytomag2024: Partie toxique; circonstances de l'intoxication
   - text:
       en: Morocco's poison centre counted 344 poisonings and 68 deaths between 1992 and 2008.
       fr: Le centre antipoison du Maroc a compté 344 intoxications et 68 décès entre 1992 et 2008.
@@ -79,5 +80,9 @@ literature:
     short_name: Le Site Info 2020
     citation: 'Maroc: cette plante sucrée mais toxique fait un ravage parmi les enfants. Le Site Info (newspaper, reporting the Moroccan poison centre), October 2020.'
     url: https://www.lesiteinfo.com/maroc/maroc-cette-plante-sucree-mais-toxique-fait-un-ravage-parmi-les-enfants/
+  phytomag2024:
+    short_name: Phytomag 2024
+    citation: Chardon à glu. Phytomag, 15 August 2024.
+    url: https://phytomag.com/chardon-a-glu
 review:
   status: model_written

@@ -128,18 +128,10 @@ interactions:
   - drug_class: liver_metabolised_medicines
     effect: possible_interaction
     text:
-      en: Like grapefruit, lime may raise the blood level of some heart, cancer and pain medicines.
-        In one study, lime juice did not change a blood pressure medicine on average, but more than
-        doubled its level in 2 people.
-      fr: Comme le pamplemousse, le citron vert peut élever le taux sanguin de certains médicaments
-        du cœur, du cancer et de la douleur. Dans une étude, le jus de citron vert n’a pas modifié
-        en moyenne le taux d’un médicament de la tension, mais l’a plus que doublé chez 2 personnes.
-      sw: Kama balungi, ndimu inaweza kuongeza kiwango cha baadhi ya dawa za moyo, saratani na maumivu
-        kwenye damu. Katika utafiti mmoja, maji ya ndimu hayakubadili kiwango cha dawa ya presha kwa
-        wastani, lakini kwa watu 2 kiliongezeka zaidi ya maradufu.
-      pt: Como a toranja, a lima pode aumentar o nível no sangue de alguns medicamentos do coração,
-        do cancro e da dor. Num estudo, o sumo de lima não alterou em média o nível de um medicamento
-        para a tensão, mas fê-lo mais do que duplicar em 2 pessoas.
+      en: Like grapefruit, lime may raise the blood level of some heart, cancer and pain medicines. In one study, lime juice diluted to a quarter of its strength did not change a blood pressure medicine on average, but more than doubled its level in 2 people.
+      fr: Comme le pamplemousse, le citron vert peut élever le taux sanguin de certains médicaments du cœur, du cancer et de la douleur. Dans une étude, le jus de citron vert dilué au quart n’a pas modifié en moyenne le taux d’un médicament de la tension, mais l’a plus que doublé chez 2 personnes.
+      sw: Kama balungi, ndimu inaweza kuongeza kiwango cha baadhi ya dawa za moyo, saratani na maumivu kwenye damu. Katika utafiti mmoja, maji ya ndimu yaliyozimuliwa hadi robo ya ukali wake hayakubadili kiwango cha dawa ya presha kwa wastani, lakini kwa watu 2 kiliongezeka zaidi ya maradufu.
+      pt: Como a toranja, a lima pode aumentar o nível no sangue de alguns medicamentos do coração, do cancro e da dor. Num estudo, o sumo de lima diluído a um quarto não alterou em média o nível de um medicamento para a tensão, mas fê-lo mais do que duplicar em 2 pessoas.
     sources:
       cmha: Whole page
       bailey: Introduction

@@ -81,21 +81,10 @@ interactions:
   - drug_class: liver_metabolised_medicines
     effect: interaction
     text:
-      en: Grapefruit can raise the blood level of more than 85 medicines, sometimes dangerously. Bitter
-        orange, pomelo and lime can do the same. Ask a pharmacist. In one study, lime juice did not
-        change a blood pressure medicine on average, but more than doubled its level in 2 people.
-      fr: Le pamplemousse peut élever le taux sanguin de plus de 85 médicaments, parfois dangereusement.
-        L'orange amère, le pomélo et le citron vert peuvent faire de même. Demandez à un pharmacien.
-        Dans une étude, le jus de citron vert n’a pas modifié en moyenne le taux d’un médicament de
-        la tension, mais l’a plus que doublé chez 2 personnes.
-      sw: Balungi linaweza kuongeza kiwango cha zaidi ya dawa 85 kwenye damu, wakati mwingine kwa
-        hatari. Danzi, pomelo na ndimu vinaweza kufanya hivyo pia. Muulize mfamasia. Katika utafiti
-        mmoja, maji ya ndimu hayakubadili kiwango cha dawa ya presha kwa wastani, lakini kwa watu
-        2 kiliongezeka zaidi ya maradufu.
-      pt: A toranja pode aumentar o nível no sangue de mais de 85 medicamentos, por vezes de forma
-        perigosa. A laranja-azeda, o pomelo e a lima podem fazer o mesmo. Pergunte a um farmacêutico.
-        Num estudo, o sumo de lima não alterou em média o nível de um medicamento para a tensão, mas
-        fê-lo mais do que duplicar em 2 pessoas.
+      en: Grapefruit can raise the blood level of more than 85 medicines, sometimes dangerously. Bitter orange, pomelo and lime can do the same. Ask a pharmacist. In one study, lime juice diluted to a quarter of its strength did not change a blood pressure medicine on average, but more than doubled its level in 2 people.
+      fr: Le pamplemousse peut élever le taux sanguin de plus de 85 médicaments, parfois dangereusement. L'orange amère, le pomélo et le citron vert peuvent faire de même. Demandez à un pharmacien. Dans une étude, le jus de citron vert dilué au quart n’a pas modifié en moyenne le taux d’un médicament de la tension, mais l’a plus que doublé chez 2 personnes.
+      sw: Balungi linaweza kuongeza kiwango cha zaidi ya dawa 85 kwenye damu, wakati mwingine kwa hatari. Danzi, pomelo na ndimu vinaweza kufanya hivyo pia. Muulize mfamasia. Katika utafiti mmoja, maji ya ndimu yaliyozimuliwa hadi robo ya ukali wake hayakubadili kiwango cha dawa ya presha kwa wastani, lakini kwa watu 2 kiliongezeka zaidi ya maradufu.
+      pt: A toranja pode aumentar o nível no sangue de mais de 85 medicamentos, por vezes de forma perigosa. A laranja-azeda, o pomelo e a lima podem fazer o mesmo. Pergunte a um farmacêutico. Num estudo, o sumo de lima diluído a um quarto não alterou em média o nível de um medicamento para a tensão, mas fê-lo mais do que duplicar em 2 pessoas.
     sources:
       bailey: Introduction
       cmha: Whole page

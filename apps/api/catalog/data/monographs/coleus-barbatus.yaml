@@ -88,10 +88,8 @@ doses:
     part: leaf
     route: internal
     text:
-      en: Drink 150 ml of fresh tea, made from 1 to 3 g of dried leaves, 2 to 3 times a day for no
-        more than 30 days.
-      fr: Buvez 150 ml de tisane fraîche, faite avec 1 à 3 g de feuilles séchées, 2 à 3 fois par jour,
-        pas plus de 30 jours.
+      en: Drink 150 ml of tea, freshly made from 1 to 3 g of dried leaves, 2 to 3 times a day for no more than 30 days.
+      fr: Buvez 150 ml de tisane tout juste préparée avec 1 à 3 g de feuilles séchées, 2 à 3 fois par jour, pas plus de 30 jours.
       sw: Kunywa ml 150 za chai mpya, ya gramu 1 hadi 3 za majani makavu, mara 2 hadi 3 kwa siku,
         isizidi siku 30.
       pt: Beba 150 ml de chá acabado de fazer, com 1 a 3 g de folhas secas, 2 a 3 vezes por dia, no

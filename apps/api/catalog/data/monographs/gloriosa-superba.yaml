@@ -38,10 +38,10 @@ similar_species:
 toxicity: poisonous
 hazards:
   - text:
-      en: Within hours the mouth burns, and severe vomiting and diarrhoea follow. Bleeding, fits and failing organs can kill in one to three days. Survivors may lose their hair.
-      fr: En quelques heures, la bouche brûle, puis viennent de forts vomissements et une diarrhée. Saignements, convulsions et défaillance des organes peuvent tuer en un à trois jours. Les survivants peuvent perdre leurs cheveux.
-      sw: Ndani ya saa chache mdomo huwaka, kisha kutapika na kuhara sana. Kuvuja damu, degedege na viungo vya ndani kushindwa kazi vinaweza kuua kwa siku moja hadi tatu. Wanaopona wanaweza kupoteza nywele.
-      pt: Em poucas horas a boca arde, e seguem-se vómitos e diarreia fortes. Hemorragias, convulsões e falência dos órgãos podem matar em um a três dias. Quem sobrevive pode perder o cabelo.
+      en: Within hours the mouth burns, and severe vomiting and diarrhoea follow. Bleeding, fits and failing organs can kill in 12 hours to three days. Survivors may lose their hair.
+      fr: En quelques heures, la bouche brûle, puis viennent de forts vomissements et une diarrhée. Saignements, convulsions et défaillance des organes peuvent tuer en 12 heures à trois jours. Les survivants peuvent perdre leurs cheveux.
+      sw: Ndani ya saa chache mdomo huwaka, kisha kutapika na kuhara sana. Kuvuja damu, degedege na viungo vya ndani kushindwa kazi vinaweza kuua ndani ya saa 12 hadi siku tatu. Wanaopona wanaweza kupoteza nywele.
+      pt: Em poucas horas a boca arde, e seguem-se vómitos e diarreia fortes. Hemorragias, convulsões e falência dos órgãos podem matar em 12 horas a três dias. Quem sobrevive pode perder o cabelo.
     sources:
       gloriosa2015: Background
       hk_gloriosa: Poisoning Features

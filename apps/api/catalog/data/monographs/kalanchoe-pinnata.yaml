@@ -116,6 +116,7 @@ preparations:
       pt: Esmaga-se uma folha e põe-se na testa.
     sources:
       tramil_kalanchoe: Uses and warnings
+      bruja: Dominican Medicinal Uses
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -139,5 +140,9 @@ literature:
     short_name: TRAMIL
     citation: TRAMIL, Caribbean herbal pharmacopoeia. Bryophyllum pinnatum
     url: http://tramil.aegirprod.martinique.univ-antilles.fr/en/plant/bryophyllum-pinnatum
+  bruja:
+    short_name: Dominican Medicinal Plants
+    citation: Bruja (Kalanchoe pinnata). Dominican medicinal plant profile at healthencyclopedia.net.
+    url: https://healthencyclopedia.net/bruja
 review:
   status: model_written

@@ -129,6 +129,7 @@ preparations:
       pt: O fruto é moído em pó e posto sobre as chagas.
     sources:
       prosea_kigelia: Uses
+      tambayan_kigelia: Uses after Watt and Breyer-Brandwijk
   - conditions: [joint_pain]
     part: fruit
     method: poultice
@@ -140,6 +141,7 @@ preparations:
       pt: Põe-se uma cataplasma do fruto no sítio que dói.
     sources:
       prosea_kigelia: Uses
+      tambayan_kigelia: Uses after Watt and Breyer-Brandwijk
 contraindications:
   - topic: pregnancy
     level: contraindicated
@@ -165,5 +167,9 @@ literature:
     citation: Gbotolorun SC, Suleiman IA, Sogbesan ZA, Adebajo AO. The safety of Kigelia africana
       on pregnancy and pregnancy outcomes in Sprague-Dawley rats
     url: http://journals.uonbi.ac.ke/ajpt/article/view/1531/0
+  tambayan_kigelia:
+    short_name: Philippine Tambayan
+    citation: African sausage tree. Philippine Tambayan, quoting Watt and Breyer-Brandwijk.
+    url: http://philippinetambayan.com/african-sausage-tree/
 review:
   status: model_written

@@ -153,10 +153,10 @@ contraindications:
   - topic: surgery
     level: contraindicated
     note:
-      en: It may upset blood sugar during and after an operation, so stop it beforehand.
-      fr: 'Elle peut dérégler le sucre du sang pendant et après une opération : arrêtez-la avant.'
-      sw: Inaweza kuvuruga sukari ya damu wakati wa upasuaji na baadaye, kwa hiyo iache mapema.
-      pt: Pode desregular o açúcar no sangue durante e depois de uma operação, por isso pare antes.
+      en: It may upset blood sugar during and after an operation, so stop it at least 2 weeks before.
+      fr: 'Elle peut dérégler le sucre du sang pendant et après une opération : arrêtez-la au moins 2 semaines avant.'
+      sw: Inaweza kuvuruga sukari ya damu wakati wa upasuaji na baadaye, kwa hiyo iache angalau wiki 2 kabla.
+      pt: Pode desregular o açúcar no sangue durante e depois de uma operação, por isso pare pelo menos 2 semanas antes.
     sources:
       nlm_bitter_melon: Danger of bitter melon
 interactions:

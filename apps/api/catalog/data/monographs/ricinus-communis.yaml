@@ -88,8 +88,7 @@ hazards:
       fr: Les graines causent de forts vomissements et une diarrhée parfois sanglante, puis confusion,
         convulsions, coma et mort. Les feuilles sont moins toxiques. Ne faites jamais de remède maison
         avec les graines.
-      sw: Mbegu husababisha kutapika sana na kuhara, hata damu, kisha kuchanganyikiwa, degedege, kupoteza
-        fahamu na kifo. Majani yana sumu kidogo zaidi. Usitengeneze kamwe dawa ya mbegu nyumbani.
+      sw: Mbegu husababisha kutapika sana na kuhara, hata damu, kisha kuchanganyikiwa, degedege, kupoteza fahamu na kifo. Majani pia yana sumu, ingawa si kali kama ya mbegu. Usitengeneze kamwe dawa ya mbegu nyumbani.
       pt: As sementes causam vómitos fortes e diarreia, por vezes com sangue, e depois confusão, convulsões,
         coma e morte. As folhas são menos venenosas. Nunca faça remédios caseiros com as sementes.
     sources:
@@ -159,7 +158,7 @@ contraindications:
       who_v4: 'Oleum Ricini: Contraindications; Nursing mothers'
   - topic: children
     level: contraindicated
-    under_age_years: 12
+    under_age_years: 18
     note:
       en: This includes pharmacy castor oil as a laxative.
       fr: Cela vaut aussi pour l'huile de pharmacie comme laxatif.
@@ -167,6 +166,7 @@ contraindications:
       pt: Isto inclui o óleo de farmácia como laxante.
     sources:
       who_v4: 'Oleum Ricini: Contraindications'
+      ema: Ricini oleum, section 4.2
   - topic: allergy
     level: contraindicated
     note:
@@ -234,30 +234,33 @@ interactions:
   - drug_class: antiarrhythmics
     effect: possible_interaction
     text:
-      en: Castor oil may make these medicines work less well.
-      fr: L'huile de ricin peut rendre ces médicaments moins efficaces.
-      sw: Mafuta ya mbarika yanaweza kupunguza nguvu ya dawa hizi.
-      pt: O óleo de rícino pode tornar estes medicamentos menos eficazes.
+      en: Long use of castor oil drains potassium, which changes how these medicines act on the heart. They may also work less well.
+      fr: Un usage prolongé de l'huile de ricin fait perdre du potassium, ce qui modifie l'action de ces médicaments sur le cœur. Ils peuvent aussi être moins efficaces.
+      sw: Matumizi marefu ya mafuta ya mbarika hupunguza potasiamu, na hivyo kubadili jinsi dawa hizi zinavyofanya kazi kwenye moyo. Nguvu ya dawa hizi inaweza pia kupungua.
+      pt: O uso prolongado de óleo de rícino faz perder potássio, o que altera a ação destes medicamentos no coração. Podem também ficar menos eficazes.
     sources:
       who_v4: 'Oleum Ricini: Drug interactions'
+      ema: Ricini oleum, section 4.5
   - drug_class: diuretics
     effect: possible_interaction
     text:
-      en: Castor oil may make these medicines work less well.
-      fr: L'huile de ricin peut rendre ces médicaments moins efficaces.
-      sw: Mafuta ya mbarika yanaweza kupunguza nguvu ya dawa hizi.
-      pt: O óleo de rícino pode tornar estes medicamentos menos eficazes.
+      en: With these medicines, castor oil can make the body lose more potassium. They may also work less well.
+      fr: Avec ces médicaments, l'huile de ricin peut aggraver la perte de potassium. Ils peuvent aussi être moins efficaces.
+      sw: Pamoja na dawa hizi, mafuta ya mbarika yanaweza kuufanya mwili upoteze potasiamu nyingi zaidi. Nguvu ya dawa hizi inaweza pia kupungua.
+      pt: Com estes medicamentos, o óleo de rícino pode aumentar a perda de potássio. Podem também ficar menos eficazes.
     sources:
       who_v4: 'Oleum Ricini: Drug interactions'
+      ema: Ricini oleum, section 4.5
   - drug_class: corticosteroids
     effect: possible_interaction
     text:
-      en: Castor oil may make these medicines work less well.
-      fr: L'huile de ricin peut rendre ces médicaments moins efficaces.
-      sw: Mafuta ya mbarika yanaweza kupunguza nguvu ya dawa hizi.
-      pt: O óleo de rícino pode tornar estes medicamentos menos eficazes.
+      en: With these medicines, castor oil can make the body lose more potassium. They may also work less well.
+      fr: Avec ces médicaments, l'huile de ricin peut aggraver la perte de potassium. Ils peuvent aussi être moins efficaces.
+      sw: Pamoja na dawa hizi, mafuta ya mbarika yanaweza kuufanya mwili upoteze potasiamu nyingi zaidi. Nguvu ya dawa hizi inaweza pia kupungua.
+      pt: Com estes medicamentos, o óleo de rícino pode aumentar a perda de potássio. Podem também ficar menos eficazes.
     sources:
       who_v4: 'Oleum Ricini: Drug interactions'
+      ema: Ricini oleum, section 4.5
 literature:
   merck_plants:
     short_name: Merck Manual

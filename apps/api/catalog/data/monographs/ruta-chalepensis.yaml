@@ -36,10 +36,10 @@ similar_species:
 toxicity: poisonous
 hazards:
   - text:
-      en: We found no poisoning report for this species itself. It is chemically close to common rue, which causes fits and liver and kidney damage, and it has the same kind of substances that blister skin in sunlight.
-      fr: Nous n'avons pas trouvé de cas d'intoxication pour cette espèce même. Elle est chimiquement proche de la rue odorante, qui cause convulsions et lésions du foie et des reins, et contient le même type de substances qui brûlent la peau au soleil.
-      sw: Hatukupata ripoti ya sumu ya spishi hii yenyewe. Kikemikali inakaribiana na Ruta graveolens, inayoleta degedege na kuharibu ini na figo, na ina kemikali za aina ileile zinazounguza ngozi juani.
-      pt: Não encontrámos relatos de intoxicação por esta espécie. É quimicamente próxima da arruda comum, que causa convulsões e lesões do fígado e dos rins, e tem o mesmo tipo de substâncias que queimam a pele ao sol.
+      en: It is chemically close to common rue, which causes fits and liver and kidney damage, and it has the same kind of substances that blister skin in sunlight.
+      fr: Elle est chimiquement proche de la rue odorante, qui cause convulsions et lésions du foie et des reins, et contient le même type de substances qui brûlent la peau au soleil.
+      sw: Kikemikali inakaribiana na Ruta graveolens, inayoleta degedege na kuharibu ini na figo, na ina kemikali za aina ileile zinazounguza ngozi juani.
+      pt: É quimicamente próxima da arruda comum, que causa convulsões e lesões do fígado e dos rins, e tem o mesmo tipo de substâncias que queimam a pele ao sol.
     sources:
       prota_ruta: Origin and geographic distribution
       lamnauer: Constituents

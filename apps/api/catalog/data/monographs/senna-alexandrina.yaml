@@ -91,12 +91,13 @@ doses:
     part: leaf
     route: internal
     text:
-      en: Take 1 to 2 g of powdered leaf, or of powdered pod, by mouth once a day at bedtime. Use the smallest amount that gives a soft stool. Do not go beyond 2 weeks without a doctor.
-      fr: Prenez 1 à 2 g de poudre de feuille, ou de gousse, par la bouche, une fois par jour au coucher. Gardez la plus petite quantité qui donne des selles molles. Ne dépassez pas 2 semaines sans médecin.
-      sw: Meza gramu 1 hadi 2 za unga wa majani, au wa maganda, mara moja kwa siku wakati wa kulala. Tumia kiasi kidogo zaidi kinacholainisha choo. Usizidishe wiki 2 bila daktari.
-      pt: Tome 1 a 2 g de pó de folha, ou de vagem, pela boca, uma vez por dia ao deitar. Use a menor quantidade que amoleça as fezes. Não passe de 2 semanas sem médico.
+      en: Take 1 to 2 g of powdered leaf, or of powdered pod, by mouth once a day at bedtime. Use the smallest amount that gives a soft stool. Do not take it for more than 1 week, and see a health worker if there is no stool after 3 days.
+      fr: Prenez 1 à 2 g de poudre de feuille, ou de gousse, par la bouche, une fois par jour au coucher. Gardez la plus petite quantité qui donne des selles molles. N'en prenez pas plus de 1 semaine, et consultez s'il n'y a pas de selles après 3 jours.
+      sw: Meza gramu 1 hadi 2 za unga wa majani, au wa maganda, mara moja kwa siku wakati wa kulala. Tumia kiasi kidogo kabisa kinacholainisha choo. Usitumie zaidi ya wiki 1, na umwone mhudumu wa afya usipopata choo baada ya siku 3.
+      pt: Tome 1 a 2 g de pó de folha, ou de vagem, pela boca, uma vez por dia ao deitar. Use a menor quantidade que amoleça as fezes. Não tome por mais de 1 semana, e procure um profissional de saúde se não evacuar ao fim de 3 dias.
     sources:
       who_v1: 'Folium Sennae: Posology; Warnings; Fructus Sennae: Posology'
+      senna_smpc: Section 4.2
 contraindications:
   - topic: pregnancy
     level: caution
@@ -113,9 +114,10 @@ contraindications:
       who_v1: 'Folium Sennae: Nursing mothers'
   - topic: children
     level: contraindicated
-    under_age_years: 10
+    under_age_years: 12
     sources:
       who_v1: 'Folium Sennae: Contraindications'
+      senna_smpc: Section 4.2
   - topic: bowel_obstruction
     level: contraindicated
     sources:
@@ -178,5 +180,10 @@ interactions:
       pt: O sene acelera o intestino, por isso um medicamento engolido pode ser menos absorvido.
     sources:
       who_v1: 'Folium Sennae: Drug interactions'
+literature:
+  senna_smpc:
+    short_name: UK senna tablet label
+    citation: Senna 7.5 mg Tablets 12 Years Plus (powdered senna pods). Summary of product characteristics, United Kingdom.
+    url: https://patient-info.co.uk/senna-7-5-mg-tablets-12-years-plus-85826/summary-of-medicine-characteristics
 review:
   status: model_written

@@ -157,16 +157,12 @@ preparations:
     method: decoction
     route: internal
     text:
-      en: For fever, the leaves are traditionally boiled in water. As a vegetable they are boiled,
-        soaked and rinsed several times to lessen the bitterness.
-      fr: Contre la fièvre, la tradition fait bouillir les feuilles dans l’eau. Comme légume, on les
-        fait bouillir, tremper et on les rince plusieurs fois pour réduire l’amertume.
-      sw: Kwa homa, majani huchemshwa katika maji. Kama mboga, huchemshwa, hulowekwa na kuoshwa mara
-        kadhaa ili kupunguza uchungu.
-      pt: Para a febre, a tradição ferve as folhas em água. Como verdura, são fervidas, demolhadas
-        e lavadas várias vezes para tirar o amargo.
+      en: For fever, the leaves are traditionally boiled in water.
+      fr: Contre la fièvre, la tradition fait bouillir les feuilles dans l’eau.
+      sw: Kwa homa, majani huchemshwa katika maji.
+      pt: Para a febre, a tradição ferve as folhas em água.
     sources:
-      african_medicinal_plants: Ethnomedicinal uses
+      pfaf: LatinName=Gymnanthemum+amygdalinum; medicinal uses
   - conditions: [mouth_care]
     part: stem
     method: chewed
