@@ -7,7 +7,7 @@ from django.http import HttpRequest
 
 from plans.entitlements import refresh_plan
 from plans.models import PlanGrant, Subscription
-from users.admin import ChangeOnlyAdmin
+from users.admin_base import ReadOnlyAdmin
 from users.models import Profile
 
 
@@ -66,7 +66,7 @@ class PlanGrantAdmin(admin.ModelAdmin[PlanGrant]):
 
 
 @admin.register(Subscription)
-class SubscriptionAdmin(ChangeOnlyAdmin):
+class SubscriptionAdmin(ReadOnlyAdmin):
     """Read-only: the stores decide a subscription's state."""
 
     fields = ("profile", "store", "product_id", "status", "expires_at", "will_renew", "reported_at")
@@ -75,6 +75,3 @@ class SubscriptionAdmin(ChangeOnlyAdmin):
     list_filter = ("store", "status")
     search_fields = ("profile__user__email",)
     ordering = ("-expires_at",)
-
-    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False

@@ -1,21 +1,13 @@
-from typing import Any
+"""Accounts are created by signing in, and erased at their owner's request."""
 
 from django.contrib import admin
-from django.http import HttpRequest
 
+from users.admin_base import ChangeOnlyAdmin
+from users.admin_login import RateLimitedLoginForm
 from users.models import Profile, User
 
 admin.site.site_header = "Mizizi"
-
-
-class ChangeOnlyAdmin(admin.ModelAdmin[Any]):
-    """Accounts are created by signing in, and erased by their owner's request."""
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
+admin.site.login_form = RateLimitedLoginForm
 
 
 @admin.register(User)

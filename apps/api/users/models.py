@@ -1,7 +1,8 @@
-from typing import Any, ClassVar
+from typing import ClassVar
 from uuid import uuid4
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.hashers import make_password
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models
 
@@ -9,14 +10,15 @@ from core.languages import DEFAULT_LANGUAGE, LANGUAGE_CHOICES
 
 
 class UserManager(BaseUserManager["User"]):
-    def create_superuser(self, email: str, password: str, **fields: Any) -> "User":
-        """Create an operator, or promote the account that already has `email`."""
-        user, _ = self.update_or_create(
-            email=email.strip().lower(), defaults={"is_staff": True, "is_superuser": True, **fields}
+    """Addresses are stored in lower case."""
+
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return self.get(email=(username or "").lower())
+
+    def create_superuser(self, email: str, password: str | None = None) -> "User":
+        return self.create(
+            email=email.lower(), password=make_password(password), is_staff=True, is_superuser=True
         )
-        user.set_password(password)
-        user.save(update_fields=["password"])
-        return user
 
 
 class User(AbstractBaseUser, PermissionsMixin):
