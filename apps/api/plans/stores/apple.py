@@ -1,6 +1,6 @@
 """Reads the App Store's signed transactions. Pydantic parses their times in milliseconds."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from hashlib import sha256
 from typing import TypeVar
 
@@ -13,6 +13,9 @@ from plans.stores.payloads import StorePayload
 from plans.stores.purchase import Purchase, create_receipt_error
 
 Payload = TypeVar("Payload", bound=StorePayload)
+
+# The App Store can renew this long before the expiry, so a `purchaseDate` can be in the future.
+MAX_RENEWAL_LEAD_TIME = timedelta(hours=24)
 
 
 class Transaction(StorePayload):
@@ -69,6 +72,6 @@ def build_purchase(transaction: Transaction) -> Purchase:
         will_renew=not has_ended,
         purchased_at=transaction.purchase_date,
         # A transaction says nothing of cancellation or grace, so every notification outranks it.
-        reported_at=transaction.purchase_date,
+        reported_at=transaction.purchase_date - MAX_RENEWAL_LEAD_TIME,
         account_token=transaction.app_account_token,
     )

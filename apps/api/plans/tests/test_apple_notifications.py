@@ -61,6 +61,17 @@ def test_cancellation_keeps_the_plan_and_survives_a_restore(
     assert profile["subscription"]["willRenew"] is False
 
 
+@pytest.mark.parametrize("is_receipt_first", [True, False])
+def test_cancellation_before_the_purchase_date_of_an_early_renewal_applies(
+    transaction, send_notification, send_transaction, is_receipt_first
+):
+    renewal = build_transaction(purchaseDate=get_timestamp(0.5), expiresDate=get_timestamp(30.5))
+    if is_receipt_first:
+        send_transaction(renewal)
+    send_notification("DID_CHANGE_RENEWAL_STATUS", renewal, renewal={"autoRenewStatus": 0})
+    assert send_transaction(renewal).json()["subscription"]["willRenew"] is False
+
+
 def test_grace_counts_as_paid(transaction, send_notification, send_transaction, time_machine):
     time_machine.move_to(get_timestamp(31) / 1000)
     renewal = {"gracePeriodExpiresDate": get_timestamp(10)}
