@@ -8,7 +8,7 @@ from pathlib import Path
 
 from catalog.data_files import CatalogError, Violation, read_data_file
 from catalog.phrases import Phrases
-from catalog.rules import find_violations
+from catalog.rules import find_citation_violations, find_violations
 from catalog.schema import Monograph, Source
 from catalog.vocabulary import Condition, DrugClass, Term, Vocabulary
 from core.text import normalize_text
@@ -54,6 +54,8 @@ def load_catalog(data_directory: Path = DEFAULT_DATA_DIRECTORY) -> Catalog:
     """Load every data file. Raises `CatalogError` for the first invalid file."""
     vocabulary = load_vocabulary(data_directory)
     sources = load_sources(data_directory)
+    phrases = read_data_file(data_directory / "phrases.yaml", Phrases)
+    _check_shared_citations(data_directory, vocabulary, phrases, sources)
     monographs_by_path = {
         path: load_monograph(path, vocabulary, sources)
         for path in list_monograph_paths(data_directory)
@@ -62,7 +64,7 @@ def load_catalog(data_directory: Path = DEFAULT_DATA_DIRECTORY) -> Catalog:
         version=_hash_data_files(data_directory),
         monographs={monograph.plant_id: monograph for monograph in monographs_by_path.values()},
         vocabulary=vocabulary,
-        phrases=read_data_file(data_directory / "phrases.yaml", Phrases),
+        phrases=phrases,
         sources=sources,
         name_index=_build_name_index(monographs_by_path),
     )
@@ -98,6 +100,21 @@ def load_monograph(path: Path, vocabulary: Vocabulary, sources: Mapping[str, Sou
     if violations:
         raise CatalogError(path, violations)
     return monograph
+
+
+def _check_shared_citations(
+    data_directory: Path, vocabulary: Vocabulary, phrases: Phrases, sources: Mapping[str, Source]
+) -> None:
+    notices = {
+        f"{key}.notice": condition.notice
+        for key, condition in vocabulary.conditions.items()
+        if condition.notice
+    }
+    first_aid = {f"first_aid.{index}": step for index, step in enumerate(phrases.first_aid)}
+    statements_by_file = {"vocabulary/conditions.yaml": notices, "phrases.yaml": first_aid}
+    for file_name, statements in statements_by_file.items():
+        if violations := find_citation_violations(statements, sources):
+            raise CatalogError(data_directory / file_name, violations)
 
 
 def _build_name_index(monographs_by_path: Mapping[Path, Monograph]) -> dict[str, Monograph]:

@@ -1,9 +1,9 @@
-"""The rules that a monograph must satisfy beyond its schema."""
+"""The rules that the data files must satisfy beyond their schemas."""
 
 from collections.abc import Collection, Iterator, Mapping, Sequence
 
 from catalog.data_files import Violation
-from catalog.schema import UNVERIFIED, Dose, Monograph, Preparation, Source
+from catalog.schema import UNVERIFIED, Dose, Monograph, Preparation, Source, Statement
 from catalog.vocabulary import Vocabulary
 
 
@@ -18,6 +18,19 @@ def find_violations(
         *_check_instructions("preparations", monograph.preparations, monograph, vocabulary),
         *_check_instructions("doses", monograph.doses, monograph, vocabulary),
         *_check_review(monograph),
+    ]
+
+
+def find_citation_violations(
+    statements_by_field: Mapping[str, Statement], shared_sources: Mapping[str, Source]
+) -> list[Violation]:
+    """Check statements outside the monographs, which can cite only `shared_sources`."""
+    return [
+        violation
+        for field, statement in statements_by_field.items()
+        for violation in _check_keys(
+            f"{field}.sources", statement.sources, shared_sources, "source"
+        )
     ]
 
 

@@ -13,7 +13,7 @@ from catalog.rendering.safety import (
     render_interaction_detail,
     render_safety,
 )
-from catalog.rendering.uses import list_offered_conditions, render_use_detail, render_uses
+from catalog.rendering.uses import cite_use, list_offered_conditions, render_use_detail, render_uses
 from catalog.schema import UNVERIFIED, Contraindication, Monograph, SimilarSpecies, Statement
 from core.languages import Language
 
@@ -99,7 +99,7 @@ def _cite_sections(context: RenderContext) -> dict[str, list[int]]:
                 *monograph.interactions,
             ]
         ),
-        "uses": cite_statements(monograph.uses),
+        "uses": sorted({number for use in monograph.uses for number in cite_use(context, use)}),
         "preparation": cite_statements(monograph.preparations),
         "dosage": cite_statements(monograph.doses),
     }

@@ -31,10 +31,13 @@ def render_use_detail(context: RenderContext, use: Use) -> dict[str, Any]:
         "evidence": use.evidence,
         "evidenceLabel": context.translate_text(context.phrases.evidence[use.evidence]),
         "treatmentNotice": render_use_notice(context, use),
-        "sourceNumbers": context.cite_sources(
-            [*use.sources, *_list_notice_source_ids(context, use)]
-        ),
+        "sourceNumbers": cite_use(context, use),
     }
+
+
+def cite_use(context: RenderContext, use: Use) -> list[int]:
+    """Return the source numbers of `use` and of its conditions' notices."""
+    return context.cite_sources([*use.sources, *_list_notice_source_ids(context, use)])
 
 
 def render_use_notice(context: RenderContext, use: Use) -> str | None:

@@ -1,10 +1,12 @@
 import pytest
+import yaml
 
 from catalog.data_files import CatalogError
 from catalog.loader import load_catalog
 from catalog.tests.factories import (
     create_data_directory,
     create_document,
+    create_statement,
     create_use,
     write_monograph,
 )
@@ -50,6 +52,33 @@ def test_synonym_of_two_monographs_is_rejected(data_directory, monograph_path):
     write_monograph(monograph_path.parent, document)
     with pytest.raises(CatalogError, match="already names planta-prima"):
         load_catalog(data_directory)
+
+
+@pytest.mark.parametrize(
+    ("file_name", "edit_document", "expected_field"),
+    [
+        (
+            "vocabulary/conditions.yaml",
+            lambda document, statement: document["fever"].update(notice=statement),
+            "fever.notice.sources",
+        ),
+        (
+            "phrases.yaml",
+            lambda document, statement: document.update(first_aid=[statement]),
+            "first_aid.0.sources",
+        ),
+    ],
+)
+def test_shared_statement_with_an_unknown_source_is_rejected(
+    data_directory, file_name, edit_document, expected_field
+):
+    path = data_directory / file_name
+    document = yaml.safe_load(path.read_bytes())
+    edit_document(document, create_statement(source_id="rumour"))
+    path.write_text(yaml.safe_dump(document))
+    with pytest.raises(CatalogError) as raised:
+        load_catalog(data_directory)
+    assert str(raised.value) == f"{path}: {expected_field}: unknown source 'rumour'"
 
 
 def test_duplicate_key_is_rejected(data_directory, monograph_path):

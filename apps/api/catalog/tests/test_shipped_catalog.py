@@ -124,6 +124,12 @@ def test_every_source_number_resolves_and_every_source_is_cited(plants):
         assert cited_numbers == {source["number"] for source in plant["sources"]}, plant["plantId"]
 
 
+def test_uses_section_lists_every_source_that_it_cites(plants):
+    for plant in plants:
+        cited_numbers = {number for use in plant["useDetails"] for number in use["sourceNumbers"]}
+        assert cited_numbers == set(plant["sectionSourceNumbers"]["uses"]), plant["plantId"]
+
+
 def test_mwarobaini_is_neem_with_its_warning_for_children():
     plant = render_plant(CATALOG, CATALOG.monographs["azadirachta-indica"], "sw")
     assert plant["commonName"] == "Mwarobaini"
