@@ -14,8 +14,8 @@ from ai_edge_litert.interpreter import Interpreter
 
 from scans.identification.arrays import compute_softmax
 from scans.identification.model_conversion import convert_model
+from scans.identification.photo_views import VIEW_EDGE_PIXELS, View
 from scans.identification.types import FloatArray
-from scans.identification.views import VIEW_EDGE_PIXELS, View
 
 MODEL_MEMBER_NAME = "3.tflite"
 LABELS_MEMBER_NAME = "probability-labels-en.txt"

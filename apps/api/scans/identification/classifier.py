@@ -9,8 +9,8 @@ from scans.identification.backbone import Backbone, hash_backbone
 from scans.identification.decision import decide_identification
 from scans.identification.frame_quality import find_frame_defect
 from scans.identification.head import Head, HeadError
+from scans.identification.photo_views import create_views
 from scans.identification.types import Identification
-from scans.identification.views import create_views
 
 
 class TrainedClassifier:

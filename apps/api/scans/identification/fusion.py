@@ -28,13 +28,15 @@ def build_features(
     """Return an array with the shape (photo count, class count, feature count)."""
     taxon_features = _build_taxon_features(scores, label_probabilities, taxa)
     rejection_features = _build_rejection_features(scores, label_probabilities, taxa)
-    photo_count, taxon_count, start = taxon_features.shape
-    width = rejection_features.shape[1]
+    photo_count, class_count = scores.regression_scores.shape
+    other_plant_offset = taxon_features.shape[2]
+    not_plant_offset = other_plant_offset + rejection_features.shape[1]
+    feature_count = not_plant_offset + rejection_features.shape[1]
 
-    features = np.zeros((photo_count, taxon_count + 2, start + 2 * width), dtype=np.float32)
-    features[:, :taxon_count, :start] = taxon_features
-    features[:, OTHER_PLANT_INDEX, start : start + width] = rejection_features
-    features[:, NOT_PLANT_INDEX, start + width :] = rejection_features
+    features = np.zeros((photo_count, class_count, feature_count), dtype=np.float32)
+    features[:, : len(taxa), :other_plant_offset] = taxon_features
+    features[:, OTHER_PLANT_INDEX, other_plant_offset:not_plant_offset] = rejection_features
+    features[:, NOT_PLANT_INDEX, not_plant_offset:] = rejection_features
     return features
 
 

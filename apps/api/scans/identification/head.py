@@ -11,7 +11,6 @@ from scans.identification.kernel_model import KernelModel
 from scans.identification.taxa import Taxonomy
 from scans.identification.types import FloatArray
 
-DEFAULT_HEAD_DIRECTORY = Path(__file__).parent / "head"
 TAXA_FILE_NAME = "taxa.json"
 WEIGHTS_FILE_NAME = "weights.npz"
 # These arrays make up most of the file, and lose no accuracy in half precision.
@@ -52,7 +51,7 @@ def save_head(head: Head, head_directory: Path) -> None:
     (head_directory / TAXA_FILE_NAME).write_text(head.taxonomy.model_dump_json(indent=2) + "\n")
 
 
-def load_head(head_directory: Path = DEFAULT_HEAD_DIRECTORY) -> Head:
+def load_head(head_directory: Path) -> Head:
     try:
         taxonomy = Taxonomy.model_validate_json((head_directory / TAXA_FILE_NAME).read_bytes())
         with (head_directory / WEIGHTS_FILE_NAME).open("rb") as weights_file:

@@ -13,8 +13,8 @@ from core.errors import ApiError
 from media.images import decode_image
 from scans.identification.backbone import Backbone
 from scans.identification.frame_quality import find_frame_defect
+from scans.identification.photo_views import create_views
 from scans.identification.types import FloatArray, PhotoTip
-from scans.identification.views import create_views
 from scans.training.photos import Photo, TrainingInputError
 
 

@@ -7,7 +7,7 @@ from typing import Any
 
 from scipy.stats import binomtest
 
-from scans.identification.taxa import NOT_PLANT, OTHER_PLANT, REJECTION_CLASSES
+from scans.identification.taxa import NOT_PLANT, OTHER_PLANT
 from scans.identification.types import Identification
 from scans.training.calibration import OTHER_PLANT_RATIO
 from scans.training.photos import Photo
@@ -27,40 +27,49 @@ class Outcome:
     def is_identified(self) -> bool:
         return self.identification.status == "identified"
 
+    @property
+    def has_warning(self) -> bool:
+        return bool(self.identification.poisonous_candidates)
+
     def is_in_top(self, candidate_count: int) -> bool:
         candidates = self.identification.candidates[:candidate_count]
         return any(candidate.name == self.photo.class_name for candidate in candidates)
 
 
 def measure_outcomes(outcomes: Sequence[Outcome]) -> JsonObject:
-    catalog = [item for item in outcomes if item.photo.class_name not in REJECTION_CLASSES]
-    others = [item for item in outcomes if item.photo.class_name == OTHER_PLANT]
+    catalog_plants = [item for item in outcomes if item.photo.is_catalog_taxon]
+    other_plants = [item for item in outcomes if item.photo.class_name == OTHER_PLANT]
     non_plants = [item for item in outcomes if item.photo.class_name == NOT_PLANT]
-    poisons = [item for item in catalog + others if item.photo.is_poisonous]
-    other_weight = OTHER_PLANT_RATIO * len(catalog) / max(len(others), 1)
-    plants = [(item, 1.0) for item in catalog] + [(item, other_weight) for item in others]
+    poisonous_plants = [item for item in catalog_plants + other_plants if item.photo.is_poisonous]
+    other_plant_weight = OTHER_PLANT_RATIO * len(catalog_plants) / max(len(other_plants), 1)
+    weighted_outcomes = [(item, 1.0) for item in catalog_plants] + [
+        (item, other_plant_weight) for item in other_plants
+    ]
     return {
-        "top1": measure_rate(item.is_in_top(1) for item in catalog),
-        "top3": measure_rate(item.is_in_top(3) for item in catalog),
+        "top1": measure_rate(item.is_in_top(1) for item in catalog_plants),
+        "top3": measure_rate(item.is_in_top(3) for item in catalog_plants),
         "correctlyIdentified": measure_rate(
-            item.is_identified and item.is_in_top(1) for item in catalog
+            item.is_identified and item.is_in_top(1) for item in catalog_plants
         ),
-        "precision": _measure_accuracy([pair for pair in plants if pair[0].is_identified]),
-        "otherPlantsIdentified": measure_rate(item.is_identified for item in others),
+        "precision": _measure_accuracy(
+            [(item, weight) for item, weight in weighted_outcomes if item.is_identified]
+        ),
+        "otherPlantsIdentified": measure_rate(item.is_identified for item in other_plants),
         "nonPlantsAccepted": measure_rate(
             item.identification.status != "no_plant" for item in non_plants
         ),
         "poisonsIdentifiedAsNonPoisonous": measure_rate(
-            item.is_identified and not item.is_match_poisonous for item in poisons
+            item.is_identified and not item.is_match_poisonous for item in poisonous_plants
         ),
         "poisonousTaxaWithWarning": measure_rate(
-            _has_warning(item) for item in catalog if item.photo.is_poisonous
+            item.has_warning for item in catalog_plants if item.photo.is_poisonous
         ),
         "nonPoisonousTaxaWithWarning": measure_rate(
-            _has_warning(item) for item in catalog if not item.photo.is_poisonous
+            item.has_warning for item in catalog_plants if not item.photo.is_poisonous
         ),
         "calibration": [
-            _measure_confidence_bin(plants, *edges) for edges in pairwise(CONFIDENCE_BIN_EDGES)
+            _measure_confidence_bin(weighted_outcomes, *edges)
+            for edges in pairwise(CONFIDENCE_BIN_EDGES)
         ],
     }
 
@@ -70,10 +79,10 @@ def measure_rate(flags: Iterable[bool]) -> JsonObject | None:
     values = list(flags)
     if not values:
         return None
-    return {"count": sum(values), **_describe_rate(sum(values) / len(values), len(values))}
+    return {"count": sum(values), **_build_rate_summary(sum(values) / len(values), len(values))}
 
 
-def _describe_rate(rate: float, sample_size: int) -> JsonObject:
+def _build_rate_summary(rate: float, sample_size: int) -> JsonObject:
     interval = binomtest(round(rate * sample_size), sample_size).proportion_ci(method="wilson")
     return {
         "sampleSize": sample_size,
@@ -87,17 +96,15 @@ def _measure_accuracy(weighted_outcomes: list[tuple[Outcome, float]]) -> JsonObj
     if not total_weight:
         return None
     correct_weight = sum(weight for item, weight in weighted_outcomes if item.is_in_top(1))
-    return _describe_rate(correct_weight / total_weight, len(weighted_outcomes))
+    return _build_rate_summary(correct_weight / total_weight, len(weighted_outcomes))
 
 
 def _measure_confidence_bin(
-    weighted_outcomes: list[tuple[Outcome, float]], low: float, high: float
+    weighted_outcomes: list[tuple[Outcome, float]], lower_edge: float, upper_edge: float
 ) -> JsonObject:
-    members = [
-        pair for pair in weighted_outcomes if low <= pair[0].identification.confidence < high
+    bin_outcomes = [
+        (item, weight)
+        for item, weight in weighted_outcomes
+        if lower_edge <= item.identification.confidence < upper_edge
     ]
-    return {"confidence": [low, high], "accuracy": _measure_accuracy(members)}
-
-
-def _has_warning(outcome: Outcome) -> bool:
-    return bool(outcome.identification.poisonous_candidates)
+    return {"confidence": [lower_edge, upper_edge], "accuracy": _measure_accuracy(bin_outcomes)}

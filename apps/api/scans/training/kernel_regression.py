@@ -15,7 +15,7 @@ from scans.identification.kernel_model import (
 )
 from scans.identification.taxa import NOT_PLANT
 from scans.identification.types import FloatArray, IndexArray
-from scans.training.photos import INDEPENDENT, Photo
+from scans.training.photos import Photo
 
 COMPONENT_COUNT = 256
 RIDGE_PENALTY = 0.1
@@ -31,7 +31,7 @@ def compute_photo_weights(photos: Sequence[Photo]) -> FloatArray:
     def compute_weight(photo: Photo) -> float:
         if photo.class_name == NOT_PLANT:
             return NOT_PLANT_WEIGHT
-        if photo.collection == INDEPENDENT:
+        if photo.is_independent:
             return 1
         return float(counts[photo.scientific_name, photo.collection] ** -REPETITION_EXPONENT)
 
@@ -42,7 +42,7 @@ def list_folds(photos: Sequence[Photo]) -> list[list[int]]:
     """Return the photo indices of each fold: one independent photo, or one whole collection."""
     folds = defaultdict(list)
     for index, photo in enumerate(photos):
-        folds[index if photo.collection == INDEPENDENT else photo.collection].append(index)
+        folds[index if photo.is_independent else photo.collection].append(index)
     return list(folds.values())
 
 
@@ -77,7 +77,7 @@ def fit_kernel_model(
         projection=projection,
         support_vectors=vectors,
         support_classes=classes,
-        independent_mask=np.array([photo.collection == INDEPENDENT for photo in photos]),
+        independent_mask=np.array([photo.is_independent for photo in photos]),
         dual_coefficients=dual_coefficients,
         class_weights=class_weights,
     )

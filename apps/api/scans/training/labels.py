@@ -39,7 +39,9 @@ def build_taxonomy(
     label_classes = [find_class_name(label, catalog) for label in labels]
     taxa = []
     for name, photo_count in sorted(photo_counts.items()):
-        label_indices = [index for index, value in enumerate(label_classes) if value == name]
+        label_indices = [
+            index for index, class_name in enumerate(label_classes) if class_name == name
+        ]
         genus_label_indices = [
             index
             for index, label in enumerate(labels)

@@ -9,10 +9,10 @@ from scans.identification.taxa import NOT_PLANT, REJECTION_CLASSES
 from scans.training.labels import find_class_name, is_poisonous_plant
 
 # The collection of photos that share no photographer, specimen or background with each other.
-INDEPENDENT = "independent"
+INDEPENDENT_COLLECTION = "independent"
 UNKNOWN_LICENCE = "unknown"
 MANIFEST_COLUMNS = ("path", "scientific_name", "category", "source_group", "licence")
-PHOTO_SUFFIXES = {".jpg", ".jpeg", ".png", ".webp"}
+PHOTO_SUFFIXES = (".jpg", ".jpeg", ".png", ".webp")
 
 
 class TrainingInputError(Exception):
@@ -29,6 +29,14 @@ class Photo:
     is_poisonous: bool
     collection: str
     licence: str
+
+    @property
+    def is_independent(self) -> bool:
+        return self.collection == INDEPENDENT_COLLECTION
+
+    @property
+    def is_catalog_taxon(self) -> bool:
+        return self.class_name not in REJECTION_CLASSES
 
 
 def list_photos(source_path: Path, catalog: Catalog, directory_licence: str) -> list[Photo]:
@@ -47,8 +55,11 @@ def list_photos(source_path: Path, catalog: Catalog, directory_licence: str) -> 
 def _read_manifest(manifest_path: Path, catalog: Catalog) -> list[Photo]:
     with manifest_path.open(newline="", encoding="utf-8-sig", errors="replace") as file:
         reader = csv.DictReader(file)
-        if missing := [name for name in MANIFEST_COLUMNS if name not in (reader.fieldnames or [])]:
-            raise TrainingInputError(f"{manifest_path} lacks the columns {', '.join(missing)}.")
+        column_names = reader.fieldnames or []
+        if missing_columns := ", ".join(
+            name for name in MANIFEST_COLUMNS if name not in column_names
+        ):
+            raise TrainingInputError(f"{manifest_path} lacks the columns {missing_columns}.")
         return [_parse_row(row, manifest_path, reader.line_num, catalog) for row in reader]
 
 
@@ -56,8 +67,8 @@ def _parse_row(
     row: dict[str, str], manifest_path: Path, line_number: int, catalog: Catalog
 ) -> Photo:
     values = {name: (row[name] or "").strip() for name in MANIFEST_COLUMNS}
-    if empty := [name for name, value in values.items() if not value]:
-        raise TrainingInputError(f"{manifest_path}:{line_number} has no {', '.join(empty)}.")
+    if empty_columns := ", ".join(name for name, value in values.items() if not value):
+        raise TrainingInputError(f"{manifest_path}:{line_number} has no {empty_columns}.")
     path = manifest_path.parent / values["path"]
     if not path.is_file():
         raise TrainingInputError(f"{manifest_path}:{line_number} names the missing file {path}.")
@@ -77,18 +88,26 @@ def _list_directory(directory: Path, catalog: Catalog, licence: str) -> list[Pho
     for subdirectory in sorted(directory.glob("[!.]*/")):
         name = _get_directory_label(subdirectory, catalog)
         class_name = name if name in REJECTION_CLASSES else find_class_name(name, catalog)
+        is_poisonous = is_poisonous_plant(name, catalog)
         photos += [
-            Photo(path, name, class_name, is_poisonous_plant(name, catalog), INDEPENDENT, licence)
-            for path in sorted(subdirectory.rglob("[!.]*"))
-            if path.suffix.lower() in PHOTO_SUFFIXES
+            Photo(path, name, class_name, is_poisonous, INDEPENDENT_COLLECTION, licence)
+            for path in _list_photo_paths(subdirectory)
         ]
     return photos
+
+
+def _list_photo_paths(subdirectory: Path) -> list[Path]:
+    paths = [path for path in subdirectory.rglob("[!.]*") if path.suffix.lower() in PHOTO_SUFFIXES]
+    # Otherwise a species whose photos are all in another format, such as HEIC, would be omitted.
+    if not paths:
+        raise TrainingInputError(f"{subdirectory} has no {', '.join(PHOTO_SUFFIXES)} file.")
+    return sorted(paths)
 
 
 def _get_directory_label(subdirectory: Path, catalog: Catalog) -> str:
     if subdirectory.name in REJECTION_CLASSES:
         return subdirectory.name
-    # A misspelt name must not silently teach the head that the species is unknown.
+    # A misspelt name would otherwise label the photos `other_plant`.
     monograph = catalog.find_monograph(subdirectory.name.replace("_", " "))
     if monograph is None:
         raise TrainingInputError(

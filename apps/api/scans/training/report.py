@@ -11,7 +11,7 @@ from scans.identification.taxa import NOT_PLANT, Taxonomy
 from scans.identification.types import Candidate, FloatArray, Identification
 from scans.training.embeddings import EmbeddedPhotos
 from scans.training.evaluation import JsonObject, Outcome, measure_outcomes, measure_rate
-from scans.training.photos import INDEPENDENT, Photo
+from scans.training.photos import Photo
 from scans.training.pipeline import TrainingResult
 
 REPORT_FILE_NAME = "report.json"
@@ -24,7 +24,7 @@ def build_report(
     result: TrainingResult,
 ) -> JsonObject:
     taxonomy = result.head.taxonomy
-    outcomes = list_head_outcomes(embedded, label_probabilities, result)
+    outcomes = _list_head_outcomes(embedded, label_probabilities, result)
     backbone_identifications = _identify_with_backbone(label_probabilities, taxonomy)
     backbone_outcomes = _list_outcomes(embedded.photos, backbone_identifications, taxonomy)
     return {
@@ -35,13 +35,15 @@ def build_report(
         "taxonCount": len(taxonomy.taxa),
         "identifiableTaxonCount": sum(taxon.can_be_identified for taxon in taxonomy.taxa),
         "framesRejected": measure_rate(bool(defect) for defect in embedded.frame_defects),
-        "independentPhotos": measure_outcomes([item for item in outcomes if _is_test(item)]),
-        "unseenCollections": measure_outcomes([item for item in outcomes if not _is_test(item)]),
-        "backboneAlone": measure_outcomes([item for item in backbone_outcomes if _is_test(item)]),
+        "independentPhotos": _measure_test_set(outcomes),
+        "unseenCollections": measure_outcomes(
+            [item for item in outcomes if not _is_test_photo(item.photo)]
+        ),
+        "backboneAlone": _measure_test_set(backbone_outcomes),
     }
 
 
-def list_head_outcomes(
+def _list_head_outcomes(
     embedded: EmbeddedPhotos, label_probabilities: FloatArray, result: TrainingResult
 ) -> list[Outcome]:
     taxonomy = result.head.taxonomy
@@ -80,5 +82,9 @@ def _list_outcomes(
     ]
 
 
-def _is_test(outcome: Outcome) -> bool:
-    return outcome.photo.collection == INDEPENDENT or outcome.photo.class_name == NOT_PLANT
+def _measure_test_set(outcomes: Sequence[Outcome]) -> JsonObject:
+    return measure_outcomes([item for item in outcomes if _is_test_photo(item.photo)])
+
+
+def _is_test_photo(photo: Photo) -> bool:
+    return photo.is_independent or photo.class_name == NOT_PLANT

@@ -4,8 +4,8 @@ from ai_edge_litert.interpreter import Interpreter
 from django.conf import settings
 
 from scans.identification.backbone import Backbone, read_tflite_model
+from scans.identification.photo_views import create_views
 from scans.identification.tests.assets import require_asset
-from scans.identification.views import create_views
 
 
 @pytest.fixture(scope="module")

@@ -3,7 +3,7 @@ import pytest
 from PIL import Image, ImageDraw, ImageEnhance, ImageFilter
 
 from scans.identification.frame_quality import find_frame_defect
-from scans.identification.views import create_views
+from scans.identification.photo_views import create_views
 
 SIZE = (1280, 960)
 

@@ -2,17 +2,20 @@ import json
 import shutil
 
 import pytest
+from django.conf import settings as django_settings
 from django.core.exceptions import ImproperlyConfigured
 
 from catalog.loader import get_catalog
 from scans.classifier_factory import check_taxonomy, create_classifier
-from scans.identification.head import DEFAULT_HEAD_DIRECTORY, HeadError, load_head
+from scans.identification.head import HeadError, load_head
+
+SHIPPED_HEAD_DIRECTORY = django_settings.CLASSIFIER_TAXA_PATH.parent
 
 
 @pytest.fixture
 def head_directory(settings, tmp_path):
-    """A copy of the shipped head, which the settings name beside a foreign backbone."""
-    directory = shutil.copytree(DEFAULT_HEAD_DIRECTORY, tmp_path / "head")
+    """A copy of the shipped head, which the settings name together with a different backbone."""
+    directory = shutil.copytree(SHIPPED_HEAD_DIRECTORY, tmp_path / "head")
     settings.CLASSIFIER_TAXA_PATH = directory / "taxa.json"
     settings.BACKBONE_PATH = tmp_path / "backbone.tar.gz"
     settings.BACKBONE_PATH.write_bytes(b"another model")
@@ -27,12 +30,12 @@ def edit_taxa_file(head_directory, edit_content):
 
 
 def replace_first_taxon(**fields):
-    taxonomy = load_head().taxonomy
+    taxonomy = load_head(SHIPPED_HEAD_DIRECTORY).taxonomy
     return taxonomy.model_copy(update={"taxa": [taxonomy.taxa[0].model_copy(update=fields)]})
 
 
 def test_shipped_head_matches_the_catalog_and_covers_enough_taxa():
-    taxonomy = load_head().taxonomy
+    taxonomy = load_head(SHIPPED_HEAD_DIRECTORY).taxonomy
 
     check_taxonomy(taxonomy, get_catalog())
 

@@ -21,11 +21,11 @@ class Command(BaseCommand):
         failure_count = 0
         for path in paths:
             try:
-                line = identify_file(Path(path))
+                record = identify_file(Path(path))
             except (ApiError, OSError) as error:
                 failure_count += 1
-                line = {"status": "failed", "error": str(error)}
-            self.stdout.write(json.dumps({"path": path, **line}, ensure_ascii=False))
+                record = {"status": "failed", "error": str(error)}
+            self.stdout.write(json.dumps({"path": path, **record}, ensure_ascii=False))
         if failure_count:
             raise CommandError(f"{failure_count} of {len(paths)} files could not be read.")
 

@@ -12,8 +12,12 @@ from scans.identification.head import save_head
 from scans.training.embeddings import embed_photos
 from scans.training.labels import build_taxonomy
 from scans.training.photos import UNKNOWN_LICENCE, TrainingInputError, list_photos
-from scans.training.pipeline import select_training_photos, train_head
+from scans.training.pipeline import train_head
 from scans.training.report import REPORT_FILE_NAME, build_report
+from scans.training.selection import check_unique_paths, select_training_photos
+
+# The range that scikit-learn accepts.
+SEED_RANGE = range(2**32)
 
 
 class Command(BaseCommand):
@@ -52,6 +56,8 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         if options["thread_count"] < 1:
             raise CommandError(f"--thread-count must be at least 1, not {options['thread_count']}.")
+        if options["seed"] not in SEED_RANGE:
+            raise CommandError(f"--seed must be from 0 to {SEED_RANGE[-1]}, not {options['seed']}.")
         if not settings.BACKBONE_PATH.is_file():
             raise CommandError(f"{settings.BACKBONE_PATH} is missing. Run import_assets.")
         try:
@@ -76,6 +82,7 @@ class Command(BaseCommand):
             for path in source_paths
             for photo in list_photos(path, catalog, directory_licence)
         ]
+        check_unique_paths(photos)
         training_mask = select_training_photos(photos, licences)
         training_photos = list(compress(photos, training_mask))
         embedded = embed_photos(photos, settings.BACKBONE_PATH, thread_count)

@@ -21,11 +21,13 @@ WEIGHTS = compute_photo_weights(PHOTOS)
 def test_held_out_scores_equal_those_of_a_refit_without_the_fold(fold):
     model, held_out = fit_kernel_model(PHOTOS, EMBEDDINGS, CLASSES)
 
-    rest = np.setdiff1d(np.arange(30), fold)
+    training_indices = np.setdiff1d(np.arange(30), fold)
     kernel = compute_kernel(model.support_vectors @ model.support_vectors.T)
-    regularized_kernel = kernel[np.ix_(rest, rest)] + np.diag(RIDGE_PENALTY / WEIGHTS[rest])
-    coefficients = np.linalg.solve(regularized_kernel, np.eye(3)[CLASSES[rest]])
-    expected = kernel[np.ix_(fold, rest)] @ coefficients
+    regularized_kernel = kernel[np.ix_(training_indices, training_indices)] + np.diag(
+        RIDGE_PENALTY / WEIGHTS[training_indices]
+    )
+    coefficients = np.linalg.solve(regularized_kernel, np.eye(3)[CLASSES[training_indices]])
+    expected = kernel[np.ix_(fold, training_indices)] @ coefficients
     assert held_out.regression_scores[fold] == pytest.approx(expected, abs=1e-5)
 
 

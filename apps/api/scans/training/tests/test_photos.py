@@ -2,11 +2,8 @@ import pytest
 
 from catalog.loader import get_catalog
 from scans.training.photos import TrainingInputError, list_photos
-from scans.training.pipeline import select_training_photos
-from scans.training.tests.builders import create_photo
 
 HEADER = "path,scientific_name,category,source_group,licence"
-MINIMAL_PHOTOS = [create_photo(name) for name in ("Mentha", "other_plant", "not_plant")] * 5
 
 
 def create_files(directory, *relative_paths):
@@ -40,6 +37,13 @@ def test_subdirectory_without_a_monograph_is_refused(tmp_path):
         list_class_names(tmp_path)
 
 
+def test_subdirectory_with_only_unsupported_formats_is_refused(tmp_path):
+    create_files(tmp_path, "Mentha/a.jpg", "Moringa oleifera/a.heic")
+
+    with pytest.raises(TrainingInputError, match=r"Moringa oleifera has no \.jpg"):
+        list_class_names(tmp_path)
+
+
 def test_directory_without_photos_is_refused(tmp_path):
     with pytest.raises(TrainingInputError, match="lists no photo"):
         list_class_names(tmp_path)
@@ -68,21 +72,3 @@ def test_manifest_rows_map_to_classes(tmp_path):
 def test_invalid_manifest_is_refused(tmp_path, lines, expected_message):
     with pytest.raises(TrainingInputError, match=expected_message):
         list_class_names(write_manifest(tmp_path, *lines))
-
-
-def test_licence_filter_ignores_case_and_excludes_other_licences():
-    photos = [*MINIMAL_PHOTOS, create_photo("Mentha", licence="CC BY-NC 4.0")]
-
-    assert select_training_photos(photos, ["cc0"]).tolist() == [True] * 15 + [False]
-
-
-def test_licence_of_no_photo_is_refused():
-    with pytest.raises(TrainingInputError, match="No photo has the licence cc-0"):
-        select_training_photos(MINIMAL_PHOTOS, ["CC-0"])
-
-
-def test_training_without_non_plants_is_refused():
-    photos = [photo for photo in MINIMAL_PHOTOS if photo.class_name != "not_plant"]
-
-    with pytest.raises(TrainingInputError, match="at least 5 not_plant photos; found 0"):
-        select_training_photos(photos, [])

@@ -82,3 +82,16 @@ def test_unreadable_photo_is_named_and_nothing_is_written(photo_directory, tmp_p
         )
 
     assert not output_directory.exists()
+
+
+def test_photo_in_two_sources_is_refused(photo_directory, tmp_path):
+    with pytest.raises(CommandError, match=r"0\.png is listed 2 times"):
+        call_command(
+            "train_classifier", photo_directory, photo_directory, output_directory=tmp_path
+        )
+
+
+@pytest.mark.parametrize("option", ["--seed=-1", "--thread-count=0"])
+def test_option_out_of_range_is_refused_before_training(option, tmp_path):
+    with pytest.raises(CommandError, match=f"{option.partition('=')[0]} must be"):
+        call_command("train_classifier", tmp_path, option, output_directory=tmp_path)

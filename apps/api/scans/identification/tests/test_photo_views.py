@@ -4,7 +4,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 from PIL import Image
 
-from scans.identification.views import VIEW_EDGE_PIXELS, create_views
+from scans.identification.photo_views import VIEW_EDGE_PIXELS, create_views
 
 edge_lengths = st.integers(1, 700)
 
