@@ -12,8 +12,6 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
-  // Playwright reports a test that needed a retry as flaky.
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: { actionTimeout: 20_000, screenshot: 'only-on-failure' },
   webServer: {

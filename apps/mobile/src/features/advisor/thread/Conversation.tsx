@@ -14,6 +14,7 @@ import { Welcome } from '../Welcome';
 import { groupExchanges } from './groupExchanges';
 import { Transcript } from './Transcript';
 import { usePendingQuestion } from './usePendingQuestion';
+import { useUnansweredQuestion } from './useUnansweredQuestion';
 
 /** A reply is several screens long, so a slow phone renders only this many at a time. */
 const EXCHANGE_BATCH_SIZE = 4;
@@ -32,10 +33,10 @@ export function Conversation(props: ConversationProps): ReactElement {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const isSending = useStore(draft.store, (state) => state.isSending);
-  const pendingQuestion = usePendingQuestion(draft);
   const { page, refresh, nextPage } = useMessages(threadId);
   const [shownCount, setShownCount] = useState(EXCHANGE_BATCH_SIZE);
   const exchanges = groupExchanges(page?.results ?? []);
+  const pendingQuestion = useUnansweredQuestion(usePendingQuestion(draft), exchanges);
   const hasHiddenExchanges = exchanges.length > shownCount;
 
   function showEarlierExchanges(): void {

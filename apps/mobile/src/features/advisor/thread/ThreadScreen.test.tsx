@@ -9,6 +9,7 @@ import { createPlanState } from '../../../../dev/server/fixtures/plans';
 const ASK_ROUTE = 'POST /threads/{id}/messages';
 const QUESTION = 'Is neem safe?';
 const DEMO_REPLY = 'Demo reply.';
+const THREAD_LIST = { queryKey: ['advisor', '/threads', 'refresh'] };
 
 const getInput = () => screen.getByLabelText('Your question');
 
@@ -52,6 +53,28 @@ describe('asking', () => {
 
     await app.runAction(releaseResponse);
     expect(screen.queryByText('Checking the plant guide…')).toBeNull();
+  });
+
+  it('ends the waiting state when a refresh stores the reply before its response arrives', async () => {
+    const app = await openNewThread();
+    await askQuestion(app);
+    app.network.holdNextResponse(ASK_ROUTE);
+    await askQuestion(app, 'Is aloe safe?');
+
+    await app.runAction(() => app.session.state.connection.queryClient.refetchQueries(THREAD_LIST));
+
+    expect(screen.getAllByText(DEMO_REPLY)).toHaveLength(2);
+    expect(screen.queryByText('Checking the plant guide…')).toBeNull();
+  });
+
+  it('shows the waiting state for a question that repeats the last one', async () => {
+    const app = await openNewThread();
+    await askQuestion(app);
+    app.network.holdNextResponse(ASK_ROUTE);
+
+    await askQuestion(app);
+
+    expect(screen.getByText('Checking the plant guide…')).toBeVisible();
   });
 
   it('sends a follow-up chip to the same thread and keeps the typed text', async () => {

@@ -30,7 +30,8 @@ export function Transcript(props: TranscriptProps): ReactElement {
 
   useEffect(() => {
     if (!anchor || anchor.key !== newestKey || !isMeasured) return;
-    // An animation could still be running when a quick reply arrives, and pass its start.
+    // An animated scroll runs on another thread. If a quick reply interrupts it, its last frames
+    // are added to the reply's offset, which hides the urgent-care banner.
     scrollRef.current?.scrollTo({ y: anchor.y, animated: false });
   }, [anchor, newestKey, isMeasured]);
 
