@@ -1,83 +1,44 @@
 // `npm test`: runs pytest, Jest and Playwright, and prints their combined count.
-import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync, mkdtempSync, openSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import concurrently, { type CloseEvent } from 'concurrently';
-
-import { API_DIRECTORY, buildServerEnvironment, getPythonPath, ROOT_DIRECTORY } from './server';
-
-interface Counts {
-  passed: number;
-  failed: number;
-}
-
-interface Suite {
-  name: string;
-  /** Writes a JSON report to `$REPORT_PATH`. */
-  command: string;
-  cwd: string;
-  parseReport: (report: string) => Counts;
-}
-
-const SUITES: Suite[] = [
-  {
-    name: 'pytest',
-    command: `"${getPythonPath()}" -m pytest -q --json-report --json-report-summary --json-report-file="$REPORT_PATH"`,
-    cwd: API_DIRECTORY,
-    parseReport: (report) => {
-      const { passed = 0, failed = 0, error = 0 } = JSON.parse(report).summary;
-      return { passed, failed: failed + error };
-    },
-  },
-  {
-    name: 'jest',
-    command: 'npm run test:mobile -- --json --outputFile="$REPORT_PATH"',
-    cwd: ROOT_DIRECTORY,
-    parseReport: (report) => {
-      const { numPassedTests, numFailedTests } = JSON.parse(report);
-      return { passed: numPassedTests, failed: numFailedTests };
-    },
-  },
-  {
-    name: 'playwright',
-    command: 'PLAYWRIGHT_JSON_OUTPUT_FILE="$REPORT_PATH" npm run test:e2e -- --reporter=list,json',
-    cwd: ROOT_DIRECTORY,
-    parseReport: (report) => {
-      const { expected, unexpected } = JSON.parse(report).stats;
-      return { passed: expected, failed: unexpected };
-    },
-  },
-];
+import { buildServerEnvironment } from './server';
+import { type Counts, JEST, PLAYWRIGHT, PYTEST, type Suite } from './suites';
 
 const reportDirectory = mkdtempSync(path.join(tmpdir(), 'mizizi-test-'));
 
-function getReportPath(suite: Suite): string {
-  return path.join(reportDirectory, `${suite.name}.json`);
-}
+/** Runs `suite` with its output on the terminal, or in the file at `logPath`. */
+async function runSuite(suite: Suite, logPath?: string): Promise<Counts> {
+  const reportPath = path.join(reportDirectory, `${suite.name}.report`);
+  const output = logPath ? openSync(logPath, 'w') : 'inherit';
+  const runner = spawn(suite.command, {
+    shell: true,
+    cwd: suite.cwd,
+    env: buildServerEnvironment({ REPORT_PATH: reportPath }),
+    stdio: ['ignore', output, output],
+  });
+  const [exitCode] = await once(runner, 'close');
 
-function readCounts(suite: Suite, closeEvents: CloseEvent[]): Counts {
-  const counts = existsSync(getReportPath(suite))
-    ? suite.parseReport(readFileSync(getReportPath(suite), 'utf8'))
+  const { passed, failed } = existsSync(reportPath)
+    ? suite.parseReport(readFileSync(reportPath, 'utf8'))
     : { passed: 0, failed: 0 };
-  const exitCode = closeEvents.find(({ command }) => command.name === suite.name)?.exitCode;
   // A runner that fails outside any test, such as at an import, counts as one failure.
-  return { ...counts, failed: Math.max(counts.failed, exitCode === 0 ? 0 : 1) };
+  return { passed, failed: Math.max(failed, exitCode === 0 ? 0 : 1) };
 }
 
-const closeEvents = await concurrently(
-  SUITES.map((suite) => ({
-    ...suite,
-    env: buildServerEnvironment({ REPORT_PATH: getReportPath(suite) }),
-  })),
-  // pytest uses one core and often waits for a service, so the other suites run beside it.
-  { maxProcesses: 2, group: true },
-).result.catch((events: CloseEvent[]) => events);
-
-const results = SUITES.map((suite) => readCounts(suite, closeEvents));
+// pytest uses one core and often waits for a service, so it runs beside the other suites.
+const pytestLogPath = path.join(reportDirectory, 'pytest.log');
+const pytestRun = runSuite(PYTEST, pytestLogPath);
+const results = [await runSuite(JEST), await runSuite(PLAYWRIGHT)];
+console.log('\npytest');
+results.push(await pytestRun);
+console.log(readFileSync(pytestLogPath, 'utf8'));
 rmSync(reportDirectory, { recursive: true });
 
 const passedCount = results.reduce((total, counts) => total + counts.passed, 0);
 const failedCount = results.reduce((total, counts) => total + counts.failed, 0);
-console.log(`\n${passedCount} passed, ${failedCount} failed`);
+console.log(`${passedCount} passed, ${failedCount} failed`);
 process.exitCode = failedCount === 0 ? 0 : 1;
