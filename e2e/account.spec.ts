@@ -2,6 +2,7 @@ import { generateEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { addVirtualAuthenticator } from './support/passkeys';
 import type { Phone } from './support/Phone';
+import { getApiUrl } from './support/stack';
 
 async function buyPractitioner(phone: Phone): Promise<void> {
   await phone.openTab('account');
@@ -52,7 +53,7 @@ test('Acceptance check 11: Account deletion', async ({ openPhone }) => {
   await expect(phone.getText('Scan a plant to start your library')).toBeVisible();
 });
 
-test('A new account restores the subscription of a deleted one', async ({ openPhone }) => {
+test('a new account restores the subscription of a deleted one', async ({ openPhone }) => {
   const phone = await openPhone();
   await phone.start();
   await buyPractitioner(phone);
@@ -66,7 +67,25 @@ test('A new account restores the subscription of a deleted one', async ({ openPh
   await expect(phone.getText('300 of 300')).toBeVisible();
 });
 
-test('A passkey signs in until it is removed', async ({ openPhone }) => {
+test('a sign-out without a connection revokes the token on reconnection', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.start();
+  const token = await phone.page.evaluate(() => localStorage.getItem('sessionToken'));
+  const fetchProfileStatus = async (): Promise<number> => {
+    const headers = { Authorization: `Bearer ${token}` };
+    return (await fetch(`${getApiUrl('fake')}/me`, { headers })).status;
+  };
+  await phone.setAirplaneMode(true);
+  await signOut(phone);
+  await expect(phone.getControl('signIn:sendCode')).toBeVisible();
+  expect(await fetchProfileStatus()).toBe(200);
+
+  await phone.setAirplaneMode(false);
+
+  await expect.poll(fetchProfileStatus).toBe(401);
+});
+
+test('a passkey signs in until it is removed', async ({ openPhone }) => {
   const email = generateEmail();
   const phone = await openPhone();
   await addVirtualAuthenticator(phone);

@@ -6,7 +6,7 @@ import { test as base, type Browser, chromium, expect } from '@playwright/test';
 import type { Language } from '../../apps/mobile/src/i18n/languages';
 import { Phone } from './Phone';
 import { createPlainPhoto, writeCameraFeed } from './photos';
-import { API_PORTS, APP_URL, type Classifier } from './stack';
+import { API_PORTS, APP_URL, type Classifier, getApiUrl } from './stack';
 
 export interface PhoneOptions {
   classifier?: Classifier;
@@ -44,7 +44,7 @@ function launchBrowser(
 }
 
 async function waitForApi(classifier: Classifier): Promise<void> {
-  const readinessUrl = `http://127.0.0.1:${API_PORTS[classifier]}/health/ready`;
+  const readinessUrl = `${getApiUrl(classifier)}/health/ready`;
   await expect(async () => expect((await fetch(readinessUrl)).ok).toBe(true)).toPass();
 }
 

@@ -16,6 +16,10 @@ export type Classifier = keyof typeof API_PORTS;
 export const STATE_DIRECTORY = path.join(tmpdir(), `mizizi-e2e-${BASE_PORT}`);
 export const OUTBOX_DIRECTORY = path.join(STATE_DIRECTORY, 'outbox');
 
+export function getApiUrl(classifier: Classifier): string {
+  return `http://127.0.0.1:${API_PORTS[classifier]}`;
+}
+
 function buildDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432/mizizi');
   url.pathname += '_e2e';

@@ -3,16 +3,14 @@ import { createPhotoService } from '@/services/native/photoService';
 
 import { indexedDbFileStorage } from './indexedDbFileStorage';
 
-const TOKEN_KEY = 'sessionToken';
-
 /** Replaces the services whose native modules have no browser implementation. */
 export function createBrowserAdapters(): Partial<AppServices> {
   return {
     fileStorage: indexedDbFileStorage,
-    tokenStorage: {
-      readToken: async () => localStorage.getItem(TOKEN_KEY),
-      writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
-      removeToken: async () => localStorage.removeItem(TOKEN_KEY),
+    secureStorage: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      removeItem: async (key) => localStorage.removeItem(key),
     },
     photos: createPhotoService({
       readBytes: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { SCAN_RESTORE_QUERY_KEY, useQueuedScans } from '@/scans';
-import { useIsForeground, useIsOnline, useServices } from '@/services';
+import { useIsOnlineInForeground, useServices } from '@/services';
 import { PROFILE_QUERY_KEY, useSession, useSessionState } from '@/session';
 
 import { type ServerEvent, subscribeToEvents } from './subscribeToEvents';
@@ -15,8 +15,7 @@ export function useLiveEvents(): void {
   const session = useSession();
   const queryClient = useQueryClient();
   const token = useSessionState((state) => state.connection.token);
-  const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
+  const canConnect = useIsOnlineInForeground();
   const hasQueuedScans = useQueuedScans().length > 0;
   const hasConnected = useRef(false);
 
@@ -57,7 +56,7 @@ export function useLiveEvents(): void {
   });
 
   useEffect(() => {
-    if (!token || !isOnline || !isForeground) return;
+    if (!token || !canConnect) return;
     return subscribeToEvents(services, token, (event) => handleEvent(event));
-  }, [services, token, isOnline, isForeground]);
+  }, [services, token, canConnect]);
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useReducedMotion } from '@/components';
 import { EmergencyScreen } from '@/features/emergency';
-import { useIsSignedIn, useSessionState } from '@/session';
+import { useIsSignedIn, useSessionState, useTokenRevocation } from '@/session';
 import { colors } from '@/theme';
 
 import { navigationRef, RootStack } from './rootStack';
@@ -33,6 +33,7 @@ export function RootNavigator(): ReactElement {
   const hasAccount = useSessionState((state) => state.account !== null);
   const hasAcceptedDisclaimer = useSessionState((state) => state.hasAcceptedDisclaimer);
   const animation = useReducedMotion() ? 'none' : 'default';
+  useTokenRevocation();
 
   return (
     <NavigationContainer ref={navigationRef} theme={THEME}>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsForeground, useIsOnline } from '@/services';
+import { startRetryLoop, useIsOnlineInForeground } from '@/services';
 import { useApi, useProfile } from '@/session';
 
 import { useScanRestore, useServerDeletions } from './libraryHooks';
@@ -9,36 +9,12 @@ import { isSendable } from './queuedScan';
 import { useQueueActions } from './queueHooks';
 import { useScanStores } from './ScansProvider';
 
-const FIRST_RETRY_DELAY_MS = 20_000;
-const MAX_RETRY_DELAY_MS = 10 * 60_000;
-
-/**
- * Calls `send` now and then with exponential backoff, because leaving a captive portal or buying
- * data produces no network event. Returns the function that stops the calls.
- */
-function startRetryLoop(send: () => Promise<void>): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  let isStopped = false;
-  async function attemptSend(nextDelayMs: number): Promise<void> {
-    await send().catch(() => undefined);
-    if (isStopped) return;
-    timer = setTimeout(attemptSend, nextDelayMs, Math.min(2 * nextDelayMs, MAX_RETRY_DELAY_MS));
-  }
-  void attemptSend(FIRST_RETRY_DELAY_MS);
-  return () => {
-    isStopped = true;
-    clearTimeout(timer);
-  };
-}
-
 /** Sends what waits on the phone, on launch, reconnect and foreground. Call it once, at the root. */
 export function useScanSync(): void {
   const { queue, library, prefetcher } = useScanStores();
   const { sendQueue } = useQueueActions();
   const api = useApi();
-  const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
-  const canSend = isOnline && isForeground;
+  const canSend = useIsOnlineInForeground();
   const hasScansLeft = useProfile().planState.scans.remaining > 0;
   const hasPhotos = useStore(queue.store, ({ items }) =>
     items.some((item) => isSendable(item, hasScansLeft)),

@@ -24,3 +24,10 @@ export function useIsOnline(): boolean {
 export function useIsForeground(): boolean {
   return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 }
+
+/** True while work that the user did not start, such as a retry, may use the network. */
+export function useIsOnlineInForeground(): boolean {
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  return isOnline && isForeground;
+}

@@ -3,10 +3,13 @@ import type { AxiosAdapter } from 'axios';
 import type { BillingService } from './billingService';
 import type { PasskeyService } from './passkeyService';
 
-export interface TokenStorage {
-  readToken(): Promise<string | null>;
-  writeToken(token: string): Promise<void>;
-  removeToken(): Promise<void>;
+export type SecureKey = 'sessionToken' | 'pendingRevocations';
+
+/** The iOS keychain or the Android keystore. */
+export interface SecureStorage {
+  getItem(key: SecureKey): Promise<string | null>;
+  setItem(key: SecureKey, value: string): Promise<void>;
+  removeItem(key: SecureKey): Promise<void>;
 }
 
 /** Small strings only: Android limits one value to about 2 MB and all values to 6 MB. */
@@ -63,7 +66,7 @@ export interface AppServices {
   apiUrl: string;
   httpAdapter: 'xhr' | AxiosAdapter;
   openSocket(url: string, listeners: SocketListeners): Socket;
-  tokenStorage: TokenStorage;
+  secureStorage: SecureStorage;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
   photos: PhotoService;

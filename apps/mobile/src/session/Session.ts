@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
-import { createApiClient, type Schemas } from '@/api';
+import type { Schemas } from '@/api';
 import { changeLanguage, type Language } from '@/i18n';
 import type { AppServices } from '@/services';
 import { AccountStorage, guardWrite } from '@/storage';
@@ -9,6 +9,9 @@ import { AccountStorage, guardWrite } from '@/storage';
 import { type Connection, createAnonymousConnection, createConnection } from './createConnection';
 import { type DeviceRecord, readDeviceRecord, writeDeviceRecord } from './deviceRecord';
 import { getDeviceLanguage } from './getDeviceLanguage';
+import { RevocationQueue } from './RevocationQueue';
+
+const TOKEN_KEY = 'sessionToken';
 
 export type SignInMethod = 'code' | 'passkey';
 
@@ -30,23 +33,24 @@ export class Session {
   readonly store: StoreApi<SessionState>;
 
   static async restore(services: AppServices): Promise<Session> {
-    const record = await readDeviceRecord(services.keyValueStorage);
-    const session = new Session(services, record);
+    const [record, revocationQueue, token] = await Promise.all([
+      readDeviceRecord(services.keyValueStorage),
+      RevocationQueue.restore(services),
+      // The Android keystore throws after a backup is restored to another phone.
+      services.secureStorage.getItem(TOKEN_KEY).catch(() => null),
+    ]);
+    const session = new Session(services, revocationQueue, record);
     await changeLanguage(session.state.language);
     // The iOS keychain survives an uninstall, so a token counts only with a signed-in record.
-    if (!record?.sessionId) {
-      await session.removeToken();
-      return session;
-    }
-    // The Android keystore throws after a backup is restored to another phone.
-    const token = await services.tokenStorage.readToken().catch(() => null);
-    if (token) session.replaceConnection(token, {});
+    if (!record?.sessionId) await session.discardToken(token);
+    else if (token) session.replaceConnection(token, {});
     else await session.expire();
     return session;
   }
 
   private constructor(
     private readonly services: AppServices,
+    readonly revocationQueue: RevocationQueue,
     record: DeviceRecord | null,
   ) {
     this.store = createStore<SessionState>(() => ({
@@ -93,17 +97,18 @@ export class Session {
       await previous.account?.storage.eraseAll();
     }
     const sessionId = randomUUID();
-    await guardWrite('the session token', () => this.services.tokenStorage.writeToken(token));
+    await guardWrite('the session token', () =>
+      this.services.secureStorage.setItem(TOKEN_KEY, token),
+    );
     await writeDeviceRecord(this.services.keyValueStorage, { ...previous, profile, sessionId });
     const account = isSameAccount ? previous.account : this.openAccount(profile.id);
     this.replaceConnection(token, { profile, sessionId, account, signInMethod, hasExpired: false });
   }
 
-  /** Works offline: the token leaves the phone even when the server cannot revoke it. */
-  async signOut({ keepResultsOpen }: { keepResultsOpen: boolean }): Promise<void> {
-    const { token } = this.state.connection;
-    if (token) createApiClient(this.services, { token }).post('/auth/signout').catch(ignoreError);
-    await this.endSession(keepResultsOpen ? {} : { profile: null, account: null });
+  /** Works offline: the token waits in `revocationQueue` for a connection. */
+  signOut({ keepResultsOpen }: { keepResultsOpen: boolean }): Promise<void> {
+    const changes = keepResultsOpen ? {} : { profile: null, account: null };
+    return this.endSession(changes, this.state.connection.token);
   }
 
   /** Deletes this phone's copy of an account that the server has deleted, and opens Onboarding. */
@@ -119,9 +124,14 @@ export class Session {
     return this.endSession({ hasExpired: true });
   }
 
-  private async endSession(changes: Partial<SessionState>): Promise<void> {
+  private async endSession(
+    changes: Partial<SessionState>,
+    tokenToRevoke: string | null = null,
+  ): Promise<void> {
     this.replaceConnection(null, { sessionId: null, signInMethod: null, ...changes });
-    await Promise.all([this.saveRecord(), this.removeToken()]);
+    // If the app is killed after this write, `restore` discards the token.
+    await this.saveRecord();
+    await this.discardToken(tokenToRevoke);
   }
 
   private replaceConnection(token: string | null, changes: Partial<SessionState>): void {
@@ -160,8 +170,9 @@ export class Session {
     return writeDeviceRecord(this.services.keyValueStorage, this.state).catch(ignoreError);
   }
 
-  private removeToken(): Promise<void> {
-    return this.services.tokenStorage.removeToken().catch(ignoreError);
+  private async discardToken(tokenToRevoke: string | null): Promise<void> {
+    if (tokenToRevoke) await this.revocationQueue.addToken(tokenToRevoke);
+    await this.services.secureStorage.removeItem(TOKEN_KEY).catch(ignoreError);
   }
 }
 

@@ -9,3 +9,4 @@ export {
 } from './hooks';
 export { type Account, Session } from './Session';
 export { PROFILE_QUERY_KEY, useProfileRefresh } from './useProfileRefresh';
+export { useTokenRevocation } from './useTokenRevocation';

@@ -1,4 +1,4 @@
-import type { FileStorage, KeyValueStorage, TokenStorage } from '@/services';
+import type { FileStorage, KeyValueStorage, SecureKey, SecureStorage } from '@/services';
 
 /** The limits of AsyncStorage on Android, with a margin on the size of one value. */
 const MAX_VALUE_LENGTH = 1_000_000;
@@ -8,14 +8,17 @@ const MAX_DATABASE_LENGTH = 6_000_000;
 export class MemoryDisk {
   readonly files = new Map<string, string | Uint8Array>();
   readonly values = new Map<string, string>();
-  token: string | null = null;
+  readonly secrets = new Map<SecureKey, string>();
   documentUri = 'file:///container-1/documents';
   isFull = false;
 
-  readonly tokenStorage: TokenStorage = {
-    readToken: async () => this.token,
-    writeToken: async (token) => void (this.token = token),
-    removeToken: async () => void (this.token = null),
+  readonly secureStorage: SecureStorage = {
+    getItem: async (key) => this.secrets.get(key) ?? null,
+    setItem: async (key, value) => {
+      if (this.isFull) throw new Error('ENOSPC: no space left on device');
+      this.secrets.set(key, value);
+    },
+    removeItem: async (key) => void this.secrets.delete(key),
   };
 
   readonly keyValueStorage: KeyValueStorage = {
@@ -48,6 +51,10 @@ export class MemoryDisk {
     removeDirectory: async (directory) =>
       this.findPaths(`${directory}/`).forEach((path) => this.files.delete(path)),
   };
+
+  get token(): string | null {
+    return this.secrets.get('sessionToken') ?? null;
+  }
 
   findPaths(substring: string): string[] {
     return [...this.files.keys()].filter((path) => path.includes(substring));

@@ -25,7 +25,7 @@ export class TestDevice {
     apiUrl: 'https://api.mizizi.test',
     httpAdapter: this.server.adapter,
     openSocket: this.sockets.openSocket,
-    tokenStorage: this.disk.tokenStorage,
+    secureStorage: this.disk.secureStorage,
     keyValueStorage: this.disk.keyValueStorage,
     fileStorage: this.disk.fileStorage,
     photos: {

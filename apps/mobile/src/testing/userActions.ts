@@ -18,6 +18,12 @@ export function takePhoto(app: TestApp): Promise<void> {
   return pressButton(app, 'Take photo');
 }
 
+export async function completeOnboarding(app: TestApp): Promise<void> {
+  await pressButton(app, 'Continue');
+  await fireEvent.press(screen.getByRole('checkbox'));
+  await pressButton(app, 'Continue');
+}
+
 export async function signInByCode(app: TestApp, email: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('E-mail address'), email);
   await pressButton(app, 'Send me a code');

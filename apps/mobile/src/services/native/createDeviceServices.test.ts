@@ -59,7 +59,7 @@ test('an upload reaches the native layer as a multipart JPEG with a 30 s timeout
 });
 
 test('the token is kept in the secure store, for this device only', async () => {
-  await createDeviceServices(API_URL).tokenStorage.writeToken('token');
+  await createDeviceServices(API_URL).secureStorage.setItem('sessionToken', 'token');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('sessionToken', 'token', {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

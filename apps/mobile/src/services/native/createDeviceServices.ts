@@ -7,7 +7,7 @@ import { documentFileStorage } from './documentFileStorage';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { openWebSocket } from './openWebSocket';
 import { createPhotoService } from './photoService';
-import { secureTokenStorage } from './secureTokenStorage';
+import { secureStorage } from './secureStorage';
 
 /** Builds the services whose native modules are part of both a release build and Expo Go. */
 export function createDeviceServices(apiUrl: string): Omit<AppServices, 'billing' | 'passkeys'> {
@@ -15,7 +15,7 @@ export function createDeviceServices(apiUrl: string): Omit<AppServices, 'billing
     apiUrl,
     httpAdapter: 'xhr',
     openSocket: openWebSocket,
-    tokenStorage: secureTokenStorage,
+    secureStorage,
     keyValueStorage: AsyncStorage,
     fileStorage: documentFileStorage,
     photos: createPhotoService(cacheFiles),
