@@ -16,7 +16,7 @@ HAS_CREDENTIAL_DATA = 0x40
 
 
 class SoftwareAuthenticator:
-    """Holds one ES256 credential. Tests change the attributes to make it misbehave."""
+    """Holds one ES256 credential. Tests change the attributes to send invalid data."""
 
     def __init__(self) -> None:
         self.private_key = ec.generate_private_key(ec.SECP256R1())

@@ -81,14 +81,14 @@ def send_request(method: str, url: str, **options: Any) -> requests.Response:
         return requests.request(method, url, timeout=TIMEOUT_SECONDS, **options)
     except requests.RequestException as error:
         # The error's message holds the URL, and with it the purchase token.
-        raise report_failure(type(error).__name__) from None
+        raise log_and_create_error(type(error).__name__) from None
 
 
 def ensure_success(response: requests.Response) -> None:
     if not response.ok:
-        raise report_failure(f"status {response.status_code}")
+        raise log_and_create_error(f"status {response.status_code}")
 
 
-def report_failure(cause: str) -> ApiError:
+def log_and_create_error(cause: str) -> ApiError:
     logger.error("A Google Play request failed with %s.", cause)
     return ApiError(ErrorCode.SERVICE_UNAVAILABLE, f"Google Play failed with {cause}.")

@@ -146,7 +146,9 @@ def test_test_notification_is_acknowledged(db, send_notification):
 
 
 @pytest.mark.parametrize(("days", "expected_count"), [(1, 1), (31, 0)])
-def test_records_are_kept_while_they_matter(refund, time_machine, days, expected_count):
+def test_store_records_are_purged_after_their_retention_period(
+    refund, time_machine, days, expected_count
+):
     time_machine.move_to(get_timestamp(days) / 1000)
     purge_store_records()
     assert AppleNotification.objects.count() == RevokedTransaction.objects.count() == expected_count

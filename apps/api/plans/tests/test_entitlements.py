@@ -89,7 +89,9 @@ def test_expiry_returns_to_what_was_left_of_the_trial(
     assert get_plan_state()["scans"] == {"used": 5, "limit": 5, "remaining": 0}
 
 
-def test_renewing_plan_outlasts_a_late_notification(send_transaction, get_plan_state, time_machine):
+def test_renewing_plan_stays_active_during_the_renewal_leeway(
+    send_transaction, get_plan_state, time_machine
+):
     send_transaction(build_transaction())
     time_machine.move_to(timezone.now() + timedelta(days=30, minutes=20))
     assert get_plan_state()["plan"] == "practitioner"

@@ -43,7 +43,7 @@ def test_measure_counts_its_photos(measure, expected_count, expected_sample_size
 
 
 def test_precision_weights_other_plants_to_their_assumed_share():
-    # The 2 other plants stand for 1.4 times the 4 catalog photos, so each has the weight 2.8.
+    # The 2 other plants have 1.4 times the weight of the 4 catalog photos: 2.8 each.
     assert measure_outcomes(OUTCOMES)["precision"]["rate"] == pytest.approx(1 / 5.8, abs=1e-4)
 
 
