@@ -1,7 +1,5 @@
 """The worker's side of a scan: identify the photo, then store and count the result together."""
 
-import hashlib
-import json
 from typing import cast
 from uuid import UUID
 
@@ -14,8 +12,9 @@ from media.store import attach_images, read_image_file
 from plans.models import Reservation
 from plans.quotas import settle_reservation
 from scans.classifier import identify_stored_jpeg
-from scans.models import COUNTED_STATUSES, PlantResult, PlantSnapshot, Scan
-from scans.rendering import JsonObject, render_identification
+from scans.models import COUNTED_STATUSES, PlantResult, Scan
+from scans.rendering import render_identification
+from scans.snapshots import store_snapshot
 
 
 def process_scan(scan_id: UUID, reservation: Reservation) -> None:
@@ -42,9 +41,3 @@ def process_scan(scan_id: UUID, reservation: Reservation) -> None:
         scan.save()
         if rendered.plant is not None:
             PlantResult.objects.create(scan=scan, snapshot=store_snapshot(rendered.plant))
-
-
-def store_snapshot(plant: JsonObject) -> PlantSnapshot:
-    sha256 = hashlib.sha256(json.dumps(plant, sort_keys=True).encode()).hexdigest()
-    snapshot, _ = PlantSnapshot.objects.get_or_create(sha256=sha256, defaults={"content": plant})
-    return snapshot

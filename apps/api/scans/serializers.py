@@ -15,6 +15,7 @@ from core.serializers import (
 from media.serializers import ReferencePhotoSerializer
 from scans.identification.types import IdentificationStatus, PhotoTip
 from scans.models import Scan, ScanStatus
+from scans.snapshots import load_snapshot
 
 
 class CandidateSerializer(CamelCaseSerializer):
@@ -49,7 +50,7 @@ class PlantResultField(serializers.Field[Scan, Any, Any, Any]):
         return scan if scan.status == ScanStatus.IDENTIFIED else None
 
     def to_representation(self, scan: Scan) -> dict[str, Any]:
-        plant = scan.result.snapshot.content
+        plant = load_snapshot(scan.result.snapshot_id)
         return {
             **plant,
             "id": scan.result.id,

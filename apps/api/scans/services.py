@@ -24,12 +24,12 @@ FREE_SCAN_RATE_LIMIT = RateLimit("free-scans-per-profile", 100, timedelta(hours=
 def submit_scan(*, profile: Profile, idempotency_key: UUID, upload: bytes) -> Scan:
     """Return the finished scan of `upload`. A repeated `idempotency_key` returns the same scan."""
     SCAN_RATE_LIMIT.consume(profile.id)
-    FREE_SCAN_RATE_LIMIT.ensure_available(profile.id)
     image_files = convert_upload(upload)
     upload_sha256 = hashlib.sha256(upload).hexdigest()
     scans_with_key = profile.scans.filter(idempotency_key=idempotency_key)
 
     def start_identification(reservation: Reservation) -> None:
+        FREE_SCAN_RATE_LIMIT.ensure_available(profile.id)
         scan, _ = profile.scans.update_or_create(
             idempotency_key=idempotency_key,
             defaults={
@@ -63,7 +63,7 @@ def submit_scan(*, profile: Profile, idempotency_key: UUID, upload: bytes) -> Sc
 
 
 def get_finished_scans(profile: Profile) -> QuerySet[Scan]:
-    return profile.scans.filter(status__in=FINISHED_STATUSES).select_related("result__snapshot")
+    return profile.scans.filter(status__in=FINISHED_STATUSES).select_related("result")
 
 
 def get_library_scans(profile: Profile) -> QuerySet[Scan]:

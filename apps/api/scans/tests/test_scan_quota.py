@@ -139,6 +139,15 @@ def test_failed_key_runs_again(api_client, monkeypatch):
     assert post_scan(api_client, key=key).json()["planState"]["scans"]["used"] == 1
 
 
+def test_retry_returns_its_scan_past_the_limit_on_free_scans(api_client, profile):
+    key = uuid4()
+    post_scan(api_client, key=key)
+    for _ in range(FREE_SCAN_RATE_LIMIT.request_count):
+        FREE_SCAN_RATE_LIMIT.record_request(profile.id)
+
+    assert post_scan(api_client, key=key).status_code == 200
+
+
 def test_scans_that_cost_nothing_are_rate_limited(api_client, profile):
     for _ in range(FREE_SCAN_RATE_LIMIT.request_count - 1):
         FREE_SCAN_RATE_LIMIT.record_request(profile.id)
