@@ -2,9 +2,12 @@
 
 import re
 from dataclasses import asdict, dataclass
+from itertools import chain
 from typing import cast
 from uuid import UUID
 
+from django.contrib.postgres.aggregates import JSONBAgg
+from django.shortcuts import get_object_or_404
 from django.utils.text import Truncator
 
 from advisor.engine.types import AdvisorRequest
@@ -24,22 +27,24 @@ class Exchange:
     reply: Message
 
 
-def build_request(thread: Thread, profile: Profile, text: str) -> AdvisorRequest:
+def build_request(thread: Thread, text: str) -> AdvisorRequest:
     """Collect all that a model may use: the thread, the language and the last identified plant."""
     messages = thread.messages.order_by("created_at")
     questions = messages.filter(role=MessageRole.USER).values_list("text", flat=True)
-    replies = list(
-        messages.filter(role=MessageRole.ASSISTANT).values_list("scientific_names", "follow_ups")
+    # Two arrays decode much faster than two JSON values for each row.
+    replies = messages.filter(role=MessageRole.ASSISTANT).aggregate(
+        plants=JSONBAgg("scientific_names", order_by="created_at", default=[]),
+        follow_ups=JSONBAgg("follow_ups", distinct=True, default=[]),
     )
     return AdvisorRequest(
-        language=cast(Language, profile.language),
+        language=cast(Language, thread.profile.language),
         message=text,
         # The slice leaves out an exchange that was stored after `replies` was read.
-        previous_messages=list(questions[: len(replies)]),
-        previous_reply_plants=[scientific_names for scientific_names, _ in replies],
+        previous_messages=list(questions[: len(replies["plants"])]),
+        previous_reply_plants=replies["plants"],
         thread_plant=thread.plant_name or None,
-        last_scanned_plant=find_last_identified_plant(profile),
-        offered_follow_ups=[follow_up for _, follow_ups in replies for follow_up in follow_ups],
+        last_scanned_plant=find_last_identified_plant(thread.profile),
+        offered_follow_ups=list(set(chain.from_iterable(replies["follow_ups"]))),
     )
 
 
@@ -52,9 +57,11 @@ def find_exchange(profile: Profile, idempotency_key: UUID) -> Exchange | None:
 
 
 def store_exchange(
-    thread: Thread, idempotency_key: UUID, request: AdvisorRequest, illustrated: IllustratedReply
+    thread_id: UUID, idempotency_key: UUID, request: AdvisorRequest, illustrated: IllustratedReply
 ) -> Exchange:
     """Store both messages. The caller holds the usage lock, so exchanges do not interleave."""
+    # The thread may have been renamed or deleted while the reply was generated.
+    thread = get_object_or_404(Thread.objects.select_for_update(), id=thread_id)
     shared_fields = {
         "profile_id": thread.profile_id,
         "idempotency_key": idempotency_key,

@@ -18,7 +18,7 @@ from advisor.serializers import (
     ThreadSerializer,
     ThreadUpdateSerializer,
 )
-from advisor.threads import create_thread, get_listed_threads
+from advisor.threads import create_thread, delete_threads, get_listed_threads
 from core.idempotency import IDEMPOTENCY_KEY_PARAMETER, get_idempotency_key
 from core.pagination import NewestFirstPagination
 from core.serializers import parse_input
@@ -71,7 +71,8 @@ class ThreadView(APIView):
 
     @extend_schema(operation_id="deleteThread", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:
-        get_own_thread(request, id).delete()
+        thread = get_own_thread(request, id)
+        delete_threads(Thread.objects.filter(id=thread.id))
         return Response(status=204)
 
 

@@ -1,13 +1,18 @@
 import logging
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+from django.db import connection, transaction
 from redis import ConnectionError as RedisConnectionError
 from redis.connection import ConnectionPool
 
-from advisor.models import Message
+from advisor import replies
+from advisor.models import Message, Thread
 from advisor.tasks import generate_reply
+from dev.stack.processes import wait_until
 from dev.testing import create_client, post_scan, run_concurrently
 from plans.models import Usage
 
@@ -33,6 +38,12 @@ def send_question(api_client, messages_url):
 
 def get_used_query_count(client):
     return client.get("/me").json()["planState"]["queries"]["used"]
+
+
+def is_lock_awaited():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+        return cursor.rowcount > 0
 
 
 def test_answer_counts_one_query(send_question):
@@ -146,6 +157,52 @@ def test_reply_after_the_deadline_is_neither_stored_nor_counted(
     generate_reply(*tasks[0])
 
     assert (Message.objects.count(), get_used_query_count(api_client)) == (0, 0)
+
+
+@pytest.fixture
+def run_during_reply(monkeypatch):
+    """Returns a function that makes `action` run between generating a reply and storing it."""
+
+    def register_action(action):
+        add_reference_photos = replies._add_reference_photos
+
+        def run_action(reply):
+            action()
+            return add_reference_photos(reply)
+
+        monkeypatch.setattr(replies, "_add_reference_photos", run_action)
+
+    return register_action
+
+
+def test_rename_during_a_reply_is_kept(send_question, run_during_reply):
+    run_during_reply(lambda: Thread.objects.update(title="Renamed"))
+
+    assert send_question().json()["thread"]["title"] == "Renamed"
+
+
+@pytest.mark.parametrize(("text", "expected_status"), [(QUESTION, 503), (EMERGENCY, 404)])
+def test_reply_to_a_deleted_thread_is_neither_stored_nor_counted(
+    send_question, api_client, run_during_reply, text, expected_status
+):
+    run_during_reply(Thread.objects.all().delete)
+
+    assert send_question(text).status_code == expected_status
+    assert (Message.objects.count(), get_used_query_count(api_client)) == (0, 0)
+
+
+def test_deletion_waits_for_an_exchange_that_is_being_stored(profile, messages_url):
+    def delete_thread():
+        with closing(connection):
+            return create_client(profile).delete(messages_url.removesuffix("/messages"))
+
+    with ThreadPoolExecutor() as executor, transaction.atomic():
+        thread = Thread.objects.select_for_update().get()
+        thread.messages.create(profile=profile, idempotency_key=uuid4(), role="user", text="Hello")
+        response = executor.submit(delete_thread)
+        wait_until(is_lock_awaited, "the deletion waits for the thread's lock")
+
+    assert response.result().status_code == 204
 
 
 def test_message_text_stays_out_of_the_log(send_question, caplog):
