@@ -46,14 +46,13 @@ def decode_image(file: IO[bytes], *, max_pixel_count: int | None = None) -> Imag
             detail = f"The image is {image.width} x {image.height}; the limit is {max_pixel_count}."
             raise ApiError(ErrorCode.IMAGE_TOO_LARGE, detail)
         image.draft(None, (MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        pixels = convert_to_rgb(image)
+        pixels = reduce_image(convert_to_rgb(image), MAX_EDGE_PIXELS, reducing_gap=2)
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.IMAGE_TOO_LARGE, str(error)) from error
     except (OSError, SyntaxError, ValueError) as error:
         detail = "The file is not a complete JPEG, PNG or WebP image."
         raise ApiError(ErrorCode.INVALID_IMAGE, detail) from error
 
-    pixels.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
     # Pillow writes `info` back on save; it holds the JPEG comment among other metadata.
     pixels.info.clear()
     transposition = TRANSPOSITIONS_BY_ORIENTATION.get(read_orientation(image))
@@ -61,10 +60,20 @@ def decode_image(file: IO[bytes], *, max_pixel_count: int | None = None) -> Imag
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Return `image` on white. It makes few copies, since each can take 100 MB."""
     if not image.has_transparency_data:
-        return image.convert("RGB")
-    background = Image.new("RGBA", image.size, "white")
-    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+        return image if image.mode == "RGB" else image.convert("RGB")
+    overlay = image if image.mode == "RGBA" else image.convert("RGBA")
+    background = Image.new("RGB", image.size, "white")
+    background.paste(overlay, mask=overlay)
+    return background
+
+
+def reduce_image(image: Image.Image, max_edge_pixels: int, *, reducing_gap: int) -> Image.Image:
+    """Return a copy within `max_edge_pixels`. Unlike `Image.thumbnail`, no edge rounds to 0."""
+    scale = min(max_edge_pixels / max(image.size), 1)
+    width, height = (max(round(edge * scale), 1) for edge in image.size)
+    return image.resize((width, height), reducing_gap=reducing_gap)
 
 
 def read_orientation(image: Image.Image) -> int:
@@ -82,10 +91,5 @@ def encode_jpeg(image: Image.Image) -> bytes:
 
 
 def encode_image_files(image: Image.Image) -> ImageFiles:
-    return {"full": encode_jpeg(image), "thumbnail": encode_jpeg(create_thumbnail(image))}
-
-
-def create_thumbnail(image: Image.Image) -> Image.Image:
-    thumbnail = image.copy()
-    thumbnail.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS), reducing_gap=1.0)
-    return thumbnail
+    thumbnail = reduce_image(image, THUMBNAIL_EDGE_PIXELS, reducing_gap=1)
+    return {"full": encode_jpeg(image), "thumbnail": encode_jpeg(thumbnail)}

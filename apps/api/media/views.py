@@ -55,4 +55,8 @@ class ImageView(APIView):
         stored_image = get_object_or_404(StoredImage, key=key)
         if not stored_image.is_readable_by(get_profile(request)):
             raise Http404
-        return HttpResponse(read_image_file(stored_image, size), "image/jpeg")
+        try:
+            return HttpResponse(read_image_file(stored_image, size), "image/jpeg")
+        except FileNotFoundError as error:
+            # A restored backup can have the row of a photo that was deleted during the backup.
+            raise Http404 from error

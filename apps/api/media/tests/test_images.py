@@ -7,7 +7,7 @@ from PIL import ExifTags, Image, ImageChops, ImageStat
 
 from core.errors import ApiError, ErrorCode
 from dev.testing import encode_image
-from media.images import MAX_UPLOAD_BYTES, decode_upload, encode_jpeg
+from media.images import MAX_UPLOAD_BYTES, decode_upload, encode_image_files, encode_jpeg
 
 # The transposition that a camera applies to the upright scene for each EXIF orientation.
 SENSOR_TRANSPOSITIONS = {
@@ -82,6 +82,13 @@ def test_transparency_becomes_white():
 
 def test_large_photo_is_reduced_to_1280_pixels():
     assert decode_upload(encode_image(Image.new("RGB", (3000, 4000)))).size == (960, 1280)
+
+
+@pytest.mark.parametrize("size", [(1, 1), (1280, 2), (2, 20_000)])
+def test_thin_image_has_a_thumbnail(size):
+    files = encode_image_files(decode_upload(encode_image(Image.new("RGB", size))))
+
+    assert min(Image.open(BytesIO(files["thumbnail"])).size) == 1
 
 
 def test_encoded_copy_has_no_metadata():

@@ -1,3 +1,4 @@
+import shutil
 from datetime import timedelta
 from io import BytesIO
 
@@ -23,6 +24,12 @@ def test_owner_reads_each_size(api_client, image_url, size, expected):
     response = api_client.get(image_url, {"size": size}, headers={"Accept": "image/jpeg"})
 
     assert Image.open(BytesIO(response.content)).size == expected
+
+
+def test_image_without_its_file_is_not_found(api_client, image_url, settings):
+    shutil.rmtree(settings.MEDIA_ROOT)
+
+    assert api_client.get(image_url).status_code == 404
 
 
 def test_image_needs_a_session(client, image_url):
