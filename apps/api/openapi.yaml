@@ -1457,6 +1457,8 @@ components:
           type: string
         preparation:
           type: string
+          readOnly: true
+          description: Empty for a poisonous plant, except to the author and moderators.
         uses:
           type: string
         cautions:
@@ -1593,6 +1595,8 @@ components:
           type: string
         preparation:
           type: string
+          readOnly: true
+          description: Empty for a poisonous plant, except to the author and moderators.
         uses:
           type: string
         cautions:
@@ -2567,6 +2571,8 @@ components:
           type: string
         preparation:
           type: string
+          readOnly: true
+          description: Empty for a poisonous plant, except to the author and moderators.
         uses:
           type: string
         cautions:

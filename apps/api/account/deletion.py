@@ -6,6 +6,7 @@ from django.contrib.admin.models import LogEntry
 from django.db import transaction
 from django.utils import timezone
 
+from community.reports import delete_reports
 from community.submissions import anonymise_entries
 from media.store import delete_images
 from users.models import Profile, SignInCode
@@ -34,6 +35,7 @@ def erase_account(profile: Profile) -> None:
     with transaction.atomic():
         # Covers an entry whose request was still running when the account closed.
         anonymise_entries(profile)
+        delete_reports(profile)
         # The admin's history names the accounts that operators have changed.
         object_ids = [
             profile.id,

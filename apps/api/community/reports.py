@@ -4,9 +4,11 @@ from datetime import timedelta
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import F
+from django.db.models.functions import Greatest
 from django.shortcuts import get_object_or_404
 
-from community.models import CommunityEntry, EntryStatus
+from community.models import CommunityEntry, EntryStatus, Report
 from community.status import save_with_status
 from core.errors import ApiError, ErrorCode
 from core.rate_limits import RateLimit
@@ -41,3 +43,10 @@ def hide_author(*, reader: Profile, entry_id: UUID) -> None:
     if entry.author_id in (None, reader.id):
         raise ApiError(ErrorCode.FORBIDDEN, "The author is the reader or a former member.")
     reader.hidden_authors.get_or_create(author_id=entry.author_id)
+
+
+@transaction.atomic
+def delete_reports(reporter: Profile) -> None:
+    reported_entries = CommunityEntry.objects.filter(reports__reporter=reporter)
+    reported_entries.update(report_count=Greatest(F("report_count") - 1, 0))
+    Report.objects.filter(reporter=reporter).delete()

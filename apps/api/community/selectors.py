@@ -2,6 +2,7 @@
 
 from django.db.models import F, Q, QuerySet
 
+from community.catalog_match import find_entry_monograph
 from community.models import CommunityEntry, EntryStatus
 from community.search import filter_by_search
 from users.models import Profile
@@ -25,6 +26,12 @@ def get_readable_entries(reader: Profile) -> QuerySet[CommunityEntry]:
     if reader.is_moderator:
         return get_entries()
     return get_entries().filter(Q(status=EntryStatus.APPROVED) | Q(author=reader))
+
+
+def can_read_preparation(reader: Profile, entry: CommunityEntry) -> bool:
+    monograph = find_entry_monograph(entry.plant_name)
+    is_poisonous = monograph is not None and monograph.toxicity == "poisonous"
+    return not is_poisonous or reader.is_moderator or reader.id == entry.author_id
 
 
 def get_moderation_queue() -> QuerySet[CommunityEntry]:

@@ -14,6 +14,7 @@ from community.models import (
     EntryType,
     ReportReason,
 )
+from community.selectors import can_read_preparation
 from core.languages import LANGUAGES, Language
 from core.serializers import CamelCaseSerializer, NullableCharField
 from users.authentication import get_profile
@@ -64,7 +65,9 @@ class EntrySerializer(CamelCaseSerializer):
     plant_name = serializers.CharField()
     catalog_match = CatalogMatchSerializer(allow_null=True)
     title = serializers.CharField()
-    preparation = serializers.CharField(allow_blank=True)
+    preparation = serializers.SerializerMethodField(
+        help_text="Empty for a poisonous plant, except to the author and moderators."
+    )
     uses = serializers.CharField(allow_blank=True)
     cautions = serializers.CharField()
     language = serializers.ChoiceField(LANGUAGES)
@@ -74,6 +77,10 @@ class EntrySerializer(CamelCaseSerializer):
     report_count = serializers.IntegerField()
     revision = serializers.IntegerField()
     created_at = serializers.DateTimeField()
+
+    def get_preparation(self, entry: CommunityEntry) -> str:
+        reader = get_profile(self.context["request"])
+        return entry.preparation if can_read_preparation(reader, entry) else ""
 
 
 class CatalogWarningsSerializer(CamelCaseSerializer):

@@ -111,6 +111,17 @@ def test_repeated_reports_of_one_member_count_once(api_client, publish_entry):
     assert (detail["reportCount"], detail["isReported"]) == (1, True)
 
 
+@pytest.mark.django_db(transaction=True)
+def test_report_of_a_deleted_account_no_longer_counts(api_client, paid_client, publish_entry):
+    entry = publish_entry()
+    post_report(entry)
+    post_report(entry, api_client)
+
+    api_client.delete("/me")
+
+    assert paid_client.get(f"/community/{entry['id']}").json()["reportCount"] == 1
+
+
 def test_decision_clears_the_reports(moderator_client, publish_entry):
     entry = publish_entry()
     for _ in range(3):

@@ -53,7 +53,7 @@ class EntryListView(ListAPIView[CommunityEntry]):
             idempotency_key=get_idempotency_key(request),
             content=parse_input(EntryContentSerializer, request.data),
         )
-        return Response(EntrySerializer(entry).data, status=201)
+        return Response(EntrySerializer(entry, context={"request": request}).data, status=201)
 
 
 @extend_schema_view(get=extend_schema(operation_id="listOwnEntries"))
@@ -80,7 +80,7 @@ class EntryView(APIView):
         """Replaces a pending or rejected entry, which becomes pending."""
         content = parse_input(EntryContentSerializer, request.data)
         entry = edit_entry(author=get_profile(request), entry_id=id, content=content)
-        return Response(EntrySerializer(entry).data)
+        return Response(EntrySerializer(entry, context={"request": request}).data)
 
     @extend_schema(operation_id="deleteEntry", responses={204: None})
     def delete(self, request: Request, id: UUID) -> Response:

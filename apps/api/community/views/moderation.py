@@ -54,7 +54,7 @@ class DecisionView(APIView):
         fields = parse_input(self.serializer_class, request.data)
         moderator = get_profile(request)
         entry = decide_entry(moderator=moderator, entry_id=id, status=self.status, **fields)
-        return Response(EntrySerializer(entry).data)
+        return Response(EntrySerializer(entry, context={"request": request}).data)
 
 
 @extend_schema_view(post=extend_schema(operation_id="approveEntry"))
