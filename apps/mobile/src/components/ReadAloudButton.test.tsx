@@ -1,29 +1,25 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
 import '@/i18n';
+import { installVoice, listUtterances } from '@/testing/speech';
 
 import { ReadAloudButton } from './ReadAloudButton';
 
-jest.mock('expo-speech', () => ({
-  getAvailableVoicesAsync: jest.fn(async () => [{ language: 'en-NG' }]),
-  speak: jest.fn(),
-  stop: jest.fn(),
-}));
-
 async function renderButtons() {
+  installVoice();
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   await render(
     <QueryClientProvider client={queryClient}>
       <ReadAloudButton language="en" text={'**Take care.**\n\n- Use 1-2 g. [2][3]'} />
       <ReadAloudButton language="sw" text="Tahadhari." />
     </QueryClientProvider>,
+    { wrapper: NavigationContainer },
   );
   return screen.findAllByRole('button', { name: 'Read aloud' });
 }
-
-beforeEach(() => jest.clearAllMocks());
 
 test('only a language with a voice has a button', async () => {
   expect(await renderButtons()).toHaveLength(1);
@@ -34,10 +30,7 @@ test('the text is spoken without markup or source numbers', async () => {
 
   await userEvent.press(button!);
 
-  expect(jest.mocked(Speech.speak).mock.calls.map(([text]) => text)).toEqual([
-    'Take care.',
-    'Use 1-2 g.',
-  ]);
+  expect(listUtterances()).toEqual(['Take care.', 'Use 1-2 g.']);
 });
 
 test('leaving the screen stops the speech', async () => {
@@ -48,4 +41,14 @@ test('leaving the screen stops the speech', async () => {
   await screen.unmount();
 
   expect(Speech.stop).toHaveBeenCalledTimes(1);
+});
+
+test('the late end of a stopped speech leaves Stop available for the next one', async () => {
+  const [button] = await renderButtons();
+  for (let pressCount = 0; pressCount < 3; pressCount++) await userEvent.press(button!);
+  const [, firstOptions] = jest.mocked(Speech.speak).mock.calls[0]!;
+
+  await act(() => (firstOptions?.onStopped as () => void)());
+
+  expect(screen.getByRole('button', { name: /^Stop/ })).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import * as Speech from 'expo-speech';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import type { Language } from '@/i18n';
 
@@ -30,29 +31,32 @@ export function useSpeech(language: Language): SpeechControls {
   });
   const voice = voices?.find((candidate) => candidate.language.split(/[-_]/)[0] === language);
 
-  // The engine is shared: unmounting must not stop speech that another button started.
-  const ownsEngine = useRef(false);
-  useEffect(
-    () => () => {
-      if (ownsEngine.current) void Speech.stop();
-    },
-    [],
-  );
+  // The engine is shared, so a button stops only the speech that it started.
+  const activeSpeech = useRef<symbol | null>(null);
 
-  const handleSpeechEnd = (): void => {
-    ownsEngine.current = false;
+  const stopSpeech = useCallback((): void => {
+    if (!activeSpeech.current) return;
+    activeSpeech.current = null;
     setIsSpeaking(false);
-  };
-
-  const stopSpeech = (): void => {
-    handleSpeechEnd();
     void Speech.stop();
-  };
+  }, []);
+
+  // A screen stays mounted under the next one, such as Emergency, which has no Stop button.
+  useFocusEffect(useCallback(() => stopSpeech, [stopSpeech]));
 
   const startSpeech = async (markdown: string): Promise<void> => {
-    await Speech.stop();
-    ownsEngine.current = true;
+    const speech = Symbol();
+    activeSpeech.current = speech;
     setIsSpeaking(true);
+    await Speech.stop();
+    if (activeSpeech.current !== speech) return;
+
+    // The engine can report the end of a stopped speech after the next one has started.
+    const handleSpeechEnd = (): void => {
+      if (activeSpeech.current !== speech) return;
+      activeSpeech.current = null;
+      setIsSpeaking(false);
+    };
     const utterances = splitIntoUtterances(markdown);
     utterances.forEach((utterance, index) =>
       Speech.speak(utterance, {

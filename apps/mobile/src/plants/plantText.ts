@@ -21,6 +21,7 @@ export function composePlantText(
   ];
   return [
     `${plant.commonName} (${plant.scientificName})`,
+    ...(isPoisonous ? [`${t('danger.title')}\n${t('danger.message')}`] : []),
     ...warnings,
     ...sections.filter(([, body]) => body).map(([title, body]) => `${title}\n${body}`),
     t(`review.${plant.reviewStatus}`),

@@ -45,12 +45,14 @@ export function IdentifiedResult({
     onPress: () => openGuidePlant(result.plantId),
   };
 
+  const changeKey = isNowPoisonous ? 'safetyChanged.nowPoisonous' : 'safetyChanged.message';
+
   const translateResult = i18n.getFixedT(LOCALES[language], 'plant');
   const poisonousNames = formatCandidateNames(listPoisonWarnings(scan));
   const warnings = [
     poisonousNames && translateResult('poisonWarning.message', { names: poisonousNames }),
     scan.isDemo && translateResult('demo.message'),
-    hasSafetyChanged && translateResult('safetyChanged.message'),
+    hasSafetyChanged && `${translateResult('safetyChanged.title')}\n${translateResult(changeKey)}`,
     translateResult('match.request'),
   ].filter((warning): warning is string => Boolean(warning));
 
@@ -66,10 +68,10 @@ export function IdentifiedResult({
           <ScanNotices scan={scan} />
           {hasSafetyChanged && (
             <Notice
-              severity={isNowPoisonous ? 'urgent' : 'warning'}
+              severity="warning"
               title={t('safetyChanged.title')}
-              message={t('safetyChanged.message')}
-              action={guideAction}
+              message={t(changeKey)}
+              action={isNowPoisonous ? undefined : guideAction}
             />
           )}
           {hasTranslation && !hasSafetyChanged && (
@@ -85,7 +87,7 @@ export function IdentifiedResult({
       photo={
         <LeadPhoto
           photo={{ url: getScanPhotoPath(scan) }}
-          isWide={plant.toxicity === 'poisonous'}
+          isWide={plant.toxicity === 'poisonous' || poisonousNames !== '' || hasSafetyChanged}
         />
       }
       badges={

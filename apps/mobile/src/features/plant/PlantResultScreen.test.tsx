@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
 import { Share } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { serveCatalog } from '@/testing/catalogServer';
 import { renderApp } from '@/testing/renderApp';
+import { installVoice } from '@/testing/speech';
 import { pressButton } from '@/testing/userActions';
 
 import { CASTOR, MORINGA } from '../../../dev/server/fixtures/catalog';
@@ -55,8 +57,9 @@ describe('an identified plant', () => {
   test('shows its name in the header once scrolled', async () => {
     await openResult(createScan('identified'));
     const size = { width: 390, height: 844 };
+    const [page] = screen.container.queryAll((element) => element.props.stickyHeaderIndices);
 
-    await fireEvent.scroll(screen.getByText('Sample safety text.'), {
+    await fireEvent.scroll(page!, {
       nativeEvent: { contentOffset: { x: 0, y: 900 }, contentSize: size, layoutMeasurement: size },
     });
 
@@ -98,6 +101,17 @@ describe('an identified plant', () => {
     expect(app.routeName).toBe('Emergency');
   });
 
+  test('stops reading aloud when Emergency covers it', async () => {
+    installVoice();
+    const app = await openResult(createScan('identified'));
+    await pressButton(app, 'Read aloud');
+    jest.mocked(Speech.stop).mockClear();
+
+    await pressButton(app, 'Emergency');
+
+    expect(Speech.stop).toHaveBeenCalledTimes(1);
+  });
+
   test('opens a credited reference photo in the viewer', async () => {
     const app = await openResult(createScan('identified'));
 
@@ -132,6 +146,10 @@ describe('a poisonous plant', () => {
     await openResult(scan);
 
     expect(screen.queryByText(/Preparation|dosage/i)).toBeNull();
+  });
+
+  test('is shared with the danger banner after its name', async () => {
+    expect(await shareResult(scan)).toMatch(/^Castor.*\n\nDanger: poisonous plant\nDo not eat it/);
   });
 
   test('is shared without a dose', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCatalog } from '@/catalog';
 import { Chip, ChipRow, Markdown, Notice, ReadAloudButton, Text } from '@/components';
+import { LOCALES } from '@/i18n';
 import { spacing } from '@/theme';
 
 import type { Message } from '../data/types';
@@ -20,7 +21,7 @@ interface ReplyProps {
 }
 
 export const Reply = memo(function Reply({ message, canAsk, onAsk }: ReplyProps): ReactElement {
-  const { t } = useTranslation('advisor');
+  const { t, i18n } = useTranslation('advisor');
   const navigation = useNavigation();
   const { catalog } = useCatalog();
   const parts = splitReply(message);
@@ -29,6 +30,12 @@ export const Reply = memo(function Reply({ message, canAsk, onAsk }: ReplyProps)
   const poisonousNames = message.scientificNames
     .map(findPlant)
     .flatMap((plant) => (plant?.toxicity === 'poisonous' ? [plant.commonName] : []));
+  const formatPoisonWarning = (translate: typeof t) =>
+    parts.urgentTitle === null && poisonousNames.length > 0
+      ? translate('poisonous', { names: poisonousNames.join(', ') })
+      : null;
+  const poisonWarning = formatPoisonWarning(t);
+  const spokenWarning = formatPoisonWarning(i18n.getFixedT(LOCALES[message.language], 'advisor'));
 
   return (
     <View style={styles.reply}>
@@ -43,13 +50,7 @@ export const Reply = memo(function Reply({ message, canAsk, onAsk }: ReplyProps)
           }}
         />
       )}
-      {parts.urgentTitle === null && poisonousNames.length > 0 && (
-        <Notice
-          severity="urgent"
-          icon="skull"
-          title={t('poisonous', { names: poisonousNames.join(', ') })}
-        />
-      )}
+      {poisonWarning !== null && <Notice severity="urgent" icon="skull" title={poisonWarning} />}
       <Markdown>{parts.body}</Markdown>
       {parts.warnings.length > 0 && <SafetyNotes notes={parts.warnings} />}
       {/* One card per plant, so that no photo can be taken for another plant of the reply. */}
@@ -67,7 +68,7 @@ export const Reply = memo(function Reply({ message, canAsk, onAsk }: ReplyProps)
         </Text>
       )}
       <View style={styles.actions}>
-        <ReadAloudButton text={buildSpokenText(parts)} language={message.language} />
+        <ReadAloudButton text={buildSpokenText(parts, spokenWarning)} language={message.language} />
         {message.sources.length > 0 && <SourcesButton sources={message.sources} />}
       </View>
       {message.followUps.length > 0 && (

@@ -17,9 +17,12 @@ export function splitReply({ replyType, text, safetyNotes }: Message): ReplyPart
   return { urgentTitle, body: otherLines.join('\n').trim(), ...notes };
 }
 
-/** Warnings precede an answer. In an emergency, what to do now precedes them. */
-export function buildSpokenText({ urgentTitle, body, warnings, disclaimer }: ReplyParts): string {
-  const sections = urgentTitle ? [urgentTitle, body, ...warnings] : [...warnings, body];
+/** `poisonWarning` and the warnings precede an answer. In an emergency, what to do now is first. */
+export function buildSpokenText(parts: ReplyParts, poisonWarning: string | null = null): string {
+  const { urgentTitle, body, warnings, disclaimer } = parts;
+  const sections = urgentTitle
+    ? [urgentTitle, body, ...warnings]
+    : [poisonWarning, ...warnings, body];
   return [...sections, disclaimer].filter(Boolean).join('\n');
 }
 

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text, Touchable } from '@/components';
 import { colors, radii, spacing } from '@/theme';
@@ -12,8 +12,10 @@ const COLLAPSED_LINE_COUNT = 5;
 export function QuestionBubble({ text }: { text: string }): ReactElement {
   const { t } = useTranslation('advisor');
   const [isExpanded, setIsExpanded] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const isLong =
-    text.length > MAX_UNCOLLAPSED_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT;
+    text.length * fontScale > MAX_UNCOLLAPSED_LENGTH ||
+    text.split('\n').length > COLLAPSED_LINE_COUNT;
   const isCollapsed = isLong && !isExpanded;
 
   return (

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { serveCatalog } from '@/testing/catalogServer';
 import { renderApp, type TestApp } from '@/testing/renderApp';
+import { installVoice, listUtterances } from '@/testing/speech';
 import { openTab, pressButton } from '@/testing/userActions';
 
 import { MORINGA } from '../../../../dev/server/fixtures/catalog';
@@ -147,6 +149,17 @@ describe('a reply', () => {
     expect(screen.getByText('Photo: Sample author, CC0')).toBeVisible();
     await pressButton(app, '1 source');
     expect(screen.getByText('Sample source.')).toBeOnTheScreen();
+  });
+
+  it('reads its poison banner aloud first', async () => {
+    installVoice();
+    const plants = [{ ...MORINGA, toxicity: 'poisonous' as const }];
+    const app = await renderApp({ prepare: (device) => serveCatalog(device, { plants }) });
+    await app.navigate('Thread', { question: QUESTION });
+
+    await pressButton(app, 'Read aloud');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(listUtterances()[0]!, { exact: false });
   });
 
   it('links to the guide page of its plant', async () => {
