@@ -13,7 +13,7 @@ import {
 } from './palette.mts';
 import { createEllipseShader, type Curve, drawLeaf, drawStem, drawVessel } from './shapes.mts';
 
-export const SCENE_SIZE = 80;
+const SCENE_SIZE = 80;
 
 /** The pale disc and ground shadow that the small illustrations share. */
 export function createScene(shadowRadius: number): Canvas {

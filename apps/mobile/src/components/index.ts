@@ -47,5 +47,6 @@ export * from './Toast';
 export * from './Touchable';
 export * from './ToxicityBadge';
 export * from './useOpenUrl';
+export * from './usePullToRefresh';
 export * from './useReducedMotion';
 export * from './Wordmark';

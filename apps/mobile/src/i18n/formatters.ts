@@ -2,9 +2,9 @@ import { useLanguage } from './instance';
 import { type Language, LANGUAGES, LOCALES } from './languages';
 
 export interface Formatters {
+  /** No-break spaces keep the date on one line. */
   formatDate: (date: string | Date) => string;
   formatDateTime: (date: string | Date) => string;
-  formatNumber: (value: number) => string;
   /** Formats a fraction in [0, 1], rounded down so that 0.599 never reads as 60%. */
   formatPercent: (fraction: number) => string;
 }
@@ -17,9 +17,9 @@ const DATE_TIME_OPTIONS = { ...DATE_OPTIONS, hour: '2-digit', minute: '2-digit' 
 /** Uses only Intl.DateTimeFormat and Intl.NumberFormat, which Hermes implements. */
 function createFormatters(locale: string): Formatters {
   return {
-    formatDate: (date) => new Date(date).toLocaleDateString(locale, DATE_OPTIONS),
+    formatDate: (date) =>
+      new Date(date).toLocaleDateString(locale, DATE_OPTIONS).replaceAll(' ', '\u00A0'),
     formatDateTime: (date) => new Date(date).toLocaleString(locale, DATE_TIME_OPTIONS),
-    formatNumber: (value) => value.toLocaleString(locale),
     formatPercent: (fraction) =>
       (Math.floor(fraction * 100 + ROUNDING_TOLERANCE) / 100).toLocaleString(locale, {
         style: 'percent',

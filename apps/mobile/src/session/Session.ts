@@ -44,7 +44,7 @@ export class Session {
     // The iOS keychain survives an uninstall, so a token counts only with a signed-in record.
     if (!record?.sessionId) await session.discardToken(token);
     else if (token) session.replaceConnection(token, {});
-    else await session.expire();
+    else await session.expireSession();
     return session;
   }
 
@@ -120,7 +120,7 @@ export class Session {
     ]);
   }
 
-  private expire(): Promise<void> {
+  private expireSession(): Promise<void> {
     return this.endSession({ hasExpired: true });
   }
 
@@ -144,7 +144,7 @@ export class Session {
           },
           onLanguageSent: (language) => this.updateProfile({ language }),
           onPlanState: (planState) => this.setPlanState(planState),
-          onExpired: () => void this.expire(),
+          onExpired: () => void this.expireSession(),
           onAccountDeleted: () => void this.eraseAccount(),
         })
       : createAnonymousConnection(this.services);

@@ -26,7 +26,6 @@ export const colors = {
 
   warning: '#6B5200',
   warningFill: '#FFEDA3',
-  warningTint: '#FFF8DB',
 
   offlineFill: '#E0EDFF',
   neutralFill: '#F0F0F0',

@@ -30,7 +30,7 @@ test('the ratio matches the published value for the brand colour on white', () =
 test.each([
   ...combineColors(
     ['text', 'textMedium', 'textSecondary', 'brand', 'danger', 'warning'],
-    ['page', 'surface', 'inset', 'brandTrack', 'brandTint', 'dangerTint', 'warningTint'],
+    ['page', 'surface', 'inset', 'brandTrack', 'brandTint', 'dangerTint'],
   ),
   ...combineColors(['text', 'brand'], ['warningFill', 'offlineFill']),
   ...combineColors(['onBackdrop'], ['backdrop']),

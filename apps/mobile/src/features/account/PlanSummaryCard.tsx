@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ManageSubscriptionButton, usePlanTerm } from '@/billing';
-import { Button, Card, Notice, Text } from '@/components';
+import { GraceNotice, usePlanTerm } from '@/billing';
+import { Button, Card, Text } from '@/components';
 import { useFormatters } from '@/i18n';
 import { useProfile } from '@/session';
 import { spacing } from '@/theme';
@@ -38,11 +38,7 @@ export function PlanSummaryCard(): ReactElement {
           </Text>
         )}
       </View>
-      {term && isInGrace && (
-        <Notice severity="warning" message={term}>
-          <ManageSubscriptionButton store={subscription.store} />
-        </Notice>
-      )}
+      {term && isInGrace && <GraceNotice term={term} store={subscription.store} />}
       <UsageMeter label={t('plan.scans')} quota={scans} isFairUse={isFairUse} />
       <UsageMeter label={t('plan.queries')} quota={queries} isFairUse={isFairUse} />
       {periodResetsAt && (!isFairUse || hasReachedLimit) && (
@@ -51,7 +47,7 @@ export function PlanSummaryCard(): ReactElement {
         </Text>
       )}
       <Button
-        variant={hasReachedLimit ? 'filled' : 'tinted'}
+        variant={hasReachedLimit && !isFairUse ? 'filled' : 'tinted'}
         label={t('plan.open')}
         onPress={() => navigation.navigate('Plans')}
       />

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, useToast } from '@/components';
+import { Button, useToast, usePullToRefresh } from '@/components';
 import { useErrorMessages } from '@/i18n';
-import { colors, screenContentStyle, sizes, spacing } from '@/theme';
+import { screenContentStyle, sizes, spacing } from '@/theme';
 
 import type { ListState } from './data/threadHooks';
 import type { Thread } from './data/types';
@@ -15,15 +15,12 @@ export function ThreadList({ page, refresh, nextPage }: ListState<Thread>): Reac
   const { t } = useTranslation('advisor');
   const { getErrorMessage } = useErrorMessages();
   const showToast = useToast();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const [menuThread, setMenuThread] = useState<Thread | null>(null);
   const showError = (error: Error | null) => error && showToast(getErrorMessage(error));
 
-  async function refreshThreads(): Promise<void> {
-    setIsRefreshing(true);
-    showError((await refresh.refetch({ cancelRefetch: false })).error);
-    setIsRefreshing(false);
-  }
+  const { refreshControl } = usePullToRefresh(async () =>
+    showError((await refresh.refetch({ cancelRefetch: false })).error),
+  );
 
   return (
     <>
@@ -31,14 +28,7 @@ export function ThreadList({ page, refresh, nextPage }: ListState<Thread>): Reac
         data={page?.results}
         renderItem={({ item }) => <ThreadCard thread={item} onOpenMenu={setMenuThread} />}
         contentContainerStyle={styles.list}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshThreads}
-            colors={[colors.brand]}
-            tintColor={colors.brand}
-          />
-        }
+        refreshControl={refreshControl}
         ListFooterComponent={
           page?.nextCursor ? (
             <Button

@@ -1,10 +1,10 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 
 import { isConnectionError } from '@/api';
-import { ErrorState, Notice, SkeletonList } from '@/components';
+import { ErrorState, Notice, SkeletonList, usePullToRefresh } from '@/components';
 import { useErrorMessages } from '@/i18n';
 import { useIsOnline } from '@/services';
 import { colors, screenContentStyle, sizes, spacing } from '@/theme';
@@ -24,15 +24,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const { query, getKey, renderItem, emptyState, header, hasFloatingButton } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { refreshControl, isRefreshing, startRefresh } = usePullToRefresh(query.refetch);
   const items = query.data ?? [];
   const isOutdated = query.isRefetchError || !isOnline;
-
-  async function refreshItems(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
@@ -40,7 +34,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (query.isError) {
-      return <ErrorState error={query.error} onRetry={refreshItems} isRetrying={isRefreshing} />;
+      return <ErrorState error={query.error} onRetry={startRefresh} isRetrying={isRefreshing} />;
     }
     return query.isPending || query.isPlaceholderData ? <SkeletonList hasThumbnail /> : emptyState;
   }
@@ -48,7 +42,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   function renderHeader(): ReactElement | undefined {
     if (items.length === 0) return undefined;
     if (!isOutdated) return header ? <>{header}</> : undefined;
-    return <FailureNotice error={query.error} onRetry={refreshItems} isRetrying={isRefreshing} />;
+    return <FailureNotice error={query.error} onRetry={startRefresh} isRetrying={isRefreshing} />;
   }
 
   function renderFooter(): ReactElement | undefined {
@@ -71,14 +65,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.list, hasFloatingButton && styles.clearance]}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshItems}
-          colors={[colors.brand]}
-          tintColor={colors.brand}
-        />
-      }
+      refreshControl={refreshControl}
       ListHeaderComponent={renderHeader()}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}

@@ -8,6 +8,5 @@ export function useByline(entry: Entry): string {
   const { t } = useTranslation('community');
   const { formatDate } = useFormatters();
   const author = entry.author?.displayName ?? t('formerMember');
-  // No-break spaces keep the date on one line.
-  return t('byline', { author, date: formatDate(entry.createdAt).replaceAll(' ', '\u00A0') });
+  return t('byline', { author, date: formatDate(entry.createdAt) });
 }

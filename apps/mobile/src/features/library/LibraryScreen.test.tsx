@@ -5,7 +5,7 @@ import { MAX_EVICTABLE_COUNTS } from '@/media/MediaCache';
 import { renderApp, type TestApp } from '@/testing/renderApp';
 import { openTab, pressButton, takePhoto } from '@/testing/userActions';
 
-import { NEEM } from '../../../dev/server/fixtures/catalog';
+import { CASTOR, NEEM } from '../../../dev/server/fixtures/catalog';
 import { createScan } from '../../../dev/server/fixtures/scans';
 
 async function openLibrary(serverScans: Schemas['Scan'][]): Promise<TestApp> {
@@ -53,6 +53,12 @@ describe('list', () => {
 
   test('a poisonous plant is marked in its row', async () => {
     await openLibrary([createScan('poisonous')]);
+
+    expect(screen.getByText('Poisonous')).toBeVisible();
+  });
+
+  test('a plant that the guide has since listed as poisonous is marked in its row', async () => {
+    await openLibrary([createScan('identified', { ...CASTOR, toxicity: 'caution' })]);
 
     expect(screen.getByText('Poisonous')).toBeVisible();
   });

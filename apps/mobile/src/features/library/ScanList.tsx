@@ -1,24 +1,17 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { SearchField, useToast } from '@/components';
+import { useCatalog } from '@/catalog';
+import { SearchField, useToast, usePullToRefresh } from '@/components';
 import { useErrorMessages } from '@/i18n';
-import {
-  type ScanSummary,
-  searchSummaries,
-  useQueuedScans,
-  useScanRestore,
-  useScanSummaries,
-} from '@/scans';
+import { searchSummaries, useQueuedScans, useScanRestore, useScanSummaries } from '@/scans';
 import { useIsSignedIn } from '@/session';
-import { colors, screenContentStyle, spacing } from '@/theme';
+import { screenContentStyle, spacing } from '@/theme';
 
 import { QueuedScanRows } from './QueuedScanRows';
 import { ScanListPlaceholder } from './ScanListPlaceholder';
 import { ScanRow } from './ScanRow';
-
-const renderRow = ({ item }: { item: ScanSummary }) => <ScanRow summary={item} />;
 
 export function ScanList({ onOpenGuide }: { onOpenGuide: () => void }): ReactElement {
   const { t } = useTranslation('library');
@@ -28,18 +21,18 @@ export function ScanList({ onOpenGuide }: { onOpenGuide: () => void }): ReactEle
   const summaries = useScanSummaries();
   const queuedScans = useQueuedScans();
   const restore = useScanRestore();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const matches = useMemo(() => searchSummaries(summaries ?? [], query), [summaries, query]);
+  const poisonousNames = (useCatalog().catalog?.plants ?? [])
+    .filter(({ toxicity }) => toxicity === 'poisonous')
+    .map(({ scientificName }) => scientificName);
   const isQueueShown = queuedScans.length > 0 && !query;
 
-  async function refreshScans(): Promise<void> {
-    setIsRefreshing(true);
+  const { refreshControl } = usePullToRefresh(async () => {
     const { error } = await restore.refetch({ cancelRefetch: false });
-    setIsRefreshing(false);
     if (error) showToast(getErrorMessage(error));
-  }
+  });
 
   return (
     <>
@@ -50,22 +43,18 @@ export function ScanList({ onOpenGuide }: { onOpenGuide: () => void }): ReactEle
       )}
       <FlatList
         data={matches}
-        renderItem={renderRow}
+        renderItem={({ item }) => (
+          <ScanRow
+            summary={item}
+            isListedAsPoisonous={poisonousNames.some((name) => name === item.scientificName)}
+          />
+        )}
         initialNumToRender={7}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
-        refreshControl={
-          isSignedIn ? (
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshScans}
-              colors={[colors.brand]}
-              tintColor={colors.brand}
-            />
-          ) : undefined
-        }
+        refreshControl={isSignedIn ? refreshControl : undefined}
         ListHeaderComponent={isQueueShown ? <QueuedScanRows items={queuedScans} /> : undefined}
         ListEmptyComponent={
           isQueueShown ? undefined : (

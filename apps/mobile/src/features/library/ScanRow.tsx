@@ -9,11 +9,21 @@ import { getScanPhotoPath, type ScanSummary } from '@/scans';
 
 import { rowStyles } from './rowStyles';
 
-export const ScanRow = memo(function ScanRow({ summary }: { summary: ScanSummary }): ReactElement {
+interface ScanRowProps {
+  summary: ScanSummary;
+  /** The guide on the phone lists the plant as poisonous, which it may not have at the scan. */
+  isListedAsPoisonous: boolean;
+}
+
+export const ScanRow = memo(function ScanRow({
+  summary,
+  isListedAsPoisonous,
+}: ScanRowProps): ReactElement {
   const { t } = useTranslation('library');
   const { formatDate, formatPercent } = useFormatters();
   const navigation = useNavigation();
   const date = formatDate(new Date(summary.createdAt));
+  const danger = isListedAsPoisonous ? 'poisonous' : summary.danger;
 
   return (
     <Card
@@ -29,9 +39,9 @@ export const ScanRow = memo(function ScanRow({ summary }: { summary: ScanSummary
             ? t('row.dateAndMatch', { date, percent: formatPercent(summary.confidence) })
             : date}
         </Text>
-        {summary.danger && (
+        {danger && (
           <View style={rowStyles.badge}>
-            {summary.danger === 'poisonous' ? (
+            {danger === 'poisonous' ? (
               <ToxicityBadge toxicity="poisonous" />
             ) : (
               <Badge tone="danger" icon="warning" label={t('row.possiblyPoisonous')} />

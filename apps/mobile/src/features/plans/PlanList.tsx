@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ManageSubscriptionButton, STORE_NAMES, usePlanTerm } from '@/billing';
+import { GraceNotice, ManageSubscriptionButton, STORE_NAMES, usePlanTerm } from '@/billing';
 import { Button, Notice, Skeleton, Text } from '@/components';
 import { useServices } from '@/services';
 import { useProfile } from '@/session';
@@ -51,8 +51,14 @@ export function PlanList({
         isCurrent={isCurrent}
         price={isPriceLoading ? <Skeleton width={140} height={24} /> : <PlanPrice text={price} />}
       >
-        {isCurrent && term && <Text variant="labelSmall">{term}</Text>}
-        {isSubscribed && <ManageSubscriptionButton store={subscription.store} />}
+        {isCurrent && isSubscribed && term && subscription.status === 'grace' ? (
+          <GraceNotice term={term} store={subscription.store} />
+        ) : (
+          <>
+            {isCurrent && term && <Text variant="labelSmall">{term}</Text>}
+            {isSubscribed && <ManageSubscriptionButton store={subscription.store} />}
+          </>
+        )}
         {canBuy && product && (
           <Button
             variant={index === currentIndex + 1 ? 'filled' : 'outlined'}
@@ -66,8 +72,10 @@ export function PlanList({
     );
   }
 
-  // Trial cannot be bought, so it follows the paid plans.
-  const [trialCard, ...paidCards] = offers.map(renderOffer);
+  // The current paid plan and the larger ones come first. Trial cannot be bought, so it is last.
+  const cards = offers.map(renderOffer);
+  const firstIndex = Math.max(currentIndex, 1);
+
   return (
     <>
       {isBilledElsewhere && (
@@ -87,8 +95,8 @@ export function PlanList({
           }}
         />
       )}
-      {paidCards}
-      {trialCard}
+      {cards.slice(firstIndex)}
+      {cards.slice(0, firstIndex).reverse()}
     </>
   );
 }

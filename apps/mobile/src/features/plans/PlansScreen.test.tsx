@@ -44,6 +44,17 @@ describe('offers', () => {
     expect(screen.queryByRole('button', { name: /^Choose/ })).toBeNull();
   });
 
+  it.each([
+    ['trial', ['Practitioner', 'Institution', 'Trial']],
+    ['institution', ['Institution', 'Practitioner', 'Trial']],
+  ] as const)('orders the plans for an account on %s', async (plan, expectedNames) => {
+    await openPlans({
+      prepare: ({ account }) => (account.profile.planState = createPlanState(plan)),
+    });
+    const headings = screen.getAllByRole('heading', { name: /^(Trial|Practitioner|Institution)$/ });
+    expect(headings.map((heading) => heading.children.join(''))).toEqual(expectedNames);
+  });
+
   it('offers no second subscription beside one in the other store', async () => {
     await openPlans({
       prepare: ({ account: { profile } }) => {

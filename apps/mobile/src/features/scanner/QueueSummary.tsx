@@ -4,8 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, IconDisc, Text, Touchable } from '@/components';
-import { MAX_QUEUED_SCANS, QueuedPhoto, useQueuedScans, useScanCompletionListener } from '@/scans';
+import {
+  MAX_QUEUED_SCANS,
+  QueuedPhoto,
+  type QueuedScanStatus,
+  useQueuedScans,
+  useScanCompletionListener,
+} from '@/scans';
 import { colors, radii, sizes, spacing } from '@/theme';
+
+const WAITING_STATUSES: QueuedScanStatus[] = ['sending', 'waiting', 'connection', 'timeout'];
 
 /** The state of the queue, or that it has produced a result. Pressing it opens the Library. */
 export function QueueSummary(): ReactElement | null {
@@ -20,11 +28,15 @@ export function QueueSummary(): ReactElement | null {
 
   if (!newestItem && !hasNewResult) return null;
 
+  const hasFailed = newestItem && !WAITING_STATUSES.includes(newestItem.status);
   const openLibrary = () =>
     navigation.navigate('Tabs', { screen: 'Library', params: { segment: 'scans' } });
 
   return (
-    <Touchable style={[styles.summary, !newestItem && styles.finished]} onPress={openLibrary}>
+    <Touchable
+      style={[styles.summary, !newestItem && styles.finished, hasFailed && styles.failed]}
+      onPress={openLibrary}
+    >
       {newestItem ? (
         <QueuedPhoto itemId={newestItem.id} style={styles.photo} />
       ) : (
@@ -55,6 +67,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.offlineFill,
   },
   finished: { backgroundColor: colors.brandTint },
+  failed: { backgroundColor: colors.warningFill },
   photo: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.thumbnail },
   texts: { flex: 1 },
 });

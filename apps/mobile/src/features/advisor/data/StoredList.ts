@@ -21,7 +21,7 @@ export interface ListDefinition<Item> {
 
 const runFileOperation = createSerialExecutor();
 
-/** A paginated list of the API with a copy on the phone. Its state lives in the query cache. */
+/** A paginated list of the API with a copy on the phone. Its state is in the query cache. */
 export class StoredList<Item extends Identified> {
   /** Reads the phone's copy, which is null until a page has been downloaded. */
   readonly storedQuery;

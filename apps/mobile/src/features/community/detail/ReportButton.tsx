@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { Button, FieldError, Notice, OptionTile, Sheet, TextField, useToast } from '@/components';
+import { Button, FieldError, Notice, OptionTile, Sheet, TextField } from '@/components';
 import { useErrorMessages } from '@/i18n';
 import { useApi } from '@/session';
 
@@ -22,18 +23,18 @@ export function ReportButton({ entryId, isReported }: ReportButtonProps): ReactE
   const { t } = useTranslation(['community', 'errors']);
   const { getErrorMessage } = useErrorMessages();
   const api = useApi();
-  const showToast = useToast();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [reason, setReason] = useState<Report['reason']>();
   const [details, setDetails] = useState('');
   const reporting = useCommunityMutation({
     mutationFn: (report: Report) => api.post(`/community/${entryId}/report`, report),
-    onSuccess: () => showToast(t('report.thanks')),
+    onSuccess: () => AccessibilityInfo.announceForAccessibility(t('report.thanks')),
   });
   const isTooLong = details.trim().length > MAX_REASON_LENGTH;
 
   if (isReported || reporting.isSuccess) {
-    return <Notice severity="success" icon="flag" message={t('report.sent')} />;
+    const title = reporting.isSuccess ? t('report.thanks') : undefined;
+    return <Notice severity="success" icon="flag" title={title} message={t('report.sent')} />;
   }
 
   return (

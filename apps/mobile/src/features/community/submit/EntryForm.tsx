@@ -23,16 +23,19 @@ interface EntryFormProps {
   store: DraftStore;
   initialDraft: Draft;
   entryId?: string;
+  /** False when the last change could not be stored. */
+  isStored: boolean;
+  onChangeIsStored: (isStored: boolean) => void;
   onSent: () => void;
   /** Keeps Retry in view when the failure notice appears above it. */
   onScrollToEnd: () => void;
 }
 
 export function EntryForm(props: EntryFormProps): ReactElement {
-  const { store, initialDraft, entryId, onSent, onScrollToEnd } = props;
+  const { store, initialDraft, entryId, isStored, onChangeIsStored, onSent, onScrollToEnd } = props;
   const { t } = useTranslation(['community', 'common']);
   const { getErrorMessage } = useErrorMessages();
-  const { form, storageError } = useDraftForm(store, initialDraft);
+  const form = useDraftForm(store, initialDraft, onChangeIsStored);
   const submission = useSubmission(form, store, entryId);
   const { error, isPending } = submission;
   const hasFieldErrors = hasErrorCode(error, 'validation_failed');
@@ -48,7 +51,6 @@ export function EntryForm(props: EntryFormProps): ReactElement {
 
   return (
     <FormProvider {...form}>
-      {storageError !== null && <Notice severity="error" message={getErrorMessage(storageError)} />}
       <View style={[styles.fields, isPending && styles.locked]}>
         <Controller
           name="type"
@@ -81,7 +83,7 @@ export function EntryForm(props: EntryFormProps): ReactElement {
         isBusy={isPending}
         onPress={submitForm}
       />
-      {storageError === null && (
+      {isStored && (
         <Text variant="bodySmall" color="textSecondary" align="center">
           {t('submit.footnote')}
         </Text>

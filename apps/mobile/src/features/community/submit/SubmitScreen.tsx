@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorState, Notice, Screen, type ScreenScrollRef } from '@/components';
@@ -19,6 +19,7 @@ export function SubmitScreen({ route, navigation }: RootScreenProps<'Submit'>): 
   const language = useLanguage();
   const store = useDraftStore(entry?.id);
   const scrollRef = useRef<ScreenScrollRef>(null);
+  const [isStored, setIsStored] = useState(true);
   // The form owns the draft once it is read, so each visit reads it exactly once.
   const loaded = useQuery({
     queryKey: [...QUERY_KEYS.draft, route.key],
@@ -36,6 +37,7 @@ export function SubmitScreen({ route, navigation }: RootScreenProps<'Submit'>): 
 
       scrollRef={scrollRef}
       headerRight={<DiscardButton store={store} />}
+      footer={!isStored && <Notice severity="warning" message={t('submit.notStored')} />}
     >
       {loaded.isError && <ErrorState error={loaded.error} onRetry={loaded.refetch} />}
       {loaded.data?.isRestored && (
@@ -47,6 +49,8 @@ export function SubmitScreen({ route, navigation }: RootScreenProps<'Submit'>): 
           store={store}
           initialDraft={loaded.data.draft}
           entryId={entry?.id}
+          isStored={isStored}
+          onChangeIsStored={setIsStored}
           onScrollToEnd={() => scrollRef.current?.scrollToEnd({ animated: false })}
           onSent={() => navigation.popTo('MySubmissions')}
         />

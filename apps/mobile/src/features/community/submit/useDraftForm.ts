@@ -1,23 +1,21 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { type Draft, submissionSchema } from './draft';
 import type { DraftStore } from './DraftStore';
 
-interface DraftForm {
-  form: UseFormReturn<Draft>;
-  /** Why the last change could not be stored. */
-  storageError: unknown;
-}
-
 /** A form that stores every change, so that neither Back nor a restart loses anything. */
-export function useDraftForm(store: DraftStore, initialDraft: Draft): DraftForm {
+export function useDraftForm(
+  store: DraftStore,
+  initialDraft: Draft,
+  onChangeIsStored: (isStored: boolean) => void,
+): UseFormReturn<Draft> {
   const form = useForm({
     resolver: standardSchemaResolver(submissionSchema),
     defaultValues: initialDraft,
   });
-  const [storageError, setStorageError] = useState<unknown>(null);
+  const notifyIsStored = useEffectEvent(onChangeIsStored);
 
   useEffect(() => {
     let storedJson = JSON.stringify(form.getValues());
@@ -28,10 +26,13 @@ export function useDraftForm(store: DraftStore, initialDraft: Draft): DraftForm 
         const json = JSON.stringify(values);
         if (json === storedJson) return;
         storedJson = json;
-        store.writeDraft(values).then(() => setStorageError(null), setStorageError);
+        store.writeDraft(values).then(
+          () => notifyIsStored(true),
+          () => notifyIsStored(false),
+        );
       },
     });
   }, [form, store]);
 
-  return { form, storageError };
+  return form;
 }
