@@ -1,5 +1,7 @@
 import { createAccount } from '../support/accounts';
-import { askQuestion, pressButton, waitForReply, waitForText } from './support/actions';
+import { askQuestion, waitForReply } from '../support/advisor';
+import { pressButton, waitForText } from './support/actions';
+import { installSpeechEngine } from './support/device';
 import { test } from './support/fixtures';
 import { holdRequests, restoreRequests } from './support/network';
 
@@ -99,4 +101,25 @@ test('advisor-states', async ({ openApp }) => {
   await pressButton(phone, 'advisor:menu.open', { title });
   await phone.press('common:actions.delete');
   await recorder.captureScreen('delete');
+});
+
+test('advisor-thread', async ({ openApp, language }) => {
+  const { phone, recorder } = await openApp();
+  await installSpeechEngine(phone);
+  await phone.start();
+  await phone.openTab('advisor');
+  await waitForReply(phone, () => phone.press('advisor:starters.remedy'));
+  await recorder.captureScreen('first-reply');
+  await phone.press('common:readAloud.start');
+  await recorder.captureScreen('read-aloud');
+
+  for (const [name, question] of Object.entries(QUESTIONS[language])) {
+    await askQuestion(phone, question);
+    await recorder.captureScreen(name);
+  }
+  const { emergency } = QUESTIONS[language];
+  await askQuestion(phone, `${emergency}. `.repeat(15));
+  await recorder.captureScreen('long-emergency');
+  await recorder.scrollPages(-Infinity);
+  await recorder.captureScreen('earlier-messages');
 });

@@ -1,8 +1,16 @@
+import type { Page, Schemas } from '../../apps/mobile/src/api/types';
 import { createAccount } from '../support/accounts';
 import { getReferencePhoto } from '../support/photos';
 import { waitForText } from './support/actions';
 import { test } from './support/fixtures';
-import { failRequests, holdRequests, restoreRequests, serveEmptyList } from './support/network';
+import {
+  failRequests,
+  holdRequests,
+  restoreRequests,
+  serveJson,
+  serveList,
+  waitForJson,
+} from './support/network';
 
 test('community', async ({ openApp }) => {
   const { phone, recorder } = await openApp();
@@ -13,7 +21,7 @@ test('community', async ({ openApp }) => {
   failList();
   await recorder.captureScreen('error');
   await restoreRequests(phone);
-  await serveEmptyList(phone, '/community');
+  await serveList(phone, '/community', []);
   await phone.press('common:actions.retry');
   await recorder.captureScreen('empty');
   await restoreRequests(phone);
@@ -97,7 +105,7 @@ test('submission', async ({ openApp }, { project }) => {
   await moderator.press('moderation:reject.confirm');
 
   await waitForText(phone, 'community:statuses.rejected');
-  await serveEmptyList(moderator, '/moderation');
+  await serveList(moderator, '/moderation', []);
   await moderator.page.reload();
   await moderator.openTab('community');
   await moderator.press('moderation:title');
@@ -106,4 +114,39 @@ test('submission', async ({ openApp }, { project }) => {
   await recorder.captureScreen('rejected');
   await phone.getText(title).click();
   await recorder.captureLongScreen('poisonous-entry', 2);
+});
+
+// Real reports would unpublish a sample entry that the other tours open.
+test('reports', async ({ openApp }) => {
+  const { phone, recorder } = await openApp();
+  const list = waitForJson<Page<Schemas['Entry']>>(phone, '/community');
+  await phone.start(createAccount({ role: 'moderator' }));
+  await phone.openTab('community');
+  const entry = (await list).results[0]!;
+  await serveJson(phone, '/report', {});
+  await phone.getText(entry.title).click();
+  await phone.press('community:report.open');
+  await phone.press('community:report.reasons.dangerous', 'radio');
+  await recorder.captureScreen('reason');
+  await phone.press('community:report.send');
+  await waitForText(phone, 'community:report.sent');
+  await recorder.scrollPages(Infinity);
+  await recorder.captureScreen('reported');
+  await phone.goBack();
+
+  const reports = [
+    { reason: 'dangerous', details: 'A sample report that is longer than one line of the card.' },
+    { reason: 'inaccurate', details: '' },
+    { reason: 'other', details: 'A sample report.' },
+  ];
+  const reportedEntry = { ...entry, status: 'pending', reportCount: reports.length, reports };
+  await serveList(phone, '/moderation', [reportedEntry]);
+  await phone.press('moderation:title');
+  await recorder.captureLongScreen('queue', 3);
+  await phone.goBack();
+
+  await serveList(phone, '/community/mine', [reportedEntry]);
+  await phone.openTab('account');
+  await phone.press('account:rows.submissions');
+  await recorder.captureScreen('author');
 });

@@ -2,7 +2,8 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../../scripts/server';
-import { openGuide, openGuidePlant, waitForReply, waitForText } from './support/actions';
+import { waitForReply } from '../support/advisor';
+import { openGuide, openGuidePlant, waitForText } from './support/actions';
 import { writeContactSheet } from './support/contactSheet';
 import { test } from './support/fixtures';
 

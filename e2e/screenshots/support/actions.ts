@@ -28,17 +28,3 @@ export async function openGuidePlant(phone: Phone, scientificName: string): Prom
   await phone.fill('guide:search.label', scientificName);
   await phone.page.getByRole('button', { name: scientificName }).first().click();
 }
-
-/** Runs `sendQuestion` and waits for the advisor's response. */
-export async function waitForReply(phone: Phone, sendQuestion: () => Promise<void>): Promise<void> {
-  const response = phone.page.waitForResponse(
-    (candidate) => candidate.url().endsWith('/messages') && candidate.request().method() === 'POST',
-  );
-  await sendQuestion();
-  await response;
-}
-
-export async function askQuestion(phone: Phone, question: string): Promise<void> {
-  await phone.fill('advisor:input.label', question);
-  await waitForReply(phone, () => phone.press('advisor:input.send'));
-}

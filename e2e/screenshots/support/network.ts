@@ -1,4 +1,4 @@
-// Puts a request in its loading, error or empty state.
+// Puts a request in its loading, error or empty state, or changes its response.
 import type { Phone } from '../../support/Phone';
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
@@ -34,12 +34,27 @@ export async function failRequests(
   failHeldRequests();
 }
 
-/** Answers a list request with no results, whatever other tours have added to the database. */
-export async function serveEmptyList({ page }: Phone, pathSuffix: string): Promise<void> {
+/** Answers each request that matches `pathSuffix` with `json`, without the server. */
+export async function serveJson({ page }: Phone, pathSuffix: string, json: object): Promise<void> {
   await page.route(
     (url) => url.pathname.endsWith(pathSuffix),
-    (route) => route.fulfill({ json: { results: [], nextCursor: null }, headers: CORS_HEADERS }),
+    (route) => route.fulfill({ json, headers: CORS_HEADERS }),
   );
+}
+
+/** Serves `results` as a list's only page, whatever other tours have added to the database. */
+export function serveList(phone: Phone, pathSuffix: string, results: object[]): Promise<void> {
+  return serveJson(phone, pathSuffix, { results, nextCursor: null });
+}
+
+/** Returns the body of the next GET response that matches `pathSuffix`. */
+export async function waitForJson<Body>({ page }: Phone, pathSuffix: string): Promise<Body> {
+  const response = await page.waitForResponse(
+    (candidate) =>
+      candidate.request().method() === 'GET' &&
+      new URL(candidate.url()).pathname.endsWith(pathSuffix),
+  );
+  return response.json();
 }
 
 export async function restoreRequests({ page }: Phone): Promise<void> {
