@@ -39,6 +39,10 @@ const importZones = [
   })),
 ];
 
+// Expo's TypeScript rules name no `.mts` files, which Node runs directly.
+const includeModuleScripts = (config) =>
+  config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config;
+
 module.exports = defineConfig([
   globalIgnores([
     'apps/api/',
@@ -46,7 +50,7 @@ module.exports = defineConfig([
     'apps/mobile/src/api/schema.d.ts',
     '**/{dist,.expo}/',
   ]),
-  expoConfig,
+  expoConfig.map(includeModuleScripts),
   prettierConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'apps/mobile/tsconfig.json' } } },
