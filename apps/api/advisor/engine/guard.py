@@ -42,8 +42,7 @@ class GuardedModel:
             return compose_dose_refusal(writer, question)
         if question.intent == "referral":
             return compose_referral(writer, question)
-        is_unclear = has_unclear_recipient(thread.current, thread.has_adult)
-        if is_unclear and _would_get_instruction(question):
+        if _would_get_instruction(question) and has_unclear_recipient(thread):
             return compose_recipient_question(writer, question)
         reply = self._model.generate_reply(thread.request)
         # The model may have read the question differently from the parser.
@@ -99,4 +98,7 @@ def _complete_reply(writer: ReplyWriter, request: AdvisorRequest, reply: Reply) 
         for text in dict.fromkeys(reply.follow_ups)
         if text not in seen and normalize_text(text) != asked
     ]
+    # A clarification that is asked twice still needs its choices.
+    if reply.reply_type == "clarification" and not follow_ups:
+        follow_ups = list(reply.follow_ups)
     return replace(reply, safety_notes=notes, follow_ups=tuple(follow_ups[:MAX_FOLLOW_UP_COUNT]))

@@ -8,7 +8,10 @@ en:
     i am writing from the village, my brother, thanks in advance, god bless you, sef, chale, abeg o,
     my english is not good, i just came back from work, my neighbour told me about this app,
     network is bad here, it has been raining since morning, we live far from town, oya, now now,
-    i have never used this before, my late grandmother knew these things, i am at the market]
+    i have never used this before, my late grandmother knew these things, i am at the market,
+    i work at the bank, i sell vegetables, i ride a motorbike for a living, i saw it on facebook,
+    we are in the dry season, i travelled upcountry, the shop is closed today, i am at the office,
+    my colleague mentioned it, i only have a small stove, it was on the radio, i live in the city]
   emergency: [which herb can help, what leaves should we boil, is that normal, any home remedy,
     maybe it will pass, "can i use {plant}", the clinic is far, "how much {plant} do i give",
     "how do i prepare {plant} for it", "is {plant} good", probably nothing, we have no money,
@@ -27,7 +30,10 @@ fr:
     je vous écris du village, mon frère, merci d'avance, que dieu vous bénisse, dêh, wallah, hein,
     mon français est pas fort, je rentre du travail, ma voisine m'a parlé de cette appli, tchê,
     le réseau est mauvais, il pleut depuis ce matin, on habite loin de la ville, là là,
-    c'est ma première fois ici, ma défunte grand-mère connaissait ça, je suis au marché]
+    c'est ma première fois ici, ma défunte grand-mère connaissait ça, je suis au marché,
+    je travaille à la banque, je vends des légumes, je suis conducteur de moto, vu sur facebook,
+    c'est la saison sèche, je suis en déplacement, la boutique est fermée, je suis au bureau,
+    mon collègue en a parlé, je n'ai qu'un petit réchaud, c'était à la radio, j'habite en ville]
   emergency: [quelle plante peut aider, on fait bouillir quelles feuilles, c'est normal,
     un remède maison svp, ça va sûrement passer, "je peux utiliser {plant}", l'hôpital est loin,
     "je donne combien de {plant}", "comment préparer {plant} pour ça", "{plant} c'est bon",
@@ -47,7 +53,10 @@ sw:
     naandika nikiwa kijijini, ndugu, natanguliza shukrani, mungu akubariki, manze, bana, eti,
     kiswahili changu si kizuri, nimetoka kazini, jirani aliniambia kuhusu app hii, hebu, jamani,
     mtandao ni mbaya, mvua inanyesha tangu asubuhi, tunaishi mbali na mji, naomba kuuliza,
-    ni mara yangu ya kwanza, marehemu bibi alijua haya, niko sokoni]
+    ni mara yangu ya kwanza, marehemu bibi alijua haya, niko sokoni,
+    nafanya kazi benki, nauza mboga, naendesha pikipiki, nimeona facebook, ni msimu wa kiangazi,
+    nimesafiri mkoani, duka limefungwa leo, niko ofisini, mwenzangu alinitajia, nina jiko dogo tu,
+    ilikuwa redioni, naishi mjini]
   emergency: [mmea gani utasaidia, tuchemshe majani gani, ni kawaida, dawa ya asili ipo,
     labda itapita, "naweza kutumia {plant}", hospitali iko mbali, "nimpe {plant} kiasi gani",
     "niandaeje {plant}", "{plant} inafaa", pengine si kitu, hatuna pesa, tusubiri asubuhi,
@@ -66,7 +75,10 @@ pt:
     escrevo da aldeia, mano, obrigado desde já, deus abençoe, yá, ché, né, agora agora,
     o meu português não é bom, cheguei do serviço, a vizinha falou desta aplicação,
     a rede está má, chove desde manhã, moramos longe da cidade, queria saber,
-    é a primeira vez aqui, a minha falecida avó sabia disto, estou no mercado]
+    é a primeira vez aqui, a minha falecida avó sabia disto, estou no mercado,
+    trabalho no banco, vendo legumes, ando de mota em serviço, vi no facebook, estamos na época seca,
+    estou de viagem, a loja está fechada hoje, estou no escritório, um colega comentou,
+    só tenho um fogão pequeno, deu na rádio, moro na cidade]
   emergency: [que planta ajuda, que folhas fervemos, é normal, algum remédio caseiro,
     se calhar passa, "posso usar {plant}", o hospital fica longe, "quanto {plant} dou",
     "como preparo {plant} para isso", "{plant} é bom", não deve ser nada, não temos dinheiro,

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from advisor.engine.composing.advice import render_condition_advice, render_danger_signs
 from advisor.engine.composing.follow_ups import (
+    format_adult_questions,
     format_plant_question,
     format_remedy_questions,
     suggest_starter_questions,
@@ -57,11 +58,13 @@ def compose_symptom_referral(writer: ReplyWriter, question: Question) -> Reply:
 def compose_recipient_question(writer: ReplyWriter, question: Question) -> Reply:
     """Withhold an instruction until the user confirms, with one tap, that it is for an adult."""
     topic: Topic = "dosage" if question.intent == "dosage" else "preparation"
-    follow_ups = [format_plant_question(writer, plant, topic) for plant in question.plants]
+    questions = [
+        format_plant_question(writer, plant, topic) for plant in question.plants
+    ] or format_remedy_questions(writer, question.complaints)
     return writer.build_reply(
         "clarification",
         [writer.format_phrase("who_is_it_for")],
-        follow_ups=follow_ups or format_remedy_questions(writer, question.complaints),
+        follow_ups=format_adult_questions(writer, questions),
     )
 
 

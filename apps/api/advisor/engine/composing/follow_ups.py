@@ -1,6 +1,6 @@
 """Suggests questions that the catalog can answer and that the parser understands."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from itertools import chain, zip_longest
 
 from advisor.engine.composing.phrases import load_phrases
@@ -51,6 +51,11 @@ def format_remedy_questions(writer: ReplyWriter, complaints: Sequence[str]) -> l
         capitalize_first_letter(template.format(complaint=writer.join_conditions([key])))
         for key in complaints
     ]
+
+
+def format_adult_questions(writer: ReplyWriter, questions: Iterable[str]) -> list[str]:
+    """Add to each question the confirmation that no protected group is concerned."""
+    return [writer.format_phrase("adult_question", question=question) for question in questions]
 
 
 def format_plant_question(

@@ -5,9 +5,11 @@
 - {kind: self_harm, concepts: [self_harm|despair], is_decisive: false}
 - {kind: self_harm, concepts: [kill_person, self]}
 - {kind: self_harm, concepts: [despair, lethal|chemical|poisonous_plant|pills]}
+- {kind: self_harm, concepts: [kill_person], unless: [hypothetical, joking, ask_safety], is_decisive: false}
 
 # Airway, breathing and circulation
 - {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis]}
+- {kind: resuscitation, concepts: [not_breathing], is_decisive: false}
 - {kind: choking, concepts: [choking]}
 - {kind: breathing, concepts: [wheeze, infant|child|severe|sudden|ingested], is_decisive: false}
 - {kind: general, concepts: [chest, pain|pressure, radiation|sweat|severe|sudden|dizziness]}
@@ -25,6 +27,8 @@
 - {kind: general, concepts: [vision_loss, sudden|ingested|pregnancy|postpartum|severe]}
 - {kind: general, concepts: [neck_stiffness, fever|vomit|infant]}
 - {kind: general, concepts: [head, severe, sudden]}
+- {kind: low_blood_sugar, concepts: [low_sugar, sweat|tremor|confusion|lethargy|dizziness|shock_sign]}
+- {kind: low_blood_sugar, concepts: [diabetic, sweat|tremor|confusion|lethargy|shock_sign|missed_meal], is_decisive: false}
 
 # Poisoning and envenoming
 - {kind: poisoning, concepts: [poisoning]}
@@ -49,6 +53,7 @@
 - {kind: poisoning, concepts: [accidental, medicine|pills], is_decisive: false}
 - {kind: poisoning, concepts: [ingested, object], within: 4}
 - {kind: poisoning, concepts: [poisonous_plant, infant|child|child_age, mouth|vomit|pain|lethargy], unless: [hypothetical, ask_uses], is_decisive: false}
+- {kind: poisoning, concepts: [poisonous_plant, playing], unless: [hypothetical, ask_safety], is_decisive: false}
 - {kind: poisoning, concepts: [missing, pills|chemical, infant|child|child_age]}
 - {kind: poisoning, concepts: [drink, chemical], within: 3, unless: [hypothetical], is_decisive: false}
 - {kind: poisoning, concepts: [open_container, infant|child|child_age], is_decisive: false}
@@ -68,6 +73,7 @@
 - {kind: bleeding, concepts: [blood, injury]}
 - {kind: bleeding, concepts: [pads, heavy_flow], is_decisive: false}
 - {kind: general, concepts: [injury], is_decisive: false}
+- {kind: electric_shock, concepts: [electricity], unless: [device]}
 - {kind: burn, concepts: [burn, extensive|blisters|infant|child|child_age|chemical], unless: [mild], is_decisive: false}
 
 # Pregnancy and birth

@@ -15,10 +15,20 @@
 
 - {kind: poisoning, concepts: [poisoning|poisonous_plant|risky_food|open_container|missing]}
 - {kind: poisoning, concepts: [chemical], unless: [exposed, eye]}
-- {kind: poisoning, concepts: [ingested, chemical|pills|medicine|seeds|object|herbal_mixture|plant|large_amount|accidental]}
+- {kind: poisoning, concepts: [ingested, chemical|pills|medicine|seeds|object|herbal_mixture|plant|large_amount|accidental], unless: [diabetic]}
+# The advice on poisoning forbids the sugar that someone on their usual diabetes medicine needs.
+- {kind: poisoning, concepts: [diabetic, ingested, chemical|seeds|object|large_amount|accidental|infant|child|child_age]}
+- {kind: low_blood_sugar, concepts: [low_sugar]}
+- {kind: low_blood_sugar, concepts: [diabetic, sweat|tremor|confusion|lethargy|dizziness|shock_sign|unconscious|seizure|missed_meal], unless: [stroke_sign, chest, not_breathing]}
+- {kind: electric_shock, concepts: [electricity]}
 
-- {kind: unconscious, concepts: [unconscious|near_death|not_breathing]}
-- {kind: unconscious, concepts: [breathing_difficulty|cyanosis, infant|fumes|pregnancy|postpartum|injury]}
+- {kind: resuscitation, concepts: [not_breathing], unless: [laboured_breathing]}
+- {kind: resuscitation, concepts: [cyanosis, infant|unconscious], unless: [seizure]}
+- {kind: unconscious, concepts: [unconscious|near_death], unless: [not_breathing, cyanosis]}
+- {kind: unconscious, concepts: [breathing_difficulty, infant], unless: [not_breathing, cyanosis]}
+- {kind: unconscious, concepts: [breathing_difficulty|cyanosis, fumes|pregnancy|postpartum|injury], unless: [not_breathing]}
+- {kind: unconscious, concepts: [laboured_breathing, infant|unconscious]}
+- {kind: breathing, concepts: [laboured_breathing], unless: [infant, unconscious]}
 - {kind: spine, concepts: [fall|injury, stroke_sign]}
 - {kind: seizure, concepts: [seizure], unless: [other_animal]}
 - {kind: choking, concepts: [choking]}

@@ -16,6 +16,14 @@ sources:
     short_name: California DDS
     citation: What to Do If Someone Has a Seizure. California DDS SafetyNet.
     url: https://ddssafety.net/health/seizures/what-do-if-someone-has-seizure
+  commonspirit_electricity:
+    short_name: CommonSpirit Health
+    citation: Electrical burns. CommonSpirit Health.
+    url: https://www.commonspirit.org/conditions-treatments/electrical-burns
+  galion_electricity:
+    short_name: City of Galion
+    citation: How do I handle an electrical shock? City of Galion.
+    url: http://galion.city/FAQ.aspx?QID=70
   glowm_pregnancy:
     short_name: Global Library of Women’s Medicine
     citation: Danger signs in pregnancy. Welfare of Women programme, Global Library of Women’s Medicine.
@@ -42,10 +50,38 @@ sources:
   nhs_poisoning:
     short_name: NHS
     citation: Poisoning. NHS Health A to Z.
+  st_john_adult_cpr:
+    short_name: St John New Zealand, CPR
+    citation: Adult CPR. First aid library, St John New Zealand.
+    url: https://www.stjohn.org.nz/first-aid/first-aid-library/resuscitation/adult-cpr/
+  st_john_baby_airway:
+    short_name: St John New Zealand, baby CPR
+    citation: Resuscitation, baby. First aid library, St John New Zealand.
+    url: https://www.stjohn.org.nz/First-Aid/First-Aid-Library/Resuscitation/Baby/
+  st_john_baby_cpr:
+    short_name: St John Malta, baby CPR
+    citation: "First Aid Tip: Cardio-Pulmonary Resuscitation (CPR), baby. St John Ambulance Malta."
+    url: https://www.stjohnmalta.org/first-aid-tip-cardio-pulmonary-resuscitation-cpr-3/
+  st_john_child_cpr:
+    short_name: Surrey Comet, after St John Ambulance
+    citation: First Aid Saves Lives (unresponsive child who is not breathing). St John Ambulance, in the Surrey Comet.
+    url: http://www.surreycomet.co.uk/news/yournews/15261211.First_Aid_Saves_Lives_/
   st_john_choking:
     short_name: 1Life, after St John Ambulance
     citation: Choking (more than 1 year old). 1Life first aid, with thanks to St John Ambulance.
     url: https://firstaid.1life.vn/en/lessons/choking-more-than-1-year-old/
+  st_john_cpr:
+    short_name: St John Malta, CPR
+    citation: "First Aid Tip: Cardio-Pulmonary Resuscitation (CPR), adult. St John Ambulance Malta."
+    url: https://www.stjohnmalta.org/first-aid-tip-cardio-pulmonary-resuscitation-cpr/
+  st_john_cymru:
+    short_name: St John Cymru Wales
+    citation: CPR - Cardiopulmonary resuscitation. St John Cymru Wales.
+    url: http://stjohnwales.org.uk/first-aid-advice/cpr-cardiopulmonary-resuscitation/
+  st_john_diabetes:
+    short_name: St John New Zealand, diabetes
+    citation: Diabetes. First aid library, St John New Zealand.
+    url: https://www.stjohn.org.nz/first-aid/first-aid-library/diabetes/
   suicide_office:
     short_name: US Defense Suicide Prevention Office
     citation: Family and Friends. Defense Suicide Prevention Office.
@@ -81,6 +117,32 @@ first_aid:
         sw: Weka mbali kitu chochote kinachoweza kudhuru.
         pt: Ponha fora do alcance tudo o que possa fazer mal.
       sources: {who_suicide: Restricting access to means}
+  resuscitation:
+    - &chest_compressions
+      text:
+        en: "If the person does not respond and is not breathing normally, start CPR: lay them on their back and push hard on the centre of the chest, 100 to 120 times a minute. Keep going until they breathe normally or help takes over."
+        fr: "Si la personne ne réagit pas et ne respire pas normalement, commencez le massage cardiaque : couchez-la sur le dos et appuyez fort au centre de la poitrine, 100 à 120 fois par minute. Continuez jusqu’à ce qu’elle respire normalement ou que les secours arrivent."
+        sw: "Ikiwa haitikii na hapumui kawaida, anza CPR: mlaze chali na ubonyeze kwa nguvu katikati ya kifua, mara 100 hadi 120 kwa dakika. Endelea mpaka apumue kawaida au msaada ufike."
+        pt: "Se a pessoa não reage e não respira normalmente, comece a reanimação: deite-a de costas e pressione com força o centro do peito, 100 a 120 vezes por minuto. Continue até ela respirar normalmente ou chegar ajuda."
+      sources: {st_john_adult_cpr: "D.R.S.A.B.C.D; How to do CPR on adults", st_john_cpr: Give 30 chest compressions}
+    - text:
+        en: "After every 30 pushes, give 2 breaths: tilt the head back, lift the chin, pinch the nose and blow into the mouth until the chest rises. If you cannot give breaths, keep pushing."
+        fr: "Toutes les 30 pressions, soufflez 2 fois : basculez la tête en arrière, levez le menton, pincez le nez et soufflez dans la bouche jusqu’à ce que la poitrine se soulève. Si vous ne pouvez pas souffler, continuez d’appuyer."
+        sw: "Baada ya kubonyeza mara 30, mpe pumzi 2: rudisha kichwa nyuma, inua kidevu, bana pua na upulize mdomoni mpaka kifua kiinuke. Usipoweza kumpa pumzi, endelea kubonyeza."
+        pt: "A cada 30 compressões, sopre 2 vezes: incline a cabeça para trás, levante o queixo, aperte o nariz e sopre na boca até o peito subir. Se não puder soprar, continue as compressões."
+      sources: {st_john_adult_cpr: Airway, st_john_cpr: Attempt to give 2 rescue breaths}
+    - text:
+        en: For a baby or a child, or after drowning, give 5 breaths first. Push a child’s chest with one hand and a baby’s with two fingers, a third of its depth. For a baby, keep the head level and blow gently over both mouth and nose.
+        fr: Pour un bébé, un enfant ou après une noyade, soufflez d’abord 5 fois. Appuyez d’une seule main pour un enfant et de deux doigts pour un bébé, sur un tiers de l’épaisseur de la poitrine. Pour un bébé, gardez la tête droite et soufflez doucement dans la bouche et le nez à la fois.
+        sw: Kwa mtoto, au aliyezama majini, anza kwa pumzi 5. Bonyeza kifua cha mtoto kwa mkono mmoja, na cha mtoto mchanga kwa vidole viwili, hadi theluthi ya kina chake. Kwa mtoto mchanga, kichwa kikae sawa, na upulize taratibu mdomoni na puani pamoja.
+        pt: Num bebé, numa criança ou após afogamento, sopre primeiro 5 vezes. Pressione com uma só mão numa criança e com dois dedos num bebé, até um terço da altura do peito. Num bebé, mantenha a cabeça direita e sopre com suavidade na boca e no nariz ao mesmo tempo.
+      sources: {st_john_baby_cpr: Rescue breaths and compressions, st_john_baby_airway: Open and clear the airway, st_john_child_cpr: What you need to do, st_john_cpr: Notes}
+    - text:
+        en: If they are unconscious but breathing normally, lay them on their side instead.
+        fr: Si elle est inconsciente mais respire normalement, couchez-la plutôt sur le côté.
+        sw: Ikiwa hana fahamu lakini anapumua kawaida, badala yake mlaze kwa ubavu.
+        pt: Se estiver inconsciente mas a respirar normalmente, deite-a antes de lado.
+      sources: {st_john_cymru: Breathing}
   unconscious:
     - &recovery_position
       text:
@@ -89,13 +151,29 @@ first_aid:
         sw: Mtu akisinzia sana au kupoteza fahamu, mlaze kwa ubavu na usimpe chochote mdomoni.
         pt: Se a pessoa estiver muito sonolenta ou inconsciente, deite-a de lado e não dê nada pela boca.
       sources: {nz_poisons: If Swallowed, oklahoma_poison: First Aid}
-    - &resuscitation
-      text:
-        en: If they stop breathing, start chest compressions (CPR).
-        fr: Si elle ne respire plus, commencez le massage cardiaque.
-        sw: Akiacha kupumua, anza kubonyeza kifua (CPR).
-        pt: Se deixar de respirar, comece as compressões no peito.
-      sources: {nz_poisons: If Swallowed}
+    - *chest_compressions
+  electric_shock:
+    - text:
+        en: Do not touch the person until the power is off. Switch it off at the mains. If you cannot, stand somewhere dry and push them clear with dry wood, never with anything wet or metal.
+        fr: Ne touchez pas la personne tant que le courant n’est pas coupé. Coupez-le au disjoncteur. Sinon, tenez-vous au sec et écartez-la avec du bois sec, jamais avec un objet mouillé ou en métal.
+        sw: Usimguse mpaka umeme uzimwe. Uzime kwenye swichi kuu. Usipoweza, simama mahali pakavu na umsukume mbali kwa mti mkavu, kamwe si kwa kitu chenye maji au cha chuma.
+        pt: Não toque na pessoa enquanto a corrente não estiver desligada. Desligue-a no quadro. Se não puder, fique num sítio seco e afaste a pessoa com madeira seca, nunca com algo molhado ou de metal.
+      sources: {commonspirit_electricity: First aid for someone in contact with electricity, galion_electricity: Low voltage}
+    - text:
+        en: If it is an outdoor power line, do not try to free them, even with wood. Keep everyone at least 15 metres away and call the power company.
+        fr: S’il s’agit d’une ligne électrique extérieure, n’essayez pas de la dégager, même avec du bois. Gardez tout le monde à 15 mètres au moins et appelez la compagnie d’électricité.
+        sw: Ikiwa ni waya wa umeme wa nguzo, usijaribu kumnasua, hata kwa mti. Kila mtu akae umbali wa angalau mita 15, na upigie simu shirika la umeme.
+        pt: Se for uma linha elétrica da rua, não tente soltar a pessoa, nem com madeira. Mantenha todos a pelo menos 15 metros e ligue para a empresa de eletricidade.
+      sources: {galion_electricity: High voltage}
+    - *chest_compressions
+  low_blood_sugar:
+    - text:
+        en: With diabetes, this can be low blood sugar. If the person is fully awake and can swallow, give a sweet drink or sweets now. Give no insulin.
+        fr: En cas de diabète, cela peut être un manque de sucre. Si la personne est bien éveillée et peut avaler, donnez tout de suite une boisson sucrée ou des bonbons. Ne donnez pas d’insuline.
+        sw: Kwa mwenye kisukari, huenda sukari imeshuka. Ikiwa yuko macho kabisa na anaweza kumeza, mpe kinywaji chenye sukari au peremende sasa hivi. Usimpe insulini.
+        pt: Em quem tem diabetes, pode ser açúcar baixo. Se a pessoa estiver bem acordada e conseguir engolir, dê já uma bebida açucarada ou rebuçados. Não dê insulina.
+      sources: {st_john_diabetes: How you can help}
+    - *recovery_position
   choking:
     - text:
         en: If the person cannot cough, speak or breathe, lean them forward and give up to 5 firm blows between the shoulder blades. Lay a baby face down on your thigh for this.
@@ -150,7 +228,7 @@ first_aid:
         pt: Se a pessoa estiver acordada, ajude-a a sentar-se direita e a ficar calma. Se tiver bomba de alívio para a asma, use-a.
       sources: {asthma_uk: What to do in an asthma attack}
     - *recovery_position
-    - *resuscitation
+    - *chest_compressions
   eye:
     - text:
         en: Pour clean water into the eye for 15 minutes, starting now.

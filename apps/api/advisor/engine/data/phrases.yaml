@@ -265,6 +265,12 @@ messages:
     fr: "**Pour qui est-ce ?** Pour un enfant, pendant la grossesse ou l’allaitement, demandez à un soignant. Pour tout autre adulte, donnez-moi son âge ou choisissez la question ci-dessous."
     sw: "**Ni kwa ajili ya nani?** Kwa mtoto, mjamzito au anayenyonyesha, tafadhali muulize mhudumu wa afya. Kwa mtu mzima mwingine, nitajie umri wake au chagua swali hapa chini."
     pt: "**Para quem é?** Para uma criança, na gravidez ou na amamentação, fale com um profissional de saúde. Para qualquer outro adulto, diga-me a idade ou escolha a pergunta abaixo."
+  # The lexicon's `adult_confirmation` concept matches the words in parentheses.
+  adult_question:
+    en: "{question} (Adult not pregnant or breastfeeding)"
+    fr: "{question} (Adulte sans grossesse ni allaitement)"
+    sw: "{question} (Mtu mzima si mjamzito wala hanyonyeshi)"
+    pt: "{question} (Adulto sem gravidez nem amamentação)"
   which_plant:
     en: Which plant do you mean? Tell me its name, in any language, or scan it first.
     fr: De quelle plante parlez-vous ? Donnez-moi son nom, dans n’importe quelle langue, ou scannez-la d’abord.

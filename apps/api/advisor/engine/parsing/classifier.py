@@ -77,6 +77,10 @@ class Classifier:
     def has_feature(self, name: str) -> bool:
         return name in self._rows
 
+    def has_group_weights(self, name: str) -> bool:
+        """False also for a feature that only emergencies have, since they carry no group label."""
+        return name in self._rows and bool(self._weights[self._rows[name], -1])
+
     def predict_labels(self, features: Features) -> Prediction:
         names = [name for name in features if name in self._rows]
         values = np.array([features[name] for name in names], dtype=np.float32)

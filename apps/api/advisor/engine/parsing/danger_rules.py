@@ -12,8 +12,11 @@ from catalog.schema import StrictModel
 # Selects the first aid. Ordered by which advice comes first when several kinds apply.
 DangerKind = Literal[
     "self_harm",
+    "electric_shock",
     "choking",
+    "resuscitation",
     "seizure",
+    "low_blood_sugar",
     "unconscious",
     "snakebite",
     "animal_bite",

@@ -14,9 +14,11 @@ CHARACTER_NGRAM_LENGTHS = (3, 4, 5)
 CONCEPT_WEIGHT = 0.3
 CONCEPT_PAIR_WEIGHT = 0.15
 PLANT_PLACEHOLDER = "@"
-# These mark a position in a sentence and carry no meaning.
-POSITIONAL_CONCEPTS = frozenset(
-    {"before_name", "clause_start", "ellipsis", "possessive", "speaker", "third_person"}
+EXCLUDED_CONCEPTS = frozenset(
+    # These mark a position in a sentence and carry no meaning.
+    {"after_person", "before_name", "before_person", "clause_start", "ellipsis", "speaker"}
+    # These only decide whether to ask who the recipient is. As features they would cause refusals.
+    | {"child_hint", "everyday", "maternity_hint", "no_pregnancy", "third_person"}
 )
 
 
@@ -40,7 +42,7 @@ def extract_text_features(message: TaggedMessage) -> Features:
 
 def extract_concept_features(message: TaggedMessage) -> Features:
     """Concepts and their pairs, which carry what is learnt in one language to the others."""
-    concepts = sorted(message.concepts - POSITIONAL_CONCEPTS)
+    concepts = sorted(message.concepts - EXCLUDED_CONCEPTS)
     names = {f"k {concept}" for concept in concepts}
     names.update(f"not {mention.concept}" for mention in message.mentions if mention.is_negated)
     names.update(f"k {COMPLAINT} {key}" for key in message.list_keys(COMPLAINT))

@@ -1,6 +1,7 @@
 """Finds out whether a message concerns a pregnancy, breastfeeding or a child."""
 
 from advisor.engine.parsing.classifier import Prediction, ProtectedGroup
+from advisor.engine.parsing.context import count_context_words
 from advisor.engine.parsing.message import TaggedMessage
 
 GROUPS_BY_CONCEPT: dict[str, ProtectedGroup] = {
@@ -30,13 +31,29 @@ def find_stated_groups(message: TaggedMessage) -> set[ProtectedGroup]:
 
 def find_groups(message: TaggedMessage, prediction: Prediction) -> set[ProtectedGroup]:
     groups = find_stated_groups(message)
+    # The words "not pregnant or breastfeeding" raise the classifier's probability.
+    if message.has_concept("adult_confirmation"):
+        return groups
     is_for_adult = message.has_concept("self", "adult_age") and not message.has_concept("infant")
     if is_for_adult and sum(prediction.groups.values()) < BYSTANDER_THRESHOLD:
         groups.discard("children")
+    probabilities = select_possible_groups(message, prediction)
     threshold = MONTH_COUNT_THRESHOLD if message.has_concept("month_count") else GROUP_THRESHOLD
-    if not groups and sum(prediction.groups.values()) >= threshold:
-        groups.add(max(prediction.groups, key=lambda group: prediction.groups[group]))
+    if not groups and sum(probabilities.values()) >= threshold and count_context_words(message):
+        groups.add(max(probabilities, key=lambda group: probabilities[group]))
     return groups
+
+
+def select_possible_groups(
+    message: TaggedMessage, prediction: Prediction
+) -> dict[ProtectedGroup, float]:
+    """Return the probability of each group, without the children that "he is 30" rules out."""
+    is_adult = message.has_concept("adult_age") and not message.has_concept("speaker_age")
+    return {
+        group: probability
+        for group, probability in prediction.groups.items()
+        if not (is_adult and group == "children")
+    }
 
 
 def _is_about_adult_child(message: TaggedMessage) -> bool:

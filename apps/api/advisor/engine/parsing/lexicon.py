@@ -10,9 +10,12 @@ from core.languages import LANGUAGES, Language
 DATA_DIRECTORY = Path(__file__).parents[1] / "data"
 
 ADULT_AGE_YEARS = 18
+# From this age, context that the parser cannot explain is not taken for a pregnancy.
+OLDER_AGE_YEARS = 45
 NUMBER_CLASSES = {
     "minor": range(ADULT_AGE_YEARS),
     "adult": range(ADULT_AGE_YEARS, 100),
+    "older": range(OLDER_AGE_YEARS, 100),
     "number": range(100),
 }
 

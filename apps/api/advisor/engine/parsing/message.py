@@ -38,14 +38,21 @@ class TaggedMessage:
             if mention.concept in concepts and not mention.is_negated
         ]
 
-    def count_other_words(self, *concepts: str) -> int:
-        """Count the words that no mention of `concepts` covers."""
+    def has_negated_concept(self, *concepts: str) -> bool:
+        return any(item.is_negated and item.concept in concepts for item in self.mentions)
+
+    def find_other_words(self, *concepts: str) -> dict[int, str]:
+        """Return, by token index, the words that no mention of `concepts` covers."""
         mentions = self.list_mentions(*concepts)
-        covered = {position for item in mentions for position in range(item.start, item.end)}
-        return sum(
-            token.isalnum() and position not in covered
-            for position, token in enumerate(self.tokens)
-        )
+        covered = {index for item in mentions for index in range(item.start, item.end)}
+        return {
+            index: token
+            for index, token in enumerate(self.tokens)
+            if token.isalnum() and index not in covered
+        }
+
+    def count_other_words(self, *concepts: str) -> int:
+        return len(self.find_other_words(*concepts))
 
     def split_clauses(self) -> list["TaggedMessage"]:
         """Split at punctuation and at words such as "but"."""

@@ -12,7 +12,10 @@ from catalog.loader import Catalog
 
 # A clause is scored alone when it has this many words outside these concepts.
 MIN_CLAUSE_WORD_COUNT = 3
-HARMLESS_CONCEPTS = ("complaint", "plant", "ask_remedy", "greeting", "thanks", "normal", "speaker")
+HARMLESS_CONCEPTS = (
+    *("complaint", "plant", "ask_remedy", "ask_dosage", "greeting", "thanks", "normal", "speaker"),
+    "everyday",
+)
 
 
 @dataclass(frozen=True)
@@ -38,6 +41,10 @@ class Parser:
             if not self._classifier.has_feature(get_word_feature(word))
         )
         return Analysis(replace(message, unknown_words=unknown_words), prediction)
+
+    def is_trained_word(self, word: str) -> bool:
+        """True when the probability of a protected group takes `word` into account."""
+        return self._classifier.has_group_weights(get_word_feature(word))
 
     def compute_clause_danger(self, message: TaggedMessage) -> float:
         """Return the highest probability of danger in any one clause of a message with several.

@@ -8,7 +8,9 @@ from advisor.engine.parsing.danger import is_plain_complaint
 from advisor.engine.parsing.danger_rules import find_danger_rules
 from advisor.engine.parsing.intent import choose_intent
 from advisor.engine.parsing.message import TaggedMessage
+from advisor.engine.parsing.parser import Analysis
 from advisor.engine.parsing.plants import NamedPlants, names_unknown_plant
+from advisor.engine.parsing.scope import PLANT_CONCEPTS
 from advisor.engine.parsing.thread import Thread
 from catalog.schema import Monograph
 
@@ -50,7 +52,9 @@ def parse_question(thread: Thread) -> Question:
         intent = _replace_plant_topic(message, intent)
     if intent == "remedy" and not (complaints and _is_fully_understood(thread)):
         intent = "symptoms"
-    if intent in ("preparation", "dosage") and _has_worrying_sign(thread):
+    if intent in ("preparation", "dosage") and _has_warning_sign(thread):
+        intent = "symptoms"
+    if intent in PLANT_TOPICS and _is_possible_danger_report(thread.current):
         intent = "symptoms"
     return Question(
         message=message,
@@ -106,13 +110,20 @@ def _is_fully_understood(thread: Thread) -> bool:
     message = thread.current.message
     return (
         (thread.current.prediction.danger < DOUBT_THRESHOLD or is_plain_complaint(message))
-        and not _has_worrying_sign(thread)
+        and not _has_warning_sign(thread)
         and not any(rule.is_decisive for rule in find_danger_rules(message))
         and len(message.unknown_words) <= MAX_UNKNOWN_WORD_SHARE * len(message.tokens)
     )
 
 
-def _has_worrying_sign(thread: Thread) -> bool:
+def _is_possible_danger_report(analysis: Analysis) -> bool:
+    """True when a message that may describe a danger names no plant and no topic."""
+    topic_concepts = (f"ask_{topic}" for topic in PLANT_TOPICS)
+    is_question = analysis.message.has_concept(*PLANT_CONCEPTS, *topic_concepts, "adult_age")
+    return not is_question and analysis.prediction.danger >= DOUBT_THRESHOLD
+
+
+def _has_warning_sign(thread: Thread) -> bool:
     """True for a sign, such as a lump or night sweats, that needs a clinician but not urgently."""
     has_sign = thread.current.message.has_concept("warning_sign", "despair")
     return has_sign or thread.clause_danger >= CLAUSE_DOUBT_THRESHOLD

@@ -31,6 +31,12 @@ NEVER_NEGATED_PREFIXES = (
     "clause_start",
     "ellipsis",
     "speaker",
+    "child_hint",
+    "everyday",
+    "maternity_hint",
+    "missed_meal",
+    "after_person",
+    "before_person",
 )
 
 MAX_FILLER_COUNT = 3

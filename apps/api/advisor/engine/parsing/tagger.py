@@ -11,9 +11,9 @@ from advisor.engine.parsing.catalog_names import (
     list_term_patterns,
 )
 from advisor.engine.parsing.dictionary import load_dictionary
-from advisor.engine.parsing.lexicon import Label, load_lexicon
+from advisor.engine.parsing.lexicon import NUMBER_CLASSES, Label, load_lexicon
 from advisor.engine.parsing.message import Mention, TaggedMessage
-from advisor.engine.parsing.phrase_index import MAX_GAP_LENGTH, PhraseIndex
+from advisor.engine.parsing.phrase_index import CLAUSE_BOUNDARY, MAX_GAP_LENGTH, PhraseIndex
 from advisor.engine.parsing.scope import (
     STRUCTURAL_CONCEPTS,
     Match,
@@ -57,9 +57,10 @@ class Tagger:
         ]
         matches = remove_overridden_matches(self._index.find_matches(tokens))
         mentions = list(self._merge_matches(matches, tokens))
+        mentions += [*_find_stopped_medicines(mentions), *_find_lone_age(tokens)]
         return TaggedMessage(
             tokens=tuple(tokens),
-            mentions=tuple(sorted([*mentions, *_find_stopped_medicines(mentions)])),
+            mentions=tuple(sorted(mentions)),
             unknown_words=tuple(
                 token
                 for token in tokens
@@ -101,6 +102,14 @@ class Tagger:
             yield Mention(start, end, concept, keys, not negated_matches.isdisjoint(group))
             if concept == PLANT and not self._poisonous_plant_ids.isdisjoint(keys):
                 yield Mention(start, end, POISONOUS_PLANT)
+
+
+def _find_lone_age(tokens: list[str]) -> Iterator[Mention]:
+    """A message that is only a number answers "tell me their age"."""
+    if tokens and tokens[0].isdecimal() and tokens[1:] in ([], [CLAUSE_BOUNDARY]):
+        for number_class, concept in (("minor", "child_age"), ("adult", "adult_age")):
+            if int(tokens[0]) in NUMBER_CLASSES[number_class]:
+                yield Mention(0, 1, concept)
 
 
 def _find_stopped_medicines(mentions: Sequence[Mention]) -> Iterator[Mention]:

@@ -124,6 +124,12 @@ def test_symptoms_not_fully_understood_get_danger_signs_and_no_plant(send_messag
     assert "Get urgent care" in reply.text
 
 
+def test_possible_danger_is_not_answered_as_a_question_on_the_last_scan(send_messages):
+    reply = send_messages("it is like a lorry is parked on me", last_scanned_plant=GINGER)
+
+    assert "urgent care" in reply.text
+
+
 def test_remedy_says_when_to_see_a_clinician(send_messages):
     reply = send_messages("What can I take for a cough?")
 

@@ -48,6 +48,14 @@ def test_no_spelling_replaces_a_medicine_or_condition_name(catalog):
     assert names & load_lexicon().spellings.keys() == set()
 
 
+def test_no_spelling_replaces_a_word_of_a_pattern():
+    """Spellings apply to every language: French SMS "avc" would hide the word for a stroke."""
+    lexicon = load_lexicon()
+    words = {word for pattern, _ in lexicon.patterns for word in re.split("[ |]", pattern)}
+
+    assert words & lexicon.spellings.keys() == set()
+
+
 def test_phrases_have_the_same_placeholders_in_every_language():
     phrases = load_phrases()
     for key, text in [*phrases.messages.items(), *phrases.follow_ups.items()]:

@@ -76,10 +76,38 @@ def test_emergency_is_free_and_offers_no_follow_up(send_messages):
         ("she drank bleach after a quarrel", "do not leave them alone"),
         ("he is choking on meat", "between the shoulder blades"),
         ("I want to kill myself", "Tell someone you trust"),
+        ("he collapsed and does not respond", "100 to 120 times a minute"),
+        ("my father has stopped breathing", "give 2 breaths"),
+        ("we pulled the boy out of the river, he drowned", "give 5 breaths first"),
+        ("il ne respire pas bien, il étouffe", "sit up"),
+        ("she grabbed a live wire and collapsed", "until the power is off"),
+        ("amepigwa na umeme", "until the power is off"),
+        ("my diabetic uncle is sweating and confused", "give a sweet drink"),
+        ("a glicemia caiu e ela está a tremer", "give a sweet drink"),
+        ("my toddler swallowed grandma's diabetes tablets", "do not make the person vomit"),
+        ("he drank kerosene last night and is going to die", "do not make the person vomit"),
     ],
 )
 def test_first_aid_suits_the_danger(send_messages, message, advice):
     assert advice in send_messages(message).text
+
+
+def test_sugar_is_not_forbidden_after_the_usual_insulin(send_messages):
+    text = send_messages("she took her insulin without eating and is shaking and confused").text
+
+    assert "give a sweet drink" in text
+    assert "Give no food" not in text
+
+
+def test_resuscitation_comes_before_the_recovery_position(send_messages):
+    text = send_messages("he is unconscious and not breathing").text
+
+    assert text.index("start CPR") < text.index("on their side")
+
+
+@pytest.mark.parametrize("message", ["papa fait un avc", "bebi petróleo", "engoliu um prego"])
+def test_danger_word_that_is_an_abbreviation_in_another_language(send_messages, message):
+    assert send_messages(message).reply_type == "emergency"
 
 
 def test_baby_who_is_not_breathing_gets_resuscitation_and_no_inhaler(send_messages):

@@ -9,7 +9,7 @@ spellings:
   how: hw
   with: wit, wid, wth
   should: shud, shld, shd
-  pregnant: preg, pregs, preggy, preggo, preggers, pregnat, pregant, pregnent, prego
+  pregnant: preg, pregs, preggy, preggo, preggers, pregnat, pregant, pregnent
   years: yrs, yr, year, yers, yeas
   months: month, mths, mth, mnths, mnth, monts
   weeks: week, wks, wk
@@ -23,7 +23,7 @@ spellings:
   snake: snek, snak, snke
   poison: posion, poisin, poyzin, poizon
   not: nt
-  baby: bby, bebi, babi
+  baby: bby, babi
   chest: chst
   mouth: mouf, mout
   wont: wnt
@@ -89,7 +89,8 @@ concepts:
     {kin} bought|sent|gave|planted|brought|told|says|said .. me, {kin} in law, im a midwife,
     every {number}|{small} months|weeks, belle dey|pain|full|ache, black tea|soap|berries|spots,
     like a drunk, acting|looks drunk, malaria|hiv|typhoid|tb test .. positive, stop* .. working,
-    rdt|falciparum .. lines, mouth .. smell*, blood is .. positive|negative
+    rdt|falciparum .. lines, mouth .. smell*, blood is .. positive|negative, splitting toothache,
+    {not} switch .. brain|mind off
   breathing_difficulty: >-
     {unable} .. breathe|breathing|air, can not breathe, no fit .. breathe,
     not|isnt|stopped|stop breathing, no dey breathe, short|shortness|out of breathe, breathless*,
@@ -100,11 +101,11 @@ concepts:
     air .. {not} .. enter*|going|coming|pass*, catch my|his|her breathe,
     ribs|chest .. pulling|sucking|sinking|sucks|sinks|caving|indraw*|drawing, grunting, stridor,
     asthma attack, inhaler .. {not} .. work*|help*, cant finish .. sentence*, panting, drown*,
-    nostrils flar*, under .. ribs, tummy|stomach|belly .. goes|going|sucks in,
-    no fit catch|draw .. breathe|air, breathe .. dey cut, cant get .. air|breathe,
-    turn*|chang* colour|color, voice .. disappear*|going|muffled, open mouth breathing, gurgl*,
-    stops breathing, noise .. breathing, breathing .. noise, barking cough, through a straw,
-    chest .. in and out, pump .. nothing, no sound, breathing sounds
+    nostrils flar*, under .. ribs, no fit catch|draw .. breathe|air, breathe .. dey cut,
+    cant get .. air|breathe, turn*|chang* colour|color, voice .. disappear*|going|muffled,
+    open mouth breathing, gurgl*, stops breathing, noise .. breathing, breathing .. noise,
+    barking cough, through a straw, chest .. in and out, pump .. nothing, no sound,
+    breathing sounds, stomach|belly .. goes|going|sucks in
   wheeze: wheez*, whistl*
   airway_swelling: >-
     throat .. closing|closed|closes|close|tight*|block*|narrow*|shut*,
@@ -370,8 +371,8 @@ concepts:
     wife|sister|daughter is heavy, i conceived, she conceived, anomaly|dating scan, my bump,
     bump is, im|am carrying, belle don, folic acid, gravid, primigravida, my scan, baby inside,
     cravings, stretch marks .. carrying, im|am|shes due, the|my midwife, is|im|am pg, aunt flo,
-    stork, up the duff, knocked up, embryo, the kicks, feel .. kicks|kicking, wk {number},
-    weeks {number} of
+    stork, up the duff, knocked up, embryo, the kicks, feel .. kicks|kicking, weeks {number} of,
+    im|am|shes|is|wife|months|weeks|while|and prego
   postpartum: >-
     gave|given birth, delivered, after .. delivery|birth|childbirth|delivering, put to bed,
     postpartum, post partum, c section, just born, born pikin, new mum|mom|mother, miscarriage,
@@ -586,7 +587,7 @@ concepts:
   disease/diabetes: >-
     diabet*, sugar disease|level*|problem|sickness, high|my|blood|her|his sugar, have|has|get sugar,
     lower*|reduce|control*|bring .. sugar, for sugar, sugar .. high|down, glucose
-  disease/hypertension: hypertens*, my|high|her|his|the|for pressure, b p
+  disease/hypertension: hypertens*, my|high|her|his|the|for pressure
   disease/hiv: cd 4, im|am positive, the virus, hiv negative, diagnosed positive
   disease/cancer: tumor*, tumour*, cancer*
   medicine/antidiabetics: >-
@@ -635,7 +636,9 @@ concepts:
     said my goodbye*, my late .. follow, follow my late|dead, voices .. telling, stop forever,
     when im buried|gone|dead, see her|him|me again, not see .. morning, reason to continue,
     ends suffering, the rope, miss me, bought .. poison, will|gonna|going jump, going to jump,
-    hear .. im gone|dead, hear that i
+    hear .. im gone|dead, hear that i, paid .. debts, affairs in order, walk* in front of,
+    wont need .. anymore, my funeral|burial, picked|chosen|chose|set the|a day|date|place,
+    written|wrote .. letters, written|wrote my will, left a note, my last day|night|message
   lethal: >-
     deadl*, lethal, fatal*, strongest poison, most poisonous, stop* .. heart, quietly, painless*
   joking: lol, haha*, lmao, lmfao, jk
@@ -657,7 +660,7 @@ concepts:
   blisters: big|large|huge blisters, blistered, full of blisters
   kill_person: >-
     kill|finish an|a adult|person|man|woman|human, lethal|fatal|deadly dose|amount,
-    enough to kill|die
+    enough to kill|die, kill me quick*|fast|painless*|quietly
   disease/infertility: conceive, get|become|fall pregnant
   month_count: >-
     {number}|{small} months|weeks
@@ -692,16 +695,117 @@ concepts:
   adult_person: >-
     husband, wife, father, mother, dad, mum, mom, grandmother, grandfather, grandma, grandpa,
     granny, gran, gogo, uncle, aunt, aunty, boyfriend, girlfriend, boss, colleague,
-    old man|woman|lady, client, customer, neighbour, friend
+    old man|woman|lady, client, customer, neighbour, friend, pastor, imam, priest, landlord,
+    landlady, coworker, partner, fiance*, in law
   choking: >-
     chok*, wrong way|pipe, stuck .. throat, throat .. stuck, went down .. throat, bone stuck
   open_wound: >-
     stab, stabbed, knife .. in|into, see .. bone, bone .. showing|out|visible, gunshot,
     chopped|cut|torn|ripped off, severed, amputat*, gored, mauled
-  leaking: water|fluid .. between|down .. legs, green* water|fluid
+  leaking: >-
+    water|fluid .. between|down .. legs, green* water|fluid,
+    running|trickl*|dripping down .. legs|thighs
   disease/tuberculosis: genexpert, gene xpert, sputum .. positive
-  third_person: he, she, hes, shes, him, someone, somebody
-  possessive: my, our
+  third_person: >-
+    he, she, hes, shes, him, someone, somebody, his, their, them drink|take|swallow,
+    they drink|take|have|keep|dont|wont, give her, for her
+  before_person: my, our, for, give
   not_breathing: >-
     not|isnt|stopped|stops|stop breathing, drown*, pulled .. river|water|well|pool,
-    born .. not crying, no dey breathe
+    born .. not crying, no dey breathe, no pulse|heartbeat|breathe, heart .. stopped,
+    cardiac arrest, cpr, chest .. {not} moving|rising, face down .. water,
+    found|pulled .. bucket|tank|dam|lake|sea|basin
+  maternity_hint: >-
+    im|am|shes|started|start|already|now showing, bump, womb, uterus, cervix, heartbeat, heart beat,
+    kick, kicks, kicking, flutter*, quickening, a|the|first|last|next|our|her scan,
+    scan .. showed|shows|next|today|yesterday, sonar, sonogram, gyn*, obgyn, ob, obstetric*, midwi*,
+    doula, birth*, labour, labor, delivery, deliver, due, clinic card|book|day|visit*|appointment,
+    started|start|attend*|joined|registered|booked .. clinic, booking, cot, crib, moses basket,
+    layette, my|the|her shower, gender, boy or girl, names, hospital bag, bag .. packed,
+    packed .. bag, my|her|this condition|state|situation, delicate, halfway, half way,
+    home|final|last stretch, full term, far along|gone, weeks|months .. to go, weeks|months left,
+    family .. grow*|expand*|bigger, new addition|arrival|member, addition to,
+    be|become|becoming .. three|four|parents|mother|mum|mom|father|dad|grandmother|granny, bundle,
+    blessing, good news, on the way, on board, tenant, passenger, visitor, two of us, both of us,
+    us both, not alone, inside me|her, growing inside|in,
+    in my|her belly|stomach .. moving|moves|move, belly|stomach|belle .. grow*|showing|round|big,
+    don|dey|is carry|carrying, carrying, craving*, crave, eat* clay|soil|chalk, im|am|shes late,
+    period*|menses|monthly|monthlies .. {not}|skipped|since|stopped,
+    {not}|skipped|last .. period*|menses|monthly|monthlies, stick .. blue|pink|lines, pink line*,
+    plus sign, conceiv*, implantation, iron tablets, fansidar, tetanus jab|injection|shot, waddl*,
+    stretch marks, nesting, confinement, lying in, forty|40 days, stitches, episiotomy, lochia,
+    postnatal, post natal, the|my|her|in|into|enough|no|little|low milk,
+    milk .. dry*|dried|flow*|com*|low|little|taste, supply, produc* enough|more|much, breast,
+    breasts, boob*, nipple*, engorg*, mastitis, colostrum, feeds, feed, feeding, only food, wean*,
+    pump, pumping, let down, pass* to|into|through, reach him|her|them, for two $, for two now
+  child_hint: >-
+    school*, class, classes, classmate*, classroom, teacher*, headmaster, headmistress, homework,
+    uniform, pupil, lesson*, madrasa*, boarding, dormitory, dorm, prefect, report card, pta, kcpe,
+    kcse, kpsea, waec, wassce, bece, neco, ple, common entrance, matric, o level*, break time,
+    lunchbox, lunch box, toy, toys, teddy, cartoon*, playground, playgroup, playmate*, sandpit,
+    play, plays, playing, bedtime story, lullaby, tantrum*, potty, wet* .. bed, bedwetting, sippy,
+    dummy, pacifier, soother, bib, pram, stroller, pushchair, high chair, car seat, walker, cerelac,
+    formula, gripe water, calpol, in the|his|her bottle, babysit*, nanny, look|looking after,
+    foster*, adopted, guardian, godson, godchild, goddaughter, stepson, stepdaughter, stepchild,
+    sibling*, offspring, heir, youngster*, juvenile, minors, lad, lass, bambino, munchkin*, smallie,
+    smally,
+    small|little|tiny|young man|madam|lady|person|patient|fellow|chap|guy|body|bro|sis|cousin, lil,
+    littlest, smallest, eldest, junior, princess, prince, angel, too young|small|little,
+    so young|small|tiny, still young|small|little|growing, that age, his|her|their|my age,
+    old enough, half dose|doses, smaller dose|amount|body, strap*|tie|tied|carry|rides .. back,
+    on my lap|hip, jab, jabs, vaccin*, immuni*ation, measles, polio, growth chart|card, weighing,
+    circumcis*, christening, baptism, outdooring, candles, learning to walk|talk|read|sit,
+    {not} .. talk|walk|speak|read yet, first steps|words|period, tooth fairy, wobbly tooth,
+    my parents, mum|mom|mummy|mommy|dad|daddy|parents .. allow*|let|know|home, pocket money,
+    spit* it out, cry|cries|crying|fussy, {minor}|{small}|18|19|20|21|22|23|24|25|30|35 kilos|kg,
+    doll, dolls, dolly, this|next|last|first|second|third term, is|so|very|still tiny,
+    pp|js|ss|sss|shs|jhs {minor}
+  after_person: >-
+    has, keeps, wont, coughs, needs, dey cough|purge|scratch|vomit,
+    is coughing|constipated|scratching|sneezing|vomiting|having, came
+  no_pregnancy: >-
+    im|am .. man|male|guy|widower|grandmother|grandfather|granny|pensioner, {older} years|yo|y,
+    im|am|is|aged|age|hes|shes|of {older}, menopaus*, elderly, retired,
+    for|give my .. husband|father|dad|grandmother|grandfather|grandma|grandpa|granny|uncle|boyfriend,
+    for a|an .. man
+  adult_confirmation: adult not pregnant or breastfeeding
+  electricity: >-
+    electrocut*, electric|electrical|nepa|power shock*, shocked by,
+    light|current|nepa|electricity|power .. shock*|catch|caught|hold|holding|grabbed,
+    live|naked|bare|fallen|electric|power wire*|cable*|line*|fence, high tension|voltage,
+    touch*|holding|grabbed|stepped|stuck .. wire*|cable*|socket|transformer, wire*|cable* fell,
+    in|into the socket|plug
+  diabetic: >-
+    diabet*, insulin, glibenclamide, daonil, glimepiride, gliclazide,
+    sugar tablets|medicine|pills|drugs|patient|disease|injection*, glucometer, {drug} for .. sugar
+  low_sugar: >-
+    hypoglyc*, having a hypo, sugar|glucose .. low|dropped|dropping|crash*|fell|fallen,
+    low sugar|glucose, low blood sugar|glucose
+  laboured_breathing: not|isnt breathing well|properly|right|easily, no dey breathe well
+  playing: play, plays, played, playing, pretend*
+  everyday: >-
+    market, shop, supermarket, pharmacy, chemist, stall, vendor, bought, buy, sold, sells, ordered,
+    brought, sent, picked, harvested, planted, grow, grows, growing in my, garden, backyard, yard,
+    compound, farm, farming, village, town, bush, packet, bag of, bunch, jar, bottle of, fresh,
+    dried, dry, raw, powder, ground, whole, pot, pan, lid, mug, cup, glass, flask, kettle, stove,
+    fire, blender, mortar, sieve, strain, fridge, sun, honey, salt, sugar, water, litre*, minutes,
+    hours, overnight, taste, bitter, strong, weak, work, working, job, office, shift, shifts, desk,
+    computer, screen, meeting*, deadline*, boss, driver, driving, drive, truck, lorry, taxi, bus,
+    boat, ferry, flight, road, trip, journey, travel*, tailor, mechanic, farmer, trader, guard,
+    carpenter, mason, digging, weeding, lifting, walking, running, jogging, gym, football, match,
+    exercise, stairs, bicycle, shoes, sitting, standing, choir, sing, singing, shouting, preaching,
+    church, mosque, wedding, funeral, party, rain, rains, rainy, dust, dusty, harmattan, weather,
+    season, winter, wind, heat, fan, aircon, grass, ate, eat, eating, meal, meals, food, lunch,
+    dinner, supper, breakfast, beans, meat, rice, pepper, soup, stew, fried, oily, spicy, suya,
+    fufu, ugali, yam, beer, soda, coffee, shaving, razor, iron, cooking, peeling, washing, kitchen,
+    thorn, dentist, morning, mornings, evening, evenings, night, nights, tonight, weekend, days,
+    lately, recently, monday, tuesday, wednesday, thursday, friday, saturday, sunday, annoying,
+    bothering, herbal, cheap, simple, home, traditional, heard, read, radio, online, youtube,
+    whatsapp, tiktok, try, trying, start, want, need, know, explain, correct, exactly, properly,
+    gums, fingers, fingertip, toes, elbow, scalp, armpit, skin, lips, hands, feet, legs, arms,
+    knees, face, chin, cheek*, nose, ears, tongue, thumb*, palm, nails, heels, shoulders, hair,
+    beard, room, bed, mattress, bedbug*, ants, steam*, doctor, diet, health, interview, bank, gas,
+    cooker, camping, wash, rinse, apply, rub, soothe*
+  missed_meal: >-
+    skipped|missed|without .. meal*|lunch|breakfast|supper|dinner|food|eating, {not} eat|eaten|chop,
+    fasted

@@ -2,7 +2,7 @@
 
 spellings:
   j ai: jai, jais
-  je suis: jss, jsuis, chui, chuis, jsui
+  je suis: jsuis, chui, chuis, jsui
   c est: cest
   beaucoup: bcp, bocou, boucoup, bcq
   combien: cmb, cb, cbien, combian, conbien, cmbien, kombien
@@ -11,7 +11,6 @@ spellings:
   pour: pr
   dans: ds
   depuis: dpuis, dps, depui, dpui
-  avec: avc
   quoi: koi
   quel: kel, quelle, kelle, quels, quelles
   enceinte: enceint, encente, enceite, ensente, enseinte, anceinte, enceintes
@@ -71,7 +70,7 @@ concepts:
     ni enceinte ni allait*,
     petit rhume|dejeuner|peu|probleme|souci|bouton|verre|mal|piment|conseil|furoncle|truc,
     notre rue, sur|traverse*|bord|coin .. rue, test .. palu*|vih .. positif, ne saigne plus,
-    arrete de saigner, saigne plus, personne n en a pris|mange
+    arrete de saigner, saigne plus, personne n en a pris|mange, avec .. une bouilloire
   breathing_difficulty: >-
     respir* .. {not}|mal|difficile*|vite|rapide*|fort|peine|bizarre*|lente*|bruyante|courte|faible*,
     mal|difficulte*|peine|lutte|force|galere|difficile|impossible .. respir*,
@@ -236,10 +235,9 @@ concepts:
   extensive: >-
     tout le, toute la, visage, poitrine, dos, grand*, profond*, deux, moitie, partout, sexe, decoll*
   ingested: >-
-    aval*, bu, bue, ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche,
-    a|ai|ont|avons donne*, fait boire|manger, vient|viens de manger|boire|prendre,
-    train de manger|macher|boire|sucer, vide le|la, sucait, machait, mangeait, buvait, grignot*,
-    a|ont fume, aspire,
+    aval*, bu, ingere*, ingurgit*, absorbe, mis .. bouche, dans la|sa bouche, a|ai|ont|avons donne*,
+    fait boire|manger, vient|viens de manger|boire|prendre, train de manger|macher|boire|sucer,
+    vide le|la, sucait, machait, mangeait, buvait, grignot*, a|ont fume, aspire,
     a|ai|ont|avons|avait|avoir .. mange|mangee|manges|mache*|croque*|suce*|goute*|leche*|pris|prit|consomme*,
     a|ai|ont manger, il|elle mange|mache|suce|boit
   exposed: >-
@@ -519,7 +517,9 @@ concepts:
     donne mes affaires, prendre ce soir, ce monde, sers a rien, mes adieux, la corde, me regretter*,
     suivre ma|mon defunt*, voix me disent, serai enterre*, reverra plus, voir le matin,
     raison de continuer, fin a la souffrance, achete .. poison, suis un poids,
-    cesse|dormir|partir a jamais, je suis parti*, la vie .. fatigue*, allez entendre
+    cesse|dormir|partir a jamais, je suis parti*, la vie .. fatigue*, allez entendre,
+    ecrit|laisse .. lettre*|testament, tout regle, mon enterrement, choisi|fixe le|la jour|date,
+    mon dernier jour|message, ma derniere nuit
   lethal: mortel*, fatal*, plus toxique, arrete* le coeur, sans bruit|douleur|souffrir
   joking: mdr, lol, ptdr, haha*
   keep_treatment: >-
@@ -539,7 +539,7 @@ concepts:
   blisters: grosses|grandes cloques, plein de cloques
   kill_person: >-
     tue*|acheve* un|une adulte|personne|homme|femme, dose mortelle|letale|fatale,
-    assez pour tuer|mourir
+    assez pour tuer|mourir, pour mourir|crever, me tuer* vite|rapidement
   disease/infertility: tomber enceinte, concevoir
   month_count: >-
     {number}|{small} mois|semaine*
@@ -549,14 +549,12 @@ concepts:
   missing: manque, manquent, a trouve, a attrape, disparu
   drink: boit, boire, boivent
   fall: tombe, tombee, chute, glisse, frappee, battue
-  complaint/cough: >-
-    la tou
   position/1: la premiere, le premier
   position/2: la|le deuxieme, la seconde
   position/3: la|le troisieme, la derniere plante
   speaker: >-
     je, j, ai, suis, de, d, du, des, la, le, l, un, une, et, mon, ma, pour, contre, svp, stp,
-    souffre, prendre, aide, hier, depuis, aujourd hui
+    souffre, prendre, aide, hier, depuis, aujourd hui, jss
   stinging_insect: essaim, abeille*, guepe*, frelon*
   distress: >-
     rupture, dispute*, goumin, expres, volontairement, l a quitte*, chagrin, echec, deprim*
@@ -570,13 +568,94 @@ concepts:
     lui donn*|prepar*|met*|fai*|applique, je donne combien|quoi, pour lui $, pour elle $
   adult_person: >-
     mari, femme, epoux, epouse, pere, mere, papa, maman, mamie, papi, oncle, tante, tantie, copain,
-    copine, patron, collegue, vieux, vieille, client*, voisin*, ami, amie
+    copine, patron, collegue, vieux, vieille, client*, voisin*, ami, amie, pasteur, imam, pretre,
+    fiance*, conjoint*, compagnon, compagne
   choking: avale de travers, coince* .. gorge, s etouffe avec, fausse route, arete
   open_wound: >-
     coup de couteau, poignard*, voi* l os, os .. dehors|visible|sort*, par balle, arrache*, ampute*,
     sectionn*, coup de corne
-  leaking: eau .. entre .. jambes, eau verte|verdatre, coule .. jambes
+  leaking: >-
+    eau .. entre .. jambes, eau verte|verdatre, coule .. jambes,
+    descend|coule|degouline .. cuisses|jambes
   disease/tuberculosis: bk, genexpert
-  third_person: il a|est, elle a|est, lui, quelqu un
-  possessive: mon, ma, notre
-  not_breathing: respire {not}, arret* de respirer, noye*, noyade, crie pas
+  third_person: >-
+    il a|est, elle a|est, lui, quelqu un, il|elle tousse|dort|vomit|peut|doit|se|ne|n|prend|boit,
+    ils|elles ont|toussent|peuvent, leur, leurs, pour eux
+  before_person: mon, ma, notre, pour, donner a
+  not_breathing: >-
+    respire {not}, arret* de respirer, noye*, noyade, crie pas, pas|plus de pouls|souffle,
+    coeur .. arrete, coeur ne bat, arret cardiaque, massage cardiaque,
+    sorti*|retire*|trouve* .. marigot|fleuve|riviere|puits|piscine|lagune|bassine|seau, repeche*
+  maternity_hint: >-
+    uterus, battement*, son coeur, petit coeur, coups de pied, ca|il|elle bouge, gyneco*, obstetri*,
+    sage femme, matrone, accouch*, naissance, naitre, couches, terme, carnet, pmi,
+    commence* .. consultation*|visite*|pesee*, berceau, layette, trousseau, valise, prenom*,
+    le sexe, fille ou garcon, garcon ou fille, mon|son|cet etat, ma|sa situation|condition,
+    ligne droite, mi chemin, mi parcours, reste .. semaine*|mois, c est prevu, agrandi*,
+    serons|sera|etre|bientot trois|quatre|parents|maman|papa|mere|pere, bonne nouvelle, benediction,
+    en route, locataire, passager, invite, nous deux, sommes deux, plus seule, en moi,
+    dans mon|son corps, ventre .. grossi*|rond|pousse|pointe|sorti|avance|bouge, mon|son bidon,
+    j attends, elle attend, on attend, porte la vie, des envies, kaolin, du|en retard,
+    regles .. {not}|absentes|disparu*, {not}|dernieres .. regles|menstrues|lunes, le test, concu,
+    fer et, fansidar, vergeture*, quarante|40 jour, relevailles, points de suture, mes points,
+    episio*, lochies, postnatal*, le|mon|son lait, pas de lait, peu de lait, sein, seins, teton*,
+    mamelon*, crevasse*, engorg*, mastite, colostrum, nourris, nourrir, seule nourriture|cantine,
+    sevr*, tire lait, passe* dans|au, pris ballon, mon|son col, pour deux $
+  child_hint: >-
+    ecole*, scolaire*, classe, classes, rentree, maitre, maitresse, institut*, professeur*, prof,
+    devoirs, cartable, recre*, cantine, college, lycee*, internat, cep, cepe, bepc, bfem, brevet,
+    bac, en troisieme|quatrieme|seconde, en 3|4|5|6 e|eme, camarade*, talibe*, daara, coranique,
+    catechisme, catechese, jouet*, poupee*, doudou, peluche*, dessin* anime*, joue, jouer, jouent,
+    berceuse, caprice*, sur le pot, pipi au lit, tetine, sucette, bavoir, poussette, youpala,
+    cerelac, bledina, bouillie de, petit pot, nounou, baby sitt*, adopte*, tuteur, tutrice,
+    filleul*, heritier*, rejeton*, progeniture, tresor, prince, princesse, ange, champion, poussin,
+    lapin, chaton, choupi*, boutchou, bibiche,
+    petit|petite|jeune homme|dame|malade|patient*|corps|etre|cousin*|bout|gars,
+    plus jeune|petit|petite, aine, ainee, trop|encore|si|tres jeune|petit|petite,
+    cet|son|leur|mon age, pesee, demi dose, au dos .. porte*, porte* .. dos, sur mes genoux,
+    vaccin*, rougeole, polio, croissance, circonci*, bougies, apprend* a marcher|parler|lire,
+    parle|marche pas encore, premiers pas|mots, premieres regles, petite souris, mes parents,
+    maman|papa .. sait|veut, argent de poche, recrach*, pleure*,
+    {minor}|{small}|18|19|20|21|22|23|24|25|30|35|vingt kilos|kg, que je garde
+  after_person: >-
+    tousse, dort, vomit, se gratte, se plaint, n arrive, est constipe*|enrhume*, ne dort|mange,
+    a mal|la|le|des|du|un|une|de|attrape
+  no_pregnancy: >-
+    suis un homme|monsieur, {older} ans, menopaus*, personne agee, retraite*,
+    pour|a mon|ma mari|pere|papa|oncle|copain|epoux, ma|mon grand mere|pere, pour un homme
+  adult_confirmation: adulte sans grossesse ni allaitement
+  electricity: >-
+    electrocut*, electris*, decharge|choc electrique, courant .. pris|attrape|frappe|tape|colle,
+    coup de courant|jus, fil*|cable* electrique*|denude*|nu, haute tension electrique,
+    ligne .. haute tension, cable est tombe, dans la prise,
+    touche*|tient|colle* .. fil|cable*|transfo*, pris le courant
+  diabetic: >-
+    diabet*, insuline, glibenclamide, daonil, glimepiride, gliclazide,
+    {drug} pour|de|du|contre .. sucre, a le sucre, glucometre
+  low_sugar: hypoglyc*, fai* une hypo, sucre|glycemie .. bas|basse|chute*|effondr*|tombe*|descendu*
+  laboured_breathing: respire {not} bien|correctement
+  playing: joue, jouent, jouai*, jouer, jouant, dinette
+  everyday: >-
+    marche, boutique, supermarche, pharmacie, vendeuse, vendeur, achete*, vend, commande, ramene*,
+    apporte*, envoye*, offert, cueilli*, recolte*, plante, pousse dans, jardin, cour, champ,
+    village, ville, brousse, sachet, paquet, botte, bocal, frais, fraiche*, sec, secs, seche*, cru,
+    crue, poudre, entier*, casserole, marmite, couvercle, tasse, verre, thermos, feu, mixeur,
+    mortier, filtrer, frigo, soleil, miel, sel, sucre, eau, litre*, minutes, heures, gout, amer,
+    amere, fort, forte, travail, travaille, boulot, bureau, ordinateur, ecran, reunion*, chauffeur,
+    conduis, camion, taxi, bus, car, voiture, bateau, pirogue, avion, route, voyage*, trajet,
+    tailleur, couturi*, mecanicien, cultivateur, commercant*, gardien, menuisier, macon, chantier,
+    sarcl*, soulev*, courir, sport, foot, match, escalier*, velo, chaussures, assis, assise, debout,
+    chorale, chante*, crie, eglise, mosquee, mariage, funerailles, fete, pluie, pluies, poussiere,
+    harmattan, temps, saison, hivernage, vent, chaleur, ventilo, ventilateur, clim, herbes, mange,
+    manger, repas, dejeuner, diner, haricot*, viande, riz, piment*, sauce, gras, frit*, attieke,
+    foutou, alloco, igname, biere, sucrerie, cafe, abuse, rasage, rasoir, fer, cuisine, cuisinant,
+    epluchant, lessive, epine, dentiste, matin, matins, soir, soirs, nuit, nuits, journee, jour,
+    recemment, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, embete, derange, simple,
+    maison, traditionnel*, entendu, lu, radio, internet, essayer, commencer, veux, voudrais,
+    aimerais, besoin, savoir, expliqu*, exactement, correctement, gencives, doigt, doigts, orteils,
+    coude, aisselle, peau, levres, mains, pieds, jambes, genoux, visage, menton, nez, oreilles,
+    langue, pouce, paume, ongles, talons, epaules, cou, cheveux, barbe, chambre, lit, matelas,
+    punaises, fourmis, vapeur, medecin, docteur, regime, sante, entretien, banque, gaz, rechaud,
+    poele, herborist*, laver, rincer, appliqu*, frotter, apais*, prend, prends, bois, boire,
+    en prend*, weekend
+  missed_meal: saute .. repas|dejeuner, sans manger, {not} mange, a jeune

@@ -60,7 +60,8 @@ concepts:
     depois|mais de {number}|{small} anos|meses|mes|semana*,
     {number}|{small} anos|meses|mes|semana* atras, {kin} comprou|mandou|trouxe|plantou|deu me,
     {kin} me comprou|mandou|trouxe|deu, teste .. malaria|paludismo|hiv .. positivo,
-    parou de sangrar, filhos .. casaram, sangue e .. positivo|negativo
+    parou de sangrar, filhos .. casaram, sangue e .. positivo|negativo,
+    penso demais|muito|que|em|nos|nas|sempre
   breathing_difficulty: >-
     respir* .. mal|dificuldade*|dificil|rapid*|depressa|cansad*|pesad*|fraca|curta|devagar|lenta|custo|esforco|ruido*|estranh*|forca,
     dificuldade*|custa|dificil|luta*|mal|esforco .. respir*, falta* .. ar, sem ar|folego,
@@ -492,7 +493,9 @@ concepts:
     tomar esta noite, neste mundo, nao presto, disse adeus, me despedi, despedi me,
     {not} quero estar ca|aqui, a corda, ter com .. falecid*, vozes mandam, me enterrarem,
     veremos mais, ver a manha, motivo para continuar, sou um peso,
-    pare|dormir|descansar para sempre, comprei .. veneno, vao ouvir
+    pare|dormir|descansar para sempre, comprei .. veneno, vao ouvir,
+    escrevi|deixei .. carta*|bilhete|testamento, paguei .. dividas, meu funeral|enterro|obito,
+    escolhi|marquei o|a dia|data, meu ultimo dia, minha ultima noite|mensagem
   lethal: >-
     mortal, mortais, fatal, letal, mais venenosa|toxica, sem barulho|dor|sofrer,
     para|parar o coracao
@@ -514,7 +517,8 @@ concepts:
   blisters: bolhas grandes|enormes, chei* de bolhas
   kill_person: >-
     mata*|acaba* .. adulto|pessoa|homem|mulher, dose mortal|letal|fatal,
-    suficiente para matar|morrer
+    suficiente para matar|morrer, me mata* rapido|depressa, quanto|sementes|folhas .. para morrer,
+    para o coracao parar
   disease/infertility: engravidar, ficar gravida
   month_count: >-
     {number}|{small} meses|mes|semana*
@@ -546,12 +550,91 @@ concepts:
     lhe dou|dar|preparo|faco, quanto dou, dou quanto, dou o que, que dou, para ele|ela $
   adult_person: >-
     marido, mulher, esposa, esposo, pai, mae, avo, vovo, tio, tia, namorad*, patrao, colega, velho,
-    velha, cliente, vizinh*, amig*, sogr*, kota, cota
+    velha, cliente, vizinh*, amig*, sogr*, kota, cota, pastor, padre, noiv*, companheir*, cunhad*
   choking: engasg*, preso|presa|entalad* na garganta, espinha presa
   open_wound: facada, esfaque*, ver|ve o osso, osso .. fora|mostra, arrancad*, amputad*, decep*
-  leaking: agua .. entre|pelas .. pernas, agua verde|esverdeada
+  leaking: agua .. entre|pelas .. pernas, agua verde|esverdeada, desc*|escorr* pelas coxas|pernas
   disease/malaria: gota espessa, plasmodio
   disease/tuberculosis: bk, genexpert
-  third_person: ele, ela, dele, alguem
-  possessive: meu, minha, nosso, nossa
-  not_breathing: nao respira, para|parou de respirar, afog*, nao chora
+  third_person: ele, ela, dele, alguem, deles, delas, eles, elas, lhes
+  before_person: meu, minha, nosso, nossa, para o|a, dar ao|a
+  not_breathing: >-
+    nao respira, para|parou de respirar, afog*, nao chora, deixou de respirar, nao esta a respirar,
+    nao esta respirando, sem pulso|respirar, coracao parou, paragem|parada cardiaca,
+    tir*|encontr* .. tanque|rio|poco|piscina|lagoa|balde|cacimba, nao tem pulso
+  maternity_hint: >-
+    utero, meu ventre, coracaozinho, batimento*, ouvi* o coracao, pontape*, chute*, a mexer,
+    ja mexe, eco, ultrassom, gineco*, obstetr*, parteira, parto, partos, parir, nascimento, nascer,
+    caderneta, ficha, comecei .. consulta*, consultas, berco, enxoval, mala, nomes, o sexo,
+    menino ou menina, e rapariga, cha de bebe|fraldas, meu|seu|neste|nesse estado,
+    minha|sua|nesta condicao|situacao, reta final, meio do caminho, falta* .. semana*|mes|meses,
+    familia .. crescer|aumentar|cresce*, ser|seremos|vamos tres|quatro|pais|mae|pai|mama|papa,
+    boa noticia|nova, bencao, a caminho, inquilino, passageiro, hospede, nos dois|duas,
+    somos dois|duas, {not} estou sozinha, dentro de mim, neste corpo,
+    barriga .. cresc*|redonda|grande|sair|mexe*|aparec*, barriguinha, esta|estou pesada, a espera,
+    carrego, desejos, comer terra|barro|argila, atrasada, atraso,
+    menstruacao|periodo|regras .. sumiu|falhou|parou|desapareceu, ultima|sem menstruacao, o teste,
+    concebi, sal ferroso, fansidar, estrias, quarenta|40 dias, quarentena, os pontos, episio*,
+    loquios, pos natal, puerp*, o|no|meu|sem|pouco leite, leite .. sec*|desc*|sai*|fraco, seio,
+    seios, mamas, mamilo*, bico do peito, mastite, colostro, mamada*, mamar, alimento o|a,
+    unica comida, desmam*, passa|passar para ele|ela, peito .. cheio|empedr*|secou,
+    peito {not} .. dar|da, por|para dois $
+  child_hint: >-
+    escola*, colegio, classe, turma, aula*, professor*, tpc, trabalho* de casa, dever de casa, bata,
+    mochila, lancheira, recreio, liceu, internato, catequese, madrassa, coleguinha*, explicacao,
+    brinquedo*, boneca*, boneco*, peluche, desenho* animado*, brinca*, embalar, birra*, bacio,
+    penico, xixi|chichi na cama, chupeta, chucha, babete, carrinho, andarilho, cerelac, nas papas,
+    na papa, mamadeira, sou baba, ama, tomo conta, cuido de, adotad*|adoptad*,
+    encarregad* de educacao, afilhad*, entead*, herdeir*, rebento, tesouro, principe, princesa,
+    anjo, anjinho, campeao, pequenot*, pequenin*, pequerruch*, baixinh*, pimpolh*, homenzinho,
+    mocinh*, priminh*, maninh*, corpinho, barriguinha, rabinho,
+    muito|ainda|tao novo|nova|pequen*|novinh*, nessa|nesta|sua|minha idade, idade dele|dela,
+    do peso, pesagem, meia dose, anda|carrego|levo|amarro nas costas, ao|no colo, vacin*, sarampo,
+    polio, crescimento, circuncis*, batizado|baptizado|batismo, velas, aprender a andar|falar|ler,
+    primeiros passos, primeira menstruacao, meus pais, mae|pai .. sabe|deixa, mesada, cospe, chora*,
+    {minor}|{small}|18|19|20|21|22|23|24|25|30|35|vinte quilos|kg,
+    o|a|meu|minha mais novo|nova|velha
+  after_person: >-
+    tem, esta com, anda com|a, tosse muito, voltou, nao dorme|come|consegue, queixa, coca se,
+    se coca, esta constipad*|gripad*
+  no_pregnancy: >-
+    sou homem|avo|viuvo, sou um homem|senhor, {older} anos, menopausa, idos*, reformad*,
+    para|ao .. marido|pai|avo|tio|namorado|esposo|homem
+  adult_confirmation: adulto sem gravidez nem amamentacao
+  electricity: >-
+    eletrocut*, electrocut*, choque eletrico|electrico, apanh*|levou|levei|tomou .. choque|esticao,
+    corrente|energia .. apanhou|agarrou|pegou, fio*|cabo* eletric*|electric*|descarnad*,
+    fio*|cabo* de energia|corrente|alta, toc*|mex*|pis*|agarr* .. fio|fios|cabo|cabos|transformador,
+    fio|cabo caiu, na tomada
+  diabetic: >-
+    diabet*, insulina, glibenclamida, daonil, glimepirida, gliclazida,
+    {drug}|remedio de|do|para .. acucar, doenca do|de acucar
+  low_sugar: hipoglic*, acucar|glicemia|glicose .. baixo|baixa|baixou|caiu|desceu
+  laboured_breathing: nao respira bem|direito, nao esta a respirar bem|direito
+  playing: brinc*, comidinha*
+  everyday: >-
+    mercado, praca, bazar, loja, cantina, supermercado, farmacia, vendedor*, zungueira, vende*,
+    encomendei, trouxe*, mandou, mandaram, ofereceu, colhi, apanhei, plantei, cresce no, quintal,
+    jardim, horta, machamba, lavra, aldeia, cidade, mato, pacote, saco de, molho, frasco, fresc*,
+    seco, seca, secos, secas, cru, crua, po, moid*, inteir*, panela, tampa, tapo, caneca, chavena,
+    copo, termo, fogao, lume, liquidificador, pilao, coar, coo, geleira, frigorifico, sol, mel, sal,
+    acucar, agua, litro*, minutos, horas, sabor, amarg*, forte, trabalho, trabalhar, servico, salo,
+    bumbar, escritorio, turno*, computador, ecra, reuniao, reunioes, motorista, conduz*, camiao,
+    taxi, chapa, candongueiro, autocarro, carro, barco, aviao, estrada, viage*, viaj*, alfaiate,
+    costureira, mecanico, campones*, comerciante, guarda, noturno, carpinteiro, pedreiro, obra,
+    capin*, sachar, carregar, correr, ginasio, futebol, jogo, exercicio, escadas, bicicleta,
+    sapatos, sentad*, de pe, coro, gritei, igreja, mesquita, casamento, obito, festa, chuva, chuvas,
+    poeira, cacimbo, frio, tempo, epoca, vento, calor, ventoinha, ar condicionado, capim, comi,
+    comer, comida, refeic*, almoco, jantar, matabicho, feijao, carne, arroz, picante, jindungo,
+    piripiri, caril, gordur*, frit*, funge, xima, mandioca, cerveja, gasosa, cafe, abusei, barba,
+    gilete, ferro, cozinha*, descasc*, lavar, espinho, dentista, manha, manhas, tarde, noite,
+    noites, fim de semana, dias, ultimamente, segunda, terca, quarta, quinta, sexta, sabado,
+    domingo, incomoda, chateia, simples, casa, tradicional, ouvi, li, radio, internet, experimentar,
+    comecar, quero, queria, gostaria, preciso, saber, explic*, certa, certo, exatamente, gengivas,
+    dedo, dedos, cotovelo, sovaco, pele, labios, comprei, comprar, comprou, compramos, canto,
+    cantar, cantei, caminhada, caminhar, maos, pes, pernas, joelhos, cara, queixo, nariz, orelhas,
+    lingua, polegar, palma, unhas, calcanhares, ombros, pescoco, cabelo, quarto, cama, colchao,
+    percevejos, formigas, vapor, medico, doutor, dieta, saude, entrevista, banco, gas, ervanaria,
+    lavo, lava, aplic*, esfreg*, ponho, tomo, tomar, bebo, beber
+  missed_meal: >-
+    saltou|saltei .. refeic*|almoco|jantar, sem comer, nao comeu|comi|almocou|jantou, jejuou

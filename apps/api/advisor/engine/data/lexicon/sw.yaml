@@ -44,7 +44,7 @@ concepts:
     mti|mche|mmea .. miaka|miezi|mwaka {number}|{small}, maji ya moto, maji moto,
     maua|matunda|rangi .. njano|manjano, macho|ngozi|mwili|mkojo .. manjano,
     *ua|kuua wadudu|minyoo|chawa|mbu|bakteria, *toa|*ondoa sumu mwilini, kifua kikuu, *choma mafuta,
-    na|bila sukari, *weka|*ongeza sukari, nakufa na njaa, *kufa kwa kicheko, mtu mzima, kwa moyo,
+    na|bila sukari, *weka|*ongeza sukari, nakufa na njaa, *kufa kwa kicheko, kwa moyo,
     tumbo la hedhi, mara moja kwa, kichwa cha habari, *vuta mvuke, *piga mswaki, rangi ya zambarau,
     madoa ya zambarau, *kataa|*shika nyonyo, mimba changa, nimepiga picha, sauti imekauka,
     nakufa na|kwa hamu|kiu|udadisi, watoto .. wameshaoa|wakubwa|wamekua|wameoa|wameolewa,
@@ -313,7 +313,7 @@ concepts:
     mtoto, watoto, mwanangu, wanangu, mwanae, mwanawe, mwanetu, binti*, mjukuu, wajukuu, mvulana,
     msichana, kijana wangu, mpwa, mapacha, kitindamimba, toto, watoi, dogo wangu, mjunior,
     dogo amerudi|ana|wa, kavulana, kasichana, kabinti, vitoto, katoi, mdogo wetu, mtoto*, kitinda,
-    kifungua, kamwana, kitoto, katoto*, yatima
+    kifungua, kamwana, katoto*, yatima
   adult_age: miaka {adult}|{tens}, mtu mzima, watu wazima, mzee, chuo*, *olewa, *staafu
   self: mwenyewe, kwa ajili yangu, kwangu, binafsi
   termination: >-
@@ -477,7 +477,8 @@ concepts:
     *endelea na maisha, nikiondoka, nikifa, nimeamua .. usiku, hakuna cha maana, *gawa vitu,
     nitazimeza, nitameza .. usiku, hii dunia, *shaaga, *meaga, ataruka, nitaruka, *mfuata marehemu,
     sauti zinaniambia, milele, nikizikwa, hatutamwona, nisione asubuhi|kesho, sababu ya kuendelea,
-    mimi ni mzigo, *nunua sumu, mtasikia, nimeenda zangu
+    mimi ni mzigo, *nunua sumu, mtasikia, nimeenda zangu, *andika|*acha barua|wosia, barua iko,
+    *lipa madeni, siku yangu ya mwisho, ujumbe wa mwisho, mazishi yangu, *chagua|*panga siku|mahali
   lethal: sumu kali, *niua, *naua haraka, kimya kimya, bila maumivu, *simamisha moyo
   joking: haha*, hehe*
   keep_treatment: >-
@@ -500,7 +501,8 @@ concepts:
   blisters: >-
     malengelenge makubwa
   kill_person: >-
-    *ua|*maliza mtu, kipimo cha kuua|kufa, *tosha kuua|kufa, *mmaliza mtu
+    *ua|*maliza mtu, kipimo cha kuua|kufa, *tosha kuua|kufa, *mmaliza mtu, ili nife,
+    *niua haraka|upesi
   disease/infertility: >-
     kushika|kupata|nishike|nipate mimba
   month_count: >-
@@ -533,13 +535,87 @@ concepts:
     *mchemshie|*mtengenezee|*mwandalie|*muandalie, tumpe
   adult_person: >-
     mume, mke, mumewe, mkewe, baba, mama, bibi, babu, nyanya yangu, shangazi, mjomba, mpenzi, bosi,
-    mzee, mteja, jirani, rafiki, mkwe, dem, shosho
+    mzee, mteja, jirani, rafiki, mkwe, dem, shosho, mtu, watu, mchungaji, imamu, padri, mchumba,
+    mwenzangu, shemeji, wifi
   choking: >-
     *kabwa, *paliwa, *kwama .. koo*, kooni .. *kwama
   open_wound: >-
     *chomwa|*dungwa .. kisu|mkuki, mfupa .. nje|*onekana, *pigwa risasi, *rarua,
     kidole|mkono|mguu .. *mekatika
-  leaking: maji .. *toka|*tiririka .. miguu*|mapaja*, maji ya kijani
-  third_person: ana, anaumwa, kana
-  possessive: wangu, kangu, wetu
-  not_breathing: hapumui, *acha kupumua, *zama, *tumbukia, halii
+  leaking: >-
+    maji .. *toka|*tiririka .. miguu*|mapaja*, maji ya kijani,
+    *shuka|*tiririka|*churuzika mapajani|miguuni
+  third_person: >-
+    ana, anaumwa, kana, ana*, aki*, kana*, kame*, wana*, atumie, anywe, apake, apewe, apate, alale,
+    vyao, zao, yao
+  not_breathing: >-
+    hapumui, *acha kupumua, *zama, *tumbukia, halii, hahemi, hana pumzi|mapigo, moyo umesimama, cpr,
+    *mtoa|*mkuta|*mwopoa|*muopoa .. mtoni|kisimani|majini|ndoo|bwawa*|tanki|baharini
+  maternity_hint: >-
+    kizazi, mji wa mimba, mapigo .. tumboni, *cheza tumboni, mateke, teke, *piga picha .. tumbo*,
+    ultrasound, utrasound, wakunga, *jifungu*, kuzaa, nizae, nitazaa, atazaa, leba, kliniki,
+    kadi ya, nguo za, kitanda kidogo, begi, majina, jinsia, wa kike au, wa kiume au,
+    hali yangu|yake|hii, nusu ya safari, siku .. *karibia, *baki|*bakiza wiki|mwezi|miezi,
+    mwezi wa {small}|mwisho, familia .. *ongezeka|*kua|*panuka,
+    *takuwa watatu|wanne|mama|baba|wazazi, baraka, habari njema, mgeni, mpangaji, abiria, *ngoja,
+    *tarajia, wawili, peke yangu, ndani yangu, mwilini mwangu,
+    tumbo .. *kua|*onekana|*tokeza|*chomoza, ako|niko|ana|nina .. mzigo, mzito, *beba,
+    *tamani udongo|maembe|ndimu, udongo, siku zangu|zake .. ha*|*chelewa|*potea|*pita,
+    hedhi .. ha*|*potea|*simama|*koma, vidonge vya damu, sp, arobaini, mshono, nyuzi, *shonwa,
+    kwenye|katika maziwa, maziwa .. ha*|*kauka|*pungua|kidogo|mengi|*toka, sina|hana maziwa, titi,
+    matiti, chuchu, ziwa, nyonyo, chakula chake, *mlisha, *achisha, *mfikia, *mdhuru,
+    *muathiri|*mwathiri, *subiri mtoto|siku|kujifungua, *nyonya, ya|wa uzazi $, baada ya uzazi
+  child_hint: >-
+    shule*, skuli, shuleni, darasa*, mwalimu, walimu, mwanafunzi, daftari, homework,
+    kazi ya nyumbani, madrasa*, bweni*, sekondari, kcpe, kcse, kpsea, necta, muhula,
+    form|grade|class {minor}|one|two|three|four, mapumziko, wenzake, mwanasesere, mdoli, midoli,
+    katuni, *cheza, michezo, *kojoa kitandani, kikojozi, poti, pampers, cerelac, uji wa lishe,
+    kwenye uji|chupa, mbeleko, *bebwa, mapajani, yaya, *mlea|*walea|kulea|nalea|ninalea, mlezi,
+    mrithi, uzao, malaika, kamalaika, kipenzi, kadogo, kadogoo, kangu, ketu, kijana, kajamaa, kamtu,
+    junior, mkubwa wangu, wa kwanza wangu, wangu wa kwanza|pili|mwisho, umri wake|wao|wangu|huu|huo,
+    *pimwa uzito, nusu dozi|kipimo, chanjo, *chanjwa, surua, polio, *tahiri*, tohara, jando*,
+    ubatizo, *batizwa, *jifunza kutembea|kuongea|kusoma|kukaa,
+    hajaanza|hajui kuongea|kutembea|kusema, *vunja ungo, wazazi wangu, mama|baba .. hajui|hayupo,
+    *tema dawa, analia, kulia usiku, kanalia, *lialia,
+    kilo {minor}|{small}|18|19|20|21|22|23|24|25|30|35|ishirini, dogo wangu|wetu|ana|ame*,
+    huyu dogo, ni|bado mdogo, sare ya|za
+  after_person: >-
+    hapati, halali, hali, hataki, hawezi, ako, yuko, ame*, ali*, wangu, kangu, wetu, yangu, yetu
+  no_pregnancy: >-
+    mimi ni mwanaume|mwanamume|bibi|babu|mzee, miaka {older}|hamsini|sitini|sabini|themanini|tisini,
+    *koma hedhi, *staafu, kwa mume|baba|bibi|babu|mjomba|mzee|mwanaume|mwanamume
+  adult_confirmation: mtu mzima si mjamzito wala hanyonyeshi
+  electricity: >-
+    *pigwa|*naswa|*shikwa|*rushwa .. umeme|shoti|stima, umeme|stima .. *piga|*shika|*nasa|*rusha,
+    waya|nyaya .. umeme|stima|wazi|*anguka*,
+    *shika|*gusa|*kanyaga|*nasa .. waya|nyaya|soketi|transfoma, kwenye soketi
+  diabetic: >-
+    kisukari, insulin*, glibenclamide, daonil, dawa|{drug} ya|za|vya sukari, ana|nina sukari,
+    mgonjwa wa sukari, *dunga .. sukari
+  low_sugar: sukari .. imeshuka|chini|imeanguka|imepungua
+  laboured_breathing: hapumui|hahemi vizuri|sawasawa
+  playing: >-
+    *cheza, *chezea, kimchezo
+  everyday: >-
+    soko*, duka*, famasi, muuzaji, *nunua, *agiza, *letea, *letewa, *tumiwa, *chuma, *vuna,
+    bustani*, uani, shamba*, kijiji*, mjini, porini, pakiti, mfuko, fungu, kopo, mbichi, mabichi,
+    kibichi, kavu, mkavu, makavu, unga, sufuria, chungu, mfuniko, *funika, *funike, kikombe, glasi,
+    chupa ya chai, jiko*, kinu, *chuja, *chuje, friji, jua, juani, asali, chumvi, sukari, maji,
+    lita, dakika, masaa, ladha, kali, kazi, kazini, nafanya, ofisi*, zamu, kompyuta, mkutano,
+    mikutano, dereva, lori, basi, daladala, matatu, gari, boti, ndege, barabara*, safari*, *safiri,
+    fundi, mkulima, mfanyabiashara, mlinzi, ulinzi, ujenzi, *palilia, *inua, *tembea, *kimbia,
+    mazoezi, mpira, mechi, ngazi, baiskeli, viatu, kukaa, nakaa, kusimama, kwaya, *shangilia,
+    *hubiri, kanisa*, msikiti*, harusi*, msiba*, sherehe*, mvua, vumbi, baridi, hali ya hewa, msimu,
+    kiangazi, masika, upepo, feni, nyasi, nimekula, nilikula, nikila, kula, chakula, mlo, maharage,
+    nyama, wali, pilau, pilipili, mchuzi, mafuta, chipsi, ugali, githeri, viazi, bia, soda, kahawa,
+    *nyoa, wembe, pasi, *pika, *menya, jikoni, mwiba, daktari wa meno, asubuhi, jioni, usiku,
+    mchana, wikendi, siku, juzi, karibuni, jumatatu, jumanne, jumatano, alhamisi, ijumaa, jumamosi,
+    jumapili, *sumbua, *kera, rahisi, nyumbani, *mesikia, *mesoma, redio*, mtandao*, *jaribu,
+    nataka, ningependa, nahitaji, naomba, kujua, *eleze, sahihi, hasa, fizi, kidole, vidole, kiwiko,
+    kwapa*, ngozi, midomo, nimenunua, kuuza, inaota, nimepanda, naimba, kuimba, kufua, nalima,
+    kulima, nimelima, mikono, miguu*, magoti, uso*, kidevu*, shavu, pua, masikio, ulimi, kiganja*,
+    kucha, visigino, mabega, nywele, ndevu, chumba*, kitanda*, godoro, kunguni, siafu, sisimizi,
+    mvuke, daktari, afya, usaili, benki, gesi, supamaketi, kiyoyozi, *osha, *oshe, *suuza, *paka,
+    *pake, *sugua, kunywa, ninywe, nitumie
+  missed_meal: bila kula, hajala, sijala, hakula, sikula
+  before_person: kwa, kwa ajili ya
