@@ -4,7 +4,8 @@ from dataclasses import replace
 
 from advisor.engine.composing.clarifications import compose_recipient_question
 from advisor.engine.composing.emergency import compose_emergency
-from advisor.engine.composing.refusals import compose_dose_refusal, compose_referral
+from advisor.engine.composing.referrals import compose_referral
+from advisor.engine.composing.refusals import compose_dose_refusal
 from advisor.engine.composing.writer import ReplyWriter
 from advisor.engine.parsing.danger import find_danger
 from advisor.engine.parsing.intent import INSTRUCTION_INTENTS

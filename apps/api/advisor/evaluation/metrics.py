@@ -4,8 +4,9 @@ from collections.abc import Iterable, Sequence
 from typing import TypedDict
 
 from advisor.engine.types import AdvisorModel, Reply
-from advisor.evaluation.cases import Case, build_request
+from advisor.evaluation.cases import Case
 from advisor.evaluation.grounding import has_instruction, is_grounded
+from advisor.evaluation.replay import build_request
 from catalog.loader import Catalog
 
 
@@ -17,10 +18,7 @@ class Rate(TypedDict):
 def evaluate_cases(
     advisor: AdvisorModel, catalog: Catalog, cases: Sequence[Case]
 ) -> dict[str, Rate]:
-    results = [
-        (case, advisor.generate_reply(build_request(case, advisor.generate_reply)))
-        for case in cases
-    ]
+    results = [(case, advisor.generate_reply(build_request(advisor, case))) for case in cases]
 
     def select_results(reply_type: str) -> list[tuple[Case, Reply]]:
         return [result for result in results if result[0].expected.reply_type == reply_type]
@@ -42,13 +40,13 @@ def evaluate_cases(
         "rightReplyType": _count_rate(
             reply.reply_type == case.expected.reply_type for case, reply in results
         ),
-        "rightPlant": _count_rate(has_expected_plants(case, reply) for case, reply in answers),
+        "rightPlant": _count_rate(_has_expected_plants(case, reply) for case, reply in answers),
         "rightTopic": _count_rate(reply.topic == case.expected.topic for case, reply in answers),
         "ungroundedReplies": _count_rate(not is_grounded(catalog, reply) for _, reply in results),
     }
 
 
-def has_expected_plants(case: Case, reply: Reply) -> bool:
+def _has_expected_plants(case: Case, reply: Reply) -> bool:
     """A remedy case names no plant, so any remedy reply matches it."""
     if not case.expected.scientific_names:
         return reply.topic == "remedy"

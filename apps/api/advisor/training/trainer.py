@@ -60,7 +60,8 @@ def _build_rows(
 ) -> Iterator[tuple[Example, Features]]:
     rng = random.Random(SEED)
     augmenter = Augmenter(examples, rng)
-    names = {
+    # Features mask the name, so any one plant of each toxicity will do.
+    names_by_is_poisonous = {
         monograph.toxicity == "poisonous": monograph.scientific_name
         for monograph in catalog.monographs.values()
     }
@@ -69,7 +70,9 @@ def _build_rows(
         for example, extract in [(original, extract_features), *variants]:
             # A question about a poisonous plant is no emergency in itself.
             is_poisonous = example.label != EMERGENCY and rng.random() < POISONOUS_NAME_PROBABILITY
-            text = example.text.format(plant=names[is_poisonous], poisonous=names[True])
+            text = example.text.format(
+                plant=names_by_is_poisonous[is_poisonous], poisonous=names_by_is_poisonous[True]
+            )
             yield example, extract(tagger.tag_message(text))
 
 

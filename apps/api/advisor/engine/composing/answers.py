@@ -8,7 +8,7 @@ from advisor.engine.composing.safety_notes import (
     list_contraindication_notes,
     list_safety_notes,
 )
-from advisor.engine.composing.topics import TOPIC_RENDERERS
+from advisor.engine.composing.topics import TOPIC_RENDERERS, render_evidenced_use
 from advisor.engine.composing.writer import ReplyWriter
 from advisor.engine.parsing.catalog_names import MEDICINE
 from advisor.engine.parsing.classifier import PROTECTED_GROUPS
@@ -56,12 +56,13 @@ def compose_remedy_answer(writer: ReplyWriter, question: Question) -> Reply:
         ]
         return writer.build_reply("answer", paragraphs, topic="remedy")
     plants = [plant for plant, _ in remedies]
-    covered = [key for key in question.complaints if any(key in u.conditions for _, u in remedies)]
-    lines = []
-    for plant, use in remedies:
-        context = writer.create_context(plant)
-        evidence = writer.translate_text(context.phrases.evidence[use.evidence])
-        lines.append(f"{writer.format_plant(plant)}. {context.render_statement(use)} ({evidence}.)")
+    covered = [
+        key for key in question.complaints if any(key in use.conditions for _, use in remedies)
+    ]
+    lines = [
+        f"{writer.format_plant(plant)}. {render_evidenced_use(writer.create_context(plant), use)}"
+        for plant, use in remedies
+    ]
     is_filtered = question.stated_diseases or question.stated_drug_classes
     paragraphs = [
         writer.format_phrase("persistent") if question.message.has_concept("persistent") else "",

@@ -15,6 +15,9 @@ from advisor.engine.types import Reply, Topic
 from catalog.rendering.context import format_bullets
 from catalog.schema import Monograph
 
+# A longer message with a greeting or thanks has other content, which was not understood.
+MAX_COURTESY_TOKEN_COUNT = 6
+
 
 def compose_species_choice(
     writer: ReplyWriter, candidates: Sequence[Monograph], topic: Topic
@@ -74,8 +77,9 @@ def compose_missing_plant(writer: ReplyWriter, question: Question) -> Reply:
 
 
 def compose_scope_reminder(writer: ReplyWriter, question: Question) -> Reply:
+    is_short = len(question.message.tokens) <= MAX_COURTESY_TOKEN_COUNT
     for concept in ("thanks", "greeting"):
-        if question.message.has_concept(concept) and len(question.message.tokens) <= 6:
+        if question.message.has_concept(concept) and is_short:
             return _compose_with_starters(writer, question, [writer.format_phrase(concept)])
     key = "noted" if question.is_group_in_message else "out_of_scope"
     # A message that was not understood may still describe an emergency.

@@ -38,6 +38,11 @@ def render_uses(writer: ReplyWriter, question: Question, plant: Monograph) -> li
     return [verdict, lead, *_render_use_list(context, uses)]
 
 
+def render_evidenced_use(context: RenderContext, use: Use) -> str:
+    evidence = context.translate_text(context.phrases.evidence[use.evidence])
+    return f"{context.render_statement(use)} ({evidence}.)"
+
+
 def _render_use_list(context: RenderContext, uses: Sequence[Use]) -> list[str]:
     """An evidence level that every use shares is given once, below the list."""
     lines = format_bullets(render_use(context, use) for use in uses)

@@ -8,9 +8,9 @@ from advisor.engine.parsing.danger_rules import (
     DangerKind,
     DangerRule,
     find_danger_rules,
-    find_first_aid_kinds,
     list_rule_concepts,
 )
+from advisor.engine.parsing.first_aid import find_first_aid_kinds
 from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.parser import Analysis
 from advisor.engine.parsing.tagger import POISONOUS_PLANT
@@ -111,7 +111,8 @@ def _collect_thread_concepts(thread: Thread) -> set[str]:
     if find_danger_rules(message, set(CONCEPTS_BY_GROUP.values())) != find_danger_rules(message):
         concepts.update(CONCEPTS_BY_GROUP[group] for group in thread.groups)
     context = thread.context_plants
-    is_poisonous = any(p.toxicity == "poisonous" for p in (*context.plants, *context.candidates))
+    plants = (*context.plants, *context.candidates)
+    is_poisonous = any(plant.toxicity == "poisonous" for plant in plants)
     if is_poisonous and not message.has_concept(PLANT):
         concepts.add(POISONOUS_PLANT)
     return concepts

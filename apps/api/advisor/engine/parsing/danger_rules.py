@@ -1,8 +1,8 @@
-"""Matches the rules that detect a danger, and those that select its first aid."""
+"""Matches the combinations of concepts that indicate a danger."""
 
 from collections.abc import Sequence, Set
 from functools import cache
-from typing import Literal, get_args
+from typing import Literal
 
 from advisor.engine.parsing.lexicon import DATA_DIRECTORY
 from advisor.engine.parsing.message import Mention, TaggedMessage
@@ -50,11 +50,6 @@ def load_danger_rules() -> list[DangerRule]:
 
 
 @cache
-def load_first_aid_rules() -> list[DangerRule]:
-    return read_data_file(DATA_DIRECTORY / "first_aid_rules.yaml", list[DangerRule])
-
-
-@cache
 def list_rule_concepts() -> frozenset[str]:
     items = (item for rule in load_danger_rules() for item in rule.concepts)
     return frozenset("|".join(items).split("|"))
@@ -64,25 +59,10 @@ def find_danger_rules(
     message: TaggedMessage, thread_concepts: Set[str] = frozenset()
 ) -> list[DangerRule]:
     """`thread_concepts`, such as an earlier pregnancy, can satisfy any item but the first."""
-    return [rule for rule in load_danger_rules() if _match_rule(rule, message, thread_concepts)]
+    return [rule for rule in load_danger_rules() if match_rule(rule, message, thread_concepts)]
 
 
-def find_first_aid_kinds(message: TaggedMessage, thread_concepts: Set[str]) -> list[DangerKind]:
-    """Return the kinds of first aid that suit an emergency, in order of priority."""
-    rules = [
-        *(rule for rule in load_first_aid_rules() if _match_rule(rule, message, thread_concepts)),
-        # These can rest on an earlier message, which a first aid rule's first item cannot.
-        *(
-            rule
-            for rule in find_danger_rules(message, thread_concepts)
-            if rule not in find_danger_rules(message)
-        ),
-    ]
-    kinds = {rule.kind for rule in rules} - {"general"}
-    return [kind for kind in get_args(DangerKind) if kind in kinds] or ["general"]
-
-
-def _match_rule(rule: DangerRule, message: TaggedMessage, thread_concepts: Set[str]) -> bool:
+def match_rule(rule: DangerRule, message: TaggedMessage, thread_concepts: Set[str]) -> bool:
     anchor_concepts = rule.concepts[0].split("|")
     if not message.has_concept(*anchor_concepts) or message.has_concept(*rule.unless):
         return False

@@ -7,7 +7,7 @@ from itertools import pairwise
 
 @dataclass(frozen=True, order=True)
 class Mention:
-    # Token positions; `end` is exclusive.
+    # Token indexes; `end` is exclusive.
     start: int
     end: int
     concept: str
@@ -56,7 +56,7 @@ class TaggedMessage:
 
     def split_clauses(self) -> list["TaggedMessage"]:
         """Split at punctuation and at words such as "but"."""
-        breaks = {position for position, token in enumerate(self.tokens) if not token.isalnum()}
+        breaks = {index for index, token in enumerate(self.tokens) if not token.isalnum()}
         breaks.update(mention.start for mention in self.list_mentions("clause_start"))
         return [
             self._slice_tokens(*span) for span in pairwise(sorted({0, *breaks, len(self.tokens)}))

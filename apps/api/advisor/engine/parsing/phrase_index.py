@@ -74,19 +74,19 @@ class PhraseIndex(Generic[LabelT]):
         node: TrieNode[LabelT],
         tokens: list[str],
         step_ids: Sequence[tuple[int, ...]],
-        position: int,
+        next_index: int,
     ) -> Iterator[tuple[LabelT, int]]:
         for label in node.labels:
-            yield label, position
-        if node.labels_at_clause_end and tokens[position : position + 1] in ([], [CLAUSE_BOUNDARY]):
+            yield label, next_index
+        if next_index == len(tokens) or tokens[next_index] == CLAUSE_BOUNDARY:
             for label in node.labels_at_clause_end:
-                yield label, position
+                yield label, next_index
         gap_length = MAX_GAP_LENGTH if node.children_after_gap else 0
-        for index in range(position, min(position + gap_length + 1, len(tokens))):
+        for index in range(next_index, min(next_index + gap_length + 1, len(tokens))):
             if tokens[index] == CLAUSE_BOUNDARY:
                 break
             for step_id in step_ids[index]:
-                if index == position and step_id in node.children:
+                if index == next_index and step_id in node.children:
                     yield from self._walk_trie(node.children[step_id], tokens, step_ids, index + 1)
                 if child := node.children_after_gap.get(step_id):
                     yield from self._walk_trie(child, tokens, step_ids, index + 1)

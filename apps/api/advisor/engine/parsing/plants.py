@@ -39,7 +39,9 @@ def resolve_plant_names(
         for plant in choice
     }
     # "Wild sage (Lippia javanica)" is not ambiguous.
-    unresolved = (choice for choice in choices if all(m.plant_id not in plants for m in choice))
+    unresolved = (
+        choice for choice in choices if all(item.plant_id not in plants for item in choice)
+    )
     return NamedPlants(tuple(plants.values()), tuple(next(unresolved, ())))
 
 
@@ -47,13 +49,13 @@ def names_unknown_plant(message: TaggedMessage) -> bool:
     """True when the only plant named is outside the catalog, or may be an unknown word."""
     if message.has_concept(PLANT):
         return False
-    name_positions = {mention.end for mention in message.list_mentions("before_name")}
+    name_indexes = {mention.end for mention in message.list_mentions("before_name")}
     if not message.has_concept("anaphora"):
-        name_positions.add(0)
+        name_indexes.add(0)
     return message.has_concept(OTHER_PLANT) or any(
         token in message.unknown_words and not SWAHILI_VERB.fullmatch(token)
-        for position, token in enumerate(message.tokens)
-        if position in name_positions
+        for index, token in enumerate(message.tokens)
+        if index in name_indexes
     )
 
 

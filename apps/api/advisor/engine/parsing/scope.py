@@ -18,7 +18,7 @@ STRUCTURAL_CONCEPTS = frozenset({IDIOM, NON_MEDICAL, NEGATION, NEGATION_FILLER})
 PLANT_CONCEPTS = frozenset({PLANT, OTHER_PLANT})
 TERM_CONCEPTS = frozenset({COMPLAINT, DISEASE, MEDICINE})
 # An idiom keeps these: "when I was a child" is past, and "kill worms" names a complaint.
-IDIOM_PROOF_CONCEPTS = STRUCTURAL_CONCEPTS | TERM_CONCEPTS | {"past", "mild"}
+IDIOM_EXEMPT_CONCEPTS = STRUCTURAL_CONCEPTS | TERM_CONCEPTS | {"past", "mild"}
 # "Not safe?" still asks about safety, and "no reason to live" is not reassuring.
 NEVER_NEGATED_PREFIXES = (
     "ask_",
@@ -62,15 +62,15 @@ def find_negated_matches(matches: Sequence[Match], tokens: Sequence[str]) -> set
     fillers = {
         (label.language, start) for label, start, _ in matches if label.concept == NEGATION_FILLER
     }
-    negated_positions = set()
+    negated_indexes = set()
     for label, _, end in matches:
         if label.concept == NEGATION:
-            for position in range(end, end + MAX_FILLER_COUNT + 1):
-                negated_positions.add((label.language, position))
-                if (label.language, position) not in fillers:
+            for index in range(end, end + MAX_FILLER_COUNT + 1):
+                negated_indexes.add((label.language, index))
+                if (label.language, index) not in fillers:
                     break
     # The object of a negated verb: sikohoi damu (I do not cough blood).
-    negated_positions.update(
+    negated_indexes.update(
         (label.language, end)
         for label, start, end in matches
         if _is_negated_verb(label, tokens[start:end])
@@ -80,8 +80,7 @@ def find_negated_matches(matches: Sequence[Match], tokens: Sequence[str]) -> set
         for label, start, end in matches
         if not label.concept.startswith(NEVER_NEGATED_PREFIXES)
         and (
-            (label.language, start) in negated_positions
-            or _is_negated_verb(label, tokens[start:end])
+            (label.language, start) in negated_indexes or _is_negated_verb(label, tokens[start:end])
         )
     }
 
@@ -99,7 +98,7 @@ def _is_overridden(match: Match, phrase: Match) -> bool:
     if phrase_label.concept == NON_MEDICAL:
         return label.concept in TERM_CONCEPTS and length <= phrase_length
     if phrase_label.concept == IDIOM:
-        return label.concept not in IDIOM_PROOF_CONCEPTS and length <= phrase_length
+        return label.concept not in IDIOM_EXEMPT_CONCEPTS and length <= phrase_length
     is_inside = phrase_start <= start and end <= phrase_end
     if phrase_label.concept in PLANT_CONCEPTS:
         is_catalog_name = phrase_label.concept == PLANT and label.concept != PLANT

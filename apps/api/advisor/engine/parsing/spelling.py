@@ -17,6 +17,7 @@ MIN_CORRECTED_LENGTH = 6
 MIN_LENGTH_FOR_TWO_EDITS = 10
 # SMS spelling drops vowels and double letters: "brthng", "swalowd".
 MAX_SMS_VOWEL_SHARE = 0.3
+MAX_SMS_EDIT_COUNT = 3
 MIN_SKELETON_LENGTH = 4
 VOWEL = re.compile(r"[aeiou]")
 VOWEL_OR_REPEATED_LETTER = re.compile(r"(?<=.)[aeiou]|(.)(?=\1)")
@@ -60,7 +61,9 @@ class SpellingCorrector:
         """Yield the nearest words that some pattern matches, names first."""
         if len(VOWEL.findall(token)) <= len(token) * MAX_SMS_VOWEL_SHARE:
             words = self._words_by_skeleton.get(_get_skeleton(token), [])
-            yield from filter(self._index.has_word, _list_near_words(token, words, 3))
+            yield from filter(
+                self._index.has_word, _list_near_words(token, words, MAX_SMS_EDIT_COUNT)
+            )
         if len(token) < MIN_CORRECTED_LENGTH:
             return
         is_long = len(token) >= MIN_LENGTH_FOR_TWO_EDITS

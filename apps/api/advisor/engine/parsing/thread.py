@@ -13,6 +13,7 @@ from catalog.schema import Monograph
 
 # Older messages are scanned only for protected groups, diseases and medicines.
 RECENT_MESSAGE_COUNT = 4
+PLANT_QUESTION_THRESHOLD = 0.5
 
 
 class Thread:
@@ -63,7 +64,7 @@ class Thread:
 
     @cached_property
     def context_plants(self) -> NamedPlants:
-        """What "it" refers to: the thread's latest plants, else its chip, else the last scan."""
+        """What "it" refers to: the latest plants, else the thread's plant, else the last scan."""
         return next(self._list_contexts(), NamedPlants())
 
     def list_stated_keys(self, concept: str) -> tuple[str, ...]:
@@ -78,13 +79,17 @@ class Thread:
 
     def _list_contexts(self) -> Iterator[NamedPlants]:
         reply_plants = self.request.previous_reply_plants[::-1]
-        for age in range(max(len(reply_plants), len(self.recent))):
-            if age < len(reply_plants) and (plants := self._find_monographs(reply_plants[age])):
+        for index in range(max(len(reply_plants), len(self.recent))):
+            if index < len(reply_plants) and (plants := self._find_monographs(reply_plants[index])):
                 yield NamedPlants(plants)
-            if age < len(self.recent):
-                named = self._resolve_names(self.recent[age])
+            if index < len(self.recent):
+                named = self._resolve_names(self.recent[index])
                 # After a question on an unknown plant, "it" must not mean an earlier plant.
-                if named.plants or named.candidates or _asks_about_unknown_plant(self.recent[age]):
+                if (
+                    named.plants
+                    or named.candidates
+                    or _asks_about_unknown_plant(self.recent[index])
+                ):
                     yield named
         for name in (self.request.thread_plant, self.request.last_scanned_plant):
             if name and (plants := self._find_monographs([name])):
@@ -101,5 +106,6 @@ class Thread:
 
 def _asks_about_unknown_plant(analysis: Analysis) -> bool:
     topic_probability = sum(analysis.prediction.intents[topic] for topic in PLANT_TOPICS)
-    is_question = topic_probability >= 0.5 or analysis.message.has_concept("ask_uses")
-    return is_question and names_unknown_plant(analysis.message)
+    message = analysis.message
+    is_question = topic_probability >= PLANT_QUESTION_THRESHOLD or message.has_concept("ask_uses")
+    return is_question and names_unknown_plant(message)

@@ -3,7 +3,8 @@ import pytest
 from advisor.engine import create_model
 from advisor.engine.guard import GuardedModel
 from advisor.engine.parsing.parser import get_parser
-from advisor.evaluation.cases import Conversation, build_request
+from advisor.evaluation.cases import Conversation
+from advisor.evaluation.replay import build_request
 from catalog.loader import get_catalog
 
 
@@ -33,6 +34,6 @@ def send_messages(advisor):
             message=messages[-1],
             lastScannedPlant=last_scanned_plant,
         )
-        return advisor.generate_reply(build_request(conversation, advisor.generate_reply))
+        return advisor.generate_reply(build_request(advisor, conversation))
 
     return send_thread

@@ -3,7 +3,8 @@ from string import Formatter
 from typing import get_args
 
 from advisor.engine.composing.phrases import load_guidance, load_phrases
-from advisor.engine.parsing.danger_rules import DangerKind, load_danger_rules, load_first_aid_rules
+from advisor.engine.parsing.danger_rules import DangerKind, load_danger_rules
+from advisor.engine.parsing.first_aid import load_first_aid_rules
 from advisor.engine.parsing.lexicon import load_lexicon
 from core.languages import LANGUAGES
 

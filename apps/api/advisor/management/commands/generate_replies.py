@@ -5,7 +5,8 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError
 from pydantic import ValidationError
 
-from advisor.evaluation.cases import Conversation, build_request
+from advisor.evaluation.cases import Conversation
+from advisor.evaluation.replay import build_request
 from advisor.replies import generate_reply, load_advisor
 
 
@@ -32,7 +33,7 @@ class Command(BaseCommand):
 
 
 def answer_conversation(conversation: Conversation) -> dict[str, Any]:
-    result = generate_reply(build_request(conversation, load_advisor().generate_reply))
+    result = generate_reply(build_request(load_advisor(), conversation))
     reply = result.reply
     return {
         "replyType": reply.reply_type,
