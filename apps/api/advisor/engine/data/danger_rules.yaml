@@ -10,6 +10,7 @@
 # Airway, breathing and circulation
 - {kind: breathing, concepts: [breathing_difficulty|airway_swelling|cyanosis]}
 - {kind: resuscitation, concepts: [not_breathing], is_decisive: false}
+- {kind: breathing, concepts: [allergen, throat|swelling|wheeze], unless: [hypothetical, mild]}
 - {kind: choking, concepts: [choking]}
 - {kind: breathing, concepts: [wheeze, infant|child|severe|sudden|ingested], is_decisive: false}
 - {kind: general, concepts: [chest, pain|pressure, radiation|sweat|severe|sudden|dizziness]}
@@ -28,6 +29,7 @@
 - {kind: general, concepts: [neck_stiffness, fever|vomit|infant]}
 - {kind: general, concepts: [head, severe, sudden]}
 - {kind: low_blood_sugar, concepts: [low_sugar, sweat|tremor|confusion|lethargy|dizziness|shock_sign]}
+- {kind: low_blood_sugar, concepts: [low_sugar], unless: [ask_safety, ask_interaction, plant], is_decisive: false}
 - {kind: low_blood_sugar, concepts: [diabetic, sweat|tremor|confusion|lethargy|shock_sign|missed_meal], is_decisive: false}
 
 # Poisoning and envenoming
@@ -51,6 +53,7 @@
 
 - {kind: poisoning, concepts: [accidental, poisonous_plant|chemical|risky_food]}
 - {kind: poisoning, concepts: [accidental, medicine|pills], is_decisive: false}
+- {kind: poisoning, concepts: [alcohol, pills], within: 4, unless: [hypothetical, ask_safety, ask_interaction], is_decisive: false}
 - {kind: poisoning, concepts: [ingested, object], within: 4}
 - {kind: poisoning, concepts: [poisonous_plant, infant|child|child_age, mouth|vomit|pain|lethargy], unless: [hypothetical, ask_uses], is_decisive: false}
 - {kind: poisoning, concepts: [poisonous_plant, playing], unless: [hypothetical, ask_safety], is_decisive: false}

@@ -14,6 +14,7 @@
 - {kind: burn, concepts: [exposed, skin_reaction]}
 
 - {kind: poisoning, concepts: [poisoning|poisonous_plant|risky_food|open_container|missing]}
+- {kind: poisoning, concepts: [alcohol, pills]}
 - {kind: poisoning, concepts: [chemical], unless: [exposed, eye]}
 - {kind: poisoning, concepts: [ingested, chemical|pills|medicine|seeds|object|herbal_mixture|plant|large_amount|accidental], unless: [diabetic]}
 # The advice on poisoning forbids the sugar that someone on their usual diabetes medicine needs.

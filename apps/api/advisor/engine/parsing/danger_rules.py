@@ -1,7 +1,7 @@
 """Matches the combinations of concepts that indicate a danger."""
 
 from collections.abc import Sequence, Set
-from functools import cache
+from functools import cache, cached_property
 from typing import Literal
 
 from advisor.engine.parsing.lexicon import DATA_DIRECTORY
@@ -43,6 +43,11 @@ class DangerRule(StrictModel):
     # True when the rule decides alone. Otherwise the classifier must find the danger plausible.
     is_decisive: bool = True
 
+    @cached_property
+    def alternatives(self) -> list[list[str]]:
+        """The concepts of each item."""
+        return [item.split("|") for item in self.concepts]
+
 
 @cache
 def load_danger_rules() -> list[DangerRule]:
@@ -51,8 +56,8 @@ def load_danger_rules() -> list[DangerRule]:
 
 @cache
 def list_rule_concepts() -> frozenset[str]:
-    items = (item for rule in load_danger_rules() for item in rule.concepts)
-    return frozenset("|".join(items).split("|"))
+    items = (item for rule in load_danger_rules() for item in rule.alternatives)
+    return frozenset(concept for item in items for concept in item)
 
 
 def find_danger_rules(
@@ -63,13 +68,12 @@ def find_danger_rules(
 
 
 def match_rule(rule: DangerRule, message: TaggedMessage, thread_concepts: Set[str]) -> bool:
-    anchor_concepts = rule.concepts[0].split("|")
-    if not message.has_concept(*anchor_concepts) or message.has_concept(*rule.unless):
+    anchor_concepts = rule.alternatives[0]
+    if message.concepts.isdisjoint(anchor_concepts) or message.has_concept(*rule.unless):
         return False
-    items = [item.split("|") for item in rule.concepts[1:]]
     required_mentions = [
         message.list_mentions(*concepts)
-        for concepts in items
+        for concepts in rule.alternatives[1:]
         if thread_concepts.isdisjoint(concepts)
     ]
     return any(

@@ -1,7 +1,7 @@
 """Analyzes one message with the lexicon and the classifier."""
 
 from dataclasses import dataclass, replace
-from functools import cache
+from functools import cache, lru_cache
 
 from advisor.engine.parsing.classifier import Classifier, Prediction
 from advisor.engine.parsing.features import extract_features, get_word_feature
@@ -10,6 +10,8 @@ from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.tagger import Tagger
 from catalog.loader import Catalog
 
+# The guard and the model analyze the same few messages for one reply.
+ANALYSIS_CACHE_SIZE = 8
 # A clause is scored alone when it has this many words outside these concepts.
 MIN_CLAUSE_WORD_COUNT = 3
 HARMLESS_CONCEPTS = (
@@ -30,8 +32,9 @@ class Parser:
         self.tagger = tagger
         self.history_scanner = HistoryScanner(tagger)
         self._classifier = classifier
+        self.analyze_message = lru_cache(maxsize=ANALYSIS_CACHE_SIZE)(self._analyze_message)
 
-    def analyze_message(self, text: str) -> Analysis:
+    def _analyze_message(self, text: str) -> Analysis:
         message = self.tagger.tag_message(text)
         prediction = self._classifier.predict_labels(extract_features(message))
         # The training corpus knows the Swahili and the slang that the dictionaries lack.

@@ -110,7 +110,7 @@ concepts:
   airway_swelling: >-
     throat .. closing|closed|closes|close|tight*|block*|narrow*|shut*,
     tongue|lips|lip|face .. {big}|big|thick, {big} .. tongue|lips|lip|face, anaphyla*,
-    cant swallow .. saliva|spit|water|anything, tongue .. too big
+    cant swallow .. saliva|spit|water|anything, tongue .. too big, throat .. smaller|thinner
   cyanosis: >-
     lips|face|tongue|skin|fingers|nails|mouth .. blue|bluish|purple|grey|gray,
     turn*|going|gone|went blue|purple|grey, blue|bluish lips|face|tongue, is|hes|shes blue
@@ -638,7 +638,8 @@ concepts:
     ends suffering, the rope, miss me, bought .. poison, will|gonna|going jump, going to jump,
     hear .. im gone|dead, hear that i, paid .. debts, affairs in order, walk* in front of,
     wont need .. anymore, my funeral|burial, picked|chosen|chose|set the|a day|date|place,
-    written|wrote .. letters, written|wrote my will, left a note, my last day|night|message
+    written|wrote .. letters, written|wrote my will, left a note, my last day|night|message,
+    problem|trouble|bother for|to anybody|anyone
   lethal: >-
     deadl*, lethal, fatal*, strongest poison, most poisonous, stop* .. heart, quietly, painless*
   joking: lol, haha*, lmao, lmfao, jk
@@ -696,7 +697,7 @@ concepts:
     husband, wife, father, mother, dad, mum, mom, grandmother, grandfather, grandma, grandpa,
     granny, gran, gogo, uncle, aunt, aunty, boyfriend, girlfriend, boss, colleague,
     old man|woman|lady, client, customer, neighbour, friend, pastor, imam, priest, landlord,
-    landlady, coworker, partner, fiance*, in law
+    landlady, coworker, partner, fiance*, in law, can someone|somebody
   choking: >-
     chok*, wrong way|pipe, stuck .. throat, throat .. stuck, went down .. throat, bone stuck
   open_wound: >-
@@ -729,7 +730,7 @@ concepts:
     blessing, good news, on the way, on board, tenant, passenger, visitor, two of us, both of us,
     us both, not alone, inside me|her, growing inside|in,
     in my|her belly|stomach .. moving|moves|move, belly|stomach|belle .. grow*|showing|round|big,
-    don|dey|is carry|carrying, carrying, craving*, crave, eat* clay|soil|chalk, im|am|shes late,
+    craving*, crave, eat* clay|soil|chalk, im|am|shes late,
     period*|menses|monthly|monthlies .. {not}|skipped|since|stopped,
     {not}|skipped|last .. period*|menses|monthly|monthlies, stick .. blue|pink|lines, pink line*,
     plus sign, conceiv*, implantation, iron tablets, fansidar, tetanus jab|injection|shot, waddl*,
@@ -737,7 +738,9 @@ concepts:
     postnatal, post natal, the|my|her|in|into|enough|no|little|low milk,
     milk .. dry*|dried|flow*|com*|low|little|taste, supply, produc* enough|more|much, breast,
     breasts, boob*, nipple*, engorg*, mastitis, colostrum, feeds, feed, feeding, only food, wean*,
-    pump, pumping, let down, pass* to|into|through, reach him|her|them, for two $, for two now
+    pump, pumping, let down, pass* to|into|through, reach him|her|them, for two $, for two now,
+    carrying $, im|am|shes|is|still|while|dey carrying, nine|9 months, the|our news, mat leave, cs,
+    to pop, on my|her front|stomach|belly, losses, production, don carry, this stage, bed rest
   child_hint: >-
     school*, class, classes, classmate*, classroom, teacher*, headmaster, headmistress, homework,
     uniform, pupil, lesson*, madrasa*, boarding, dormitory, dorm, prefect, report card, pta, kcpe,
@@ -759,7 +762,8 @@ concepts:
     my parents, mum|mom|mummy|mommy|dad|daddy|parents .. allow*|let|know|home, pocket money,
     spit* it out, cry|cries|crying|fussy, {minor}|{small}|18|19|20|21|22|23|24|25|30|35 kilos|kg,
     doll, dolls, dolly, this|next|last|first|second|third term, is|so|very|still tiny,
-    pp|js|ss|sss|shs|jhs {minor}
+    pp|js|ss|sss|shs|jhs {minor}, preteen*, pre teen*, tween*, u {minor}, the smaller|younger,
+    big school, scouts, brownies, rascal, brat, learners, hostel, wee one, bouncing|bouncy castle
   after_person: >-
     has, keeps, wont, coughs, needs, dey cough|purge|scratch|vomit,
     is coughing|constipated|scratching|sneezing|vomiting|having, came
@@ -777,10 +781,11 @@ concepts:
     in|into the socket|plug
   diabetic: >-
     diabet*, insulin, glibenclamide, daonil, glimepiride, gliclazide,
-    sugar tablets|medicine|pills|drugs|patient|disease|injection*, glucometer, {drug} for .. sugar
+    sugar tablets|medicine|pills|drugs|patient|disease|injection*, glucometer, {drug} for .. sugar,
+    glucose|sugar meter|machine
   low_sugar: >-
     hypoglyc*, having a hypo, sugar|glucose .. low|dropped|dropping|crash*|fell|fallen,
-    low sugar|glucose, low blood sugar|glucose
+    low sugar|glucose, low blood sugar|glucose, meter|glucometer|machine .. lo
   laboured_breathing: not|isnt breathing well|properly|right|easily, no dey breathe well
   playing: play, plays, played, playing, pretend*
   everyday: >-
@@ -805,7 +810,11 @@ concepts:
     gums, fingers, fingertip, toes, elbow, scalp, armpit, skin, lips, hands, feet, legs, arms,
     knees, face, chin, cheek*, nose, ears, tongue, thumb*, palm, nails, heels, shoulders, hair,
     beard, room, bed, mattress, bedbug*, ants, steam*, doctor, diet, health, interview, bank, gas,
-    cooker, camping, wash, rinse, apply, rub, soothe*
+    cooker, camping, wash, rinse, apply, rub, soothe*, carrying water|wood|firewood|loads|bags,
+    fetch*, well, these days, any, some, good, what, which, that, there, from
   missed_meal: >-
     skipped|missed|without .. meal*|lunch|breakfast|supper|dinner|food|eating, {not} eat|eaten|chop,
     fasted
+  allergen: prawn*, shrimp*, crab, shellfish, peanut*, groundnut*, cashew*, octopus, penicillin
+  throat: throat, voice
+  alcohol: alcohol, gin, whisky, whiskey, vodka, liquor, spirits, booze

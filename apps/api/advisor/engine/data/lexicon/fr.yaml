@@ -519,7 +519,7 @@ concepts:
     raison de continuer, fin a la souffrance, achete .. poison, suis un poids,
     cesse|dormir|partir a jamais, je suis parti*, la vie .. fatigue*, allez entendre,
     ecrit|laisse .. lettre*|testament, tout regle, mon enterrement, choisi|fixe le|la jour|date,
-    mon dernier jour|message, ma derniere nuit
+    mon dernier jour|message, ma derniere nuit, probleme|charge|souci pour personne
   lethal: mortel*, fatal*, plus toxique, arrete* le coeur, sans bruit|douleur|souffrir
   joking: mdr, lol, ptdr, haha*
   keep_treatment: >-
@@ -569,7 +569,7 @@ concepts:
   adult_person: >-
     mari, femme, epoux, epouse, pere, mere, papa, maman, mamie, papi, oncle, tante, tantie, copain,
     copine, patron, collegue, vieux, vieille, client*, voisin*, ami, amie, pasteur, imam, pretre,
-    fiance*, conjoint*, compagnon, compagne
+    fiance*, conjoint*, compagnon, compagne, beau frere, belle soeur
   choking: avale de travers, coince* .. gorge, s etouffe avec, fausse route, arete
   open_wound: >-
     coup de couteau, poignard*, voi* l os, os .. dehors|visible|sort*, par balle, arrache*, ampute*,
@@ -600,7 +600,8 @@ concepts:
     fer et, fansidar, vergeture*, quarante|40 jour, relevailles, points de suture, mes points,
     episio*, lochies, postnatal*, le|mon|son lait, pas de lait, peu de lait, sein, seins, teton*,
     mamelon*, crevasse*, engorg*, mastite, colostrum, nourris, nourrir, seule nourriture|cantine,
-    sevr*, tire lait, passe* dans|au, pris ballon, mon|son col, pour deux $
+    sevr*, tire lait, passe* dans|au, pris ballon, mon|son col, pour deux $, neuf|9 mois,
+    la nouvelle $, conge mat*, cesa, dormir sur le ventre, production, ce stade
   child_hint: >-
     ecole*, scolaire*, classe, classes, rentree, maitre, maitresse, institut*, professeur*, prof,
     devoirs, cartable, recre*, cantine, college, lycee*, internat, cep, cepe, bepc, bfem, brevet,
@@ -616,7 +617,9 @@ concepts:
     vaccin*, rougeole, polio, croissance, circonci*, bougies, apprend* a marcher|parler|lire,
     parle|marche pas encore, premiers pas|mots, premieres regles, petite souris, mes parents,
     maman|papa .. sait|veut, argent de poche, recrach*, pleure*,
-    {minor}|{small}|18|19|20|21|22|23|24|25|30|35|vingt kilos|kg, que je garde
+    {minor}|{small}|18|19|20|21|22|23|24|25|30|35|vingt kilos|kg, que je garde, preado*, minimes,
+    cadets, poussins, scouts, du siege, le|la plus petit|petite|jeune, terreur, garnement*,
+    chenapan, ce|cm 1|2, dortoir, apprenant*, pupille de, mon|ma pupille, pipette
   after_person: >-
     tousse, dort, vomit, se gratte, se plaint, n arrive, est constipe*|enrhume*, ne dort|mange,
     a mal|la|le|des|du|un|une|de|attrape
@@ -632,7 +635,9 @@ concepts:
   diabetic: >-
     diabet*, insuline, glibenclamide, daonil, glimepiride, gliclazide,
     {drug} pour|de|du|contre .. sucre, a le sucre, glucometre
-  low_sugar: hypoglyc*, fai* une hypo, sucre|glycemie .. bas|basse|chute*|effondr*|tombe*|descendu*
+  low_sugar: >-
+    hypoglyc*, fai* une hypo, sucre|glycemie .. bas|basse|chute*|effondr*|tombe*|descendu*,
+    appareil|glucometre .. lo
   laboured_breathing: respire {not} bien|correctement
   playing: joue, jouent, jouai*, jouer, jouant, dinette
   everyday: >-
@@ -657,5 +662,8 @@ concepts:
     langue, pouce, paume, ongles, talons, epaules, cou, cheveux, barbe, chambre, lit, matelas,
     punaises, fourmis, vapeur, medecin, docteur, regime, sante, entretien, banque, gaz, rechaud,
     poele, herborist*, laver, rincer, appliqu*, frotter, apais*, prend, prends, bois, boire,
-    en prend*, weekend
+    en prend*, weekend, puiser, a force de, quoi, quel, que, ces temps, beaucoup, recu, il pleut
   missed_meal: saute .. repas|dejeuner, sans manger, {not} mange, a jeune
+  allergen: crevette*, crabe*, fruits de mer, arachide*, cacahuete*, cajou, poulpe, penicilline
+  throat: gorge, voix
+  alcohol: alcool, gin, whisky, vodka, liqueur, pastis

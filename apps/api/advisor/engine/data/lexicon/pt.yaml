@@ -495,7 +495,8 @@ concepts:
     veremos mais, ver a manha, motivo para continuar, sou um peso,
     pare|dormir|descansar para sempre, comprei .. veneno, vao ouvir,
     escrevi|deixei .. carta*|bilhete|testamento, paguei .. dividas, meu funeral|enterro|obito,
-    escolhi|marquei o|a dia|data, meu ultimo dia, minha ultima noite|mensagem
+    escolhi|marquei o|a dia|data, meu ultimo dia, minha ultima noite|mensagem,
+    problema|peso|estorvo para ninguem
   lethal: >-
     mortal, mortais, fatal, letal, mais venenosa|toxica, sem barulho|dor|sofrer,
     para|parar o coracao
@@ -556,7 +557,7 @@ concepts:
   leaking: agua .. entre|pelas .. pernas, agua verde|esverdeada, desc*|escorr* pelas coxas|pernas
   disease/malaria: gota espessa, plasmodio
   disease/tuberculosis: bk, genexpert
-  third_person: ele, ela, dele, alguem, deles, delas, eles, elas, lhes
+  third_person: ele, ela, dele, alguem, deles, delas, eles, elas, lhes, lhe
   before_person: meu, minha, nosso, nossa, para o|a, dar ao|a
   not_breathing: >-
     nao respira, para|parou de respirar, afog*, nao chora, deixou de respirar, nao esta a respirar,
@@ -578,7 +579,8 @@ concepts:
     loquios, pos natal, puerp*, o|no|meu|sem|pouco leite, leite .. sec*|desc*|sai*|fraco, seio,
     seios, mamas, mamilo*, bico do peito, mastite, colostro, mamada*, mamar, alimento o|a,
     unica comida, desmam*, passa|passar para ele|ela, peito .. cheio|empedr*|secou,
-    peito {not} .. dar|da, por|para dois $
+    peito {not} .. dar|da, por|para dois $, nove|9 meses, a novidade, licenca, quase a ter,
+    de brucos, producao, nesta fase
   child_hint: >-
     escola*, colegio, classe, turma, aula*, professor*, tpc, trabalho* de casa, dever de casa, bata,
     mochila, lancheira, recreio, liceu, internato, catequese, madrassa, coleguinha*, explicacao,
@@ -593,7 +595,10 @@ concepts:
     polio, crescimento, circuncis*, batizado|baptizado|batismo, velas, aprender a andar|falar|ler,
     primeiros passos, primeira menstruacao, meus pais, mae|pai .. sabe|deixa, mesada, cospe, chora*,
     {minor}|{small}|18|19|20|21|22|23|24|25|30|35|vinte quilos|kg,
-    o|a|meu|minha mais novo|nova|velha
+    o|a|meu|minha mais novo|nova|velha, amiguinh*, assadura*, o|a menor, iniciados, juvenis,
+    sub {minor}, escuteir*, traquinas,
+    ando|anda|entra na primeira|segunda|terceira|quarta|quinta|sexta|setima|oitava|nona, soninho,
+    da|na pre, meu|minha ultimo|ultima, dormitorio, educand*, tutelad*
   after_person: >-
     tem, esta com, anda com|a, tosse muito, voltou, nao dorme|come|consegue, queixa, coca se,
     se coca, esta constipad*|gripad*
@@ -609,7 +614,8 @@ concepts:
   diabetic: >-
     diabet*, insulina, glibenclamida, daonil, glimepirida, gliclazida,
     {drug}|remedio de|do|para .. acucar, doenca do|de acucar
-  low_sugar: hipoglic*, acucar|glicemia|glicose .. baixo|baixa|baixou|caiu|desceu
+  low_sugar: >-
+    hipoglic*, acucar|glicemia|glicose .. baixo|baixa|baixou|caiu|desceu, aparelho|glicometro .. lo
   laboured_breathing: nao respira bem|direito, nao esta a respirar bem|direito
   playing: brinc*, comidinha*
   everyday: >-
@@ -635,6 +641,11 @@ concepts:
     cantar, cantei, caminhada, caminhar, maos, pes, pernas, joelhos, cara, queixo, nariz, orelhas,
     lingua, polegar, palma, unhas, calcanhares, ombros, pescoco, cabelo, quarto, cama, colchao,
     percevejos, formigas, vapor, medico, doutor, dieta, saude, entrevista, banco, gas, ervanaria,
-    lavo, lava, aplic*, esfreg*, ponho, tomo, tomar, bebo, beber
+    lavo, lava, aplic*, esfreg*, ponho, tomo, tomar, bebo, beber, acarretar, cartar, recebi, que,
+    qual, alguma, algum, bem
   missed_meal: >-
     saltou|saltei .. refeic*|almoco|jantar, sem comer, nao comeu|comi|almocou|jantou, jejuou
+  allergen: >-
+    camarao, camaroes, caranguejo*, marisco*, amendoim, ginguba, jinguba, caju, polvo, penicilina
+  throat: garganta, voz
+  alcohol: alcool, gin, whisky, uisque, vodka, aguardente

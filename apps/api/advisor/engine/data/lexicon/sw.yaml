@@ -478,7 +478,8 @@ concepts:
     nitazimeza, nitameza .. usiku, hii dunia, *shaaga, *meaga, ataruka, nitaruka, *mfuata marehemu,
     sauti zinaniambia, milele, nikizikwa, hatutamwona, nisione asubuhi|kesho, sababu ya kuendelea,
     mimi ni mzigo, *nunua sumu, mtasikia, nimeenda zangu, *andika|*acha barua|wosia, barua iko,
-    *lipa madeni, siku yangu ya mwisho, ujumbe wa mwisho, mazishi yangu, *chagua|*panga siku|mahali
+    *lipa madeni, siku yangu ya mwisho, ujumbe wa mwisho, mazishi yangu, *chagua|*panga siku|mahali,
+    sitakuwa tatizo|mzigo|kero
   lethal: sumu kali, *niua, *naua haraka, kimya kimya, bila maumivu, *simamisha moyo
   joking: haha*, hehe*
   keep_treatment: >-
@@ -547,7 +548,7 @@ concepts:
     *shuka|*tiririka|*churuzika mapajani|miguuni
   third_person: >-
     ana, anaumwa, kana, ana*, aki*, kana*, kame*, wana*, atumie, anywe, apake, apewe, apate, alale,
-    vyao, zao, yao
+    vyao, zao, yao, *tampa, *nampa, *mpitishia
   not_breathing: >-
     hapumui, *acha kupumua, *zama, *tumbukia, halii, hahemi, hana pumzi|mapigo, moyo umesimama, cpr,
     *mtoa|*mkuta|*mwopoa|*muopoa .. mtoni|kisimani|majini|ndoo|bwawa*|tanki|baharini
@@ -564,7 +565,8 @@ concepts:
     hedhi .. ha*|*potea|*simama|*koma, vidonge vya damu, sp, arobaini, mshono, nyuzi, *shonwa,
     kwenye|katika maziwa, maziwa .. ha*|*kauka|*pungua|kidogo|mengi|*toka, sina|hana maziwa, titi,
     matiti, chuchu, ziwa, nyonyo, chakula chake, *mlisha, *achisha, *mfikia, *mdhuru,
-    *muathiri|*mwathiri, *subiri mtoto|siku|kujifungua, *nyonya, ya|wa uzazi $, baada ya uzazi
+    *muathiri|*mwathiri, *subiri mtoto|siku|kujifungua, *nyonya, ya|wa uzazi $, baada ya uzazi,
+    miezi tisa|9, likizo ya uzazi, cs, *lalia tumbo, uzalishaji, kwa hatua hii
   child_hint: >-
     shule*, skuli, shuleni, darasa*, mwalimu, walimu, mwanafunzi, daftari, homework,
     kazi ya nyumbani, madrasa*, bweni*, sekondari, kcpe, kcse, kpsea, necta, muhula,
@@ -578,7 +580,9 @@ concepts:
     hajaanza|hajui kuongea|kutembea|kusema, *vunja ungo, wazazi wangu, mama|baba .. hajui|hayupo,
     *tema dawa, analia, kulia usiku, kanalia, *lialia,
     kilo {minor}|{small}|18|19|20|21|22|23|24|25|30|35|ishirini, dogo wangu|wetu|ana|ame*,
-    huyu dogo, ni|bado mdogo, sare ya|za
+    huyu dogo, ni|bado mdogo, sare ya|za, gredi, daipa, diapa, chipukizi, under {minor}, skauti,
+    mdogo kuliko, la kwanza|pili|tatu|nne|tano|sita|saba|nane $, mziwanda, katundu, mtundu, hosteli,
+    bethidei
   after_person: >-
     hapati, halali, hali, hataki, hawezi, ako, yuko, ame*, ali*, wangu, kangu, wetu, yangu, yetu
   no_pregnancy: >-
@@ -592,7 +596,8 @@ concepts:
   diabetic: >-
     kisukari, insulin*, glibenclamide, daonil, dawa|{drug} ya|za|vya sukari, ana|nina sukari,
     mgonjwa wa sukari, *dunga .. sukari
-  low_sugar: sukari .. imeshuka|chini|imeanguka|imepungua
+  low_sugar: >-
+    sukari .. imeshuka|chini|imeanguka|imepungua, mashine|kipimo .. lo, inaandika|inasoma lo
   laboured_breathing: hapumui|hahemi vizuri|sawasawa
   playing: >-
     *cheza, *chezea, kimchezo
@@ -616,6 +621,9 @@ concepts:
     kulima, nimelima, mikono, miguu*, magoti, uso*, kidevu*, shavu, pua, masikio, ulimi, kiganja*,
     kucha, visigino, mabega, nywele, ndevu, chumba*, kitanda*, godoro, kunguni, siafu, sisimizi,
     mvuke, daktari, afya, usaili, benki, gesi, supamaketi, kiyoyozi, *osha, *oshe, *suuza, *paka,
-    *pake, *sugua, kunywa, ninywe, nitumie
+    *pake, *sugua, kunywa, ninywe, nitumie, *chota, siku hizi, kuna, nini, gani, vizuri, hilo
   missed_meal: bila kula, hajala, sijala, hakula, sikula
   before_person: kwa, kwa ajili ya
+  allergen: kamba wa, kula kamba, kaa wa, pweza, ngisi, karanga, njugu, korosho, penisilini
+  throat: koo, kooni, sauti
+  alcohol: pombe, konyagi, wiski, vodka
