@@ -70,7 +70,7 @@ class Thread:
     def list_stated_keys(self, concept: str) -> tuple[str, ...]:
         """Return the diseases or the drug classes that any message of the thread names."""
         recent_keys = (item.message.list_keys(concept) for item in (self.current, *self.recent))
-        return tuple(sorted(self._older_history.keys[concept].union(*recent_keys)))
+        return tuple(sorted(self._older_history.get_keys(concept).union(*recent_keys)))
 
     @cached_property
     def _older_history(self) -> History:

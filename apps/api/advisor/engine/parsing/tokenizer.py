@@ -30,7 +30,7 @@ class Tokenizer:
         return [token for token in self.split_text(name) if token != CLAUSE_BOUNDARY]
 
     def _split_uncached_word(self, word: str) -> tuple[str, ...]:
-        word = INVISIBLE_CHARACTER.sub("", word.casefold()).replace("œ", "oe")
+        word = INVISIBLE_CHARACTER.sub("", word.casefold())
         tokens: list[str] = []
         for clause in CLAUSE_PUNCTUATION.split(INNER_APOSTROPHE.sub("", word)):
             normalized = REPEATED_LETTER.sub(r"\1", normalize_text(clause))
