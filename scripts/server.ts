@@ -41,11 +41,12 @@ export function buildServerEnvironment(variables: Variables = {}): NodeJS.Proces
 
 /** Runs a Django command in the caller's directory and returns its exit code. */
 export function runManageCommand(commandArguments: string[], variables: Variables = {}): number {
-  const { status } = spawnSync(
-    getPythonPath(),
-    [path.join(API_DIRECTORY, 'manage.py'), ...commandArguments],
-    { cwd: CALLER_DIRECTORY, env: buildServerEnvironment(variables), stdio: 'inherit' },
-  );
+  // `-P` keeps the caller's directory off the module path.
+  const { status } = spawnSync(getPythonPath(), ['-P', '-m', 'dev.manage', ...commandArguments], {
+    cwd: CALLER_DIRECTORY,
+    env: buildServerEnvironment({ PYTHONPATH: API_DIRECTORY, ...variables }),
+    stdio: 'inherit',
+  });
   return status ?? 1;
 }
 

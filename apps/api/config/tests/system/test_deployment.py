@@ -30,6 +30,17 @@ def test_settings_pass_the_deployment_checks(stack):
     assert result.returncode == 0, result.stderr
 
 
+def test_first_development_command_prepares_its_database(stack):
+    result = run_python(
+        stack,
+        ["-m", "dev.manage", "export_catalog", "--language", "sw"],
+        DJANGO_SETTINGS_MODULE="dev.settings",
+        DATABASE_URL=stack.postgres.url.removesuffix("postgres") + "first_command",
+    )
+
+    assert any(plant["referencePhotos"] for plant in json.loads(result.stdout)["plants"])
+
+
 @pytest.mark.parametrize(
     ("arguments", "variables", "expected_cause"),
     [
