@@ -114,16 +114,25 @@ def _render_instructions(
         return [f"{name}. {render_toxicity(context)}", writer.format_phrase("no_instructions")]
     if not items:
         return [f"{name}. {missing_text}"]
-    asked = question.message.list_keys(COMPLAINT)
-    is_unrecorded = bool(asked) and not retrieval.find_uses(plant, asked)
-    terms = writer.join_conditions(asked)
     return [
         *render_personal_warnings(writer, question, plant),
-        writer.format_phrase("no_record", plant=name, terms=terms) if is_unrecorded else "",
+        _render_mismatch(writer, question, plant, items),
         writer.format_phrase(topic, plant=name),
         format_bullets(render_instruction(context, item) for item in items),
         writer.translate_text(context.phrases.adults_only),
     ]
+
+
+def _render_mismatch(
+    writer: ReplyWriter, question: Question, plant: Monograph, items: Sequence[Preparation | Dose]
+) -> str:
+    """Say so when `items` are not for the complaint that the message names."""
+    asked = question.message.list_keys(COMPLAINT)
+    if not asked or any(key in item.conditions for item in items for key in asked):
+        return ""
+    key = "no_specific_instruction" if retrieval.find_uses(plant, asked) else "no_record"
+    name, terms = writer.format_plant(plant), writer.join_conditions(asked)
+    return writer.format_phrase(key, plant=name, terms=terms)
 
 
 TopicRenderer = Callable[[ReplyWriter, Question, Monograph], list[str]]

@@ -133,6 +133,11 @@ messages:
     fr: "{plant} n’a pas d’usage rapporté pour ce problème ({terms}). Ce qui suit concerne ses autres usages."
     sw: "{plant}: vyanzo vyetu havitaji matumizi kwa {terms}. Yafuatayo ni kwa matumizi yake mengine."
     pt: "{plant} não tem uso registado para {terms}. O que se segue é para os outros usos."
+  no_specific_instruction:
+    en: "Our sources give no such instruction for {terms} in particular. What follows is general, or for another use."
+    fr: "Nos sources ne donnent pas cette indication pour ce problème précis ({terms}). Ce qui suit est général, ou concerne un autre usage."
+    sw: "Vyanzo vyetu havitoi maelekezo haya mahususi kwa {terms}. Yafuatayo ni ya jumla, au kwa matumizi mengine."
+    pt: "As nossas fontes não dão esta indicação especificamente para {terms}. O que se segue é geral, ou para outro uso."
   preparation:
     en: "{plant} is prepared like this:"
     fr: "{plant} se prépare ainsi :"

@@ -178,3 +178,9 @@ def test_any_text_gets_a_grounded_reply_that_does_not_quote_it(
 
     assert "link" not in reply.text
     assert is_grounded(catalog, reply)
+
+
+def test_dose_that_is_not_for_the_named_complaint_says_so(send_messages):
+    reply = send_messages("how much clove for toothache")
+
+    assert reply.text.startswith("Our sources give no such instruction for toothache")
