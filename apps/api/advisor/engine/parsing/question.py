@@ -9,9 +9,9 @@ from advisor.engine.parsing.danger_rules import find_danger_rules
 from advisor.engine.parsing.intent import choose_intent
 from advisor.engine.parsing.message import TaggedMessage
 from advisor.engine.parsing.parser import Analysis
-from advisor.engine.parsing.plants import NamedPlants, names_unknown_plant
+from advisor.engine.parsing.plants import NamedPlants
 from advisor.engine.parsing.scope import PLANT_CONCEPTS
-from advisor.engine.parsing.thread import Thread
+from advisor.engine.parsing.thread import Thread, means_unknown_plant
 from catalog.schema import Monograph
 
 MAX_PLANT_COUNT = 3
@@ -46,7 +46,9 @@ def parse_question(thread: Thread) -> Question:
     message = thread.current.message
     intent = choose_intent(thread)
     complaints = _collect_keys(thread, COMPLAINT)
-    has_unknown_plant = intent in (*PLANT_TOPICS, "referral") and names_unknown_plant(message)
+    has_unknown_plant = intent in (*PLANT_TOPICS, "referral") and means_unknown_plant(
+        thread.current
+    )
     subject = _select_subject(thread, intent, has_unknown_plant)
     if not (subject.plants or subject.candidates or has_unknown_plant):
         intent = _replace_plant_topic(message, intent)

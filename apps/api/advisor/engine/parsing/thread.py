@@ -104,8 +104,14 @@ class Thread:
         return tuple(filter(None, map(self.parser.catalog.find_monograph, scientific_names)))
 
 
+def means_unknown_plant(analysis: Analysis) -> bool:
+    """True for a name that the catalog lacks, and for a description without a name."""
+    is_unnamed = analysis.describes_plant and not analysis.message.has_concept("plant")
+    return is_unnamed or names_unknown_plant(analysis.message)
+
+
 def _asks_about_unknown_plant(analysis: Analysis) -> bool:
     topic_probability = sum(analysis.prediction.intents[topic] for topic in PLANT_TOPICS)
     message = analysis.message
     is_question = topic_probability >= PLANT_QUESTION_THRESHOLD or message.has_concept("ask_uses")
-    return is_question and names_unknown_plant(message)
+    return (is_question or analysis.describes_plant) and means_unknown_plant(analysis)
