@@ -19,7 +19,7 @@ def get_published_entries(
     hidden_author_ids = list(reader.hidden_authors.values_list("author_id", flat=True))
     entries = get_entries().filter(status=EntryStatus.APPROVED, **filters)
     entries = entries.annotate(published_at=F("status_changed_at"))
-    return filter_by_search(entries.exclude(author_id__in=hidden_author_ids), search)
+    return filter_by_search(entries, search).exclude(author_id__in=hidden_author_ids)
 
 
 def get_readable_entries(reader: Profile) -> QuerySet[CommunityEntry]:
