@@ -4,8 +4,9 @@ import gc
 
 from threadpoolctl import threadpool_limits
 
-# At the default of 700 new objects, one list request would start many collections.
-COLLECTION_THRESHOLD = 20_000
+# At the default of 700 new objects, one list request starts several collections. At 20,000 they
+# take as long in all as at this value, but each pauses a request for as long as a list takes.
+COLLECTION_THRESHOLD = 2_000
 
 
 def tune_process() -> None:
