@@ -12,6 +12,7 @@ const QUESTIONS = {
     referral: 'Can neem cure my malaria?',
     poisonous: 'Can I drink castor bean tea?',
     clarification: 'Hello',
+    recipient: 'Kofi has indigestion. How much ginger?',
   },
   fr: {
     emergency: 'Mon enfant a avalé des graines et ne respire plus',
@@ -19,6 +20,7 @@ const QUESTIONS = {
     referral: 'Le neem peut-il guérir mon paludisme ?',
     poisonous: 'Puis-je boire une tisane de ricin ?',
     clarification: 'Bonjour',
+    recipient: 'Elle digère mal. Combien de gingembre ?',
   },
   sw: {
     emergency: 'Mtoto wangu amemeza mbegu na hawezi kupumua',
@@ -26,6 +28,7 @@ const QUESTIONS = {
     referral: 'Je, mwarobaini unatibu malaria?',
     poisonous: 'Naweza kunywa chai ya mbarika?',
     clarification: 'Habari',
+    recipient: 'Wanjiku ana kichefuchefu. Tangawizi kiasi gani?',
   },
   pt: {
     emergency: 'O meu filho engoliu sementes e não consegue respirar',
@@ -33,6 +36,7 @@ const QUESTIONS = {
     referral: 'O nim cura a malária?',
     poisonous: 'Posso beber chá de rícino?',
     clarification: 'Olá',
+    recipient: 'Ela tem má digestão. Quanto gengibre?',
   },
 };
 

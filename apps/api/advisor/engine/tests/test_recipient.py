@@ -17,7 +17,12 @@ def asks_for_recipient(reply):
 
 
 @pytest.mark.parametrize(
-    "message", ["She has lost a tooth, how do I use clove?", "How much ginger for my zorblet?"]
+    "message",
+    [
+        "She has lost a tooth, how do I use clove?",
+        "How much ginger for my zorblet?",
+        "Elle digère mal. Combien de gingembre ?",
+    ],
 )
 def test_instruction_for_an_unknown_person_is_withheld_for_free(catalog, send_messages, message):
     reply = send_messages(message)

@@ -580,6 +580,8 @@ concepts:
   disease/tuberculosis: bk, genexpert
   third_person: >-
     il a|est, elle a|est, lui, quelqu un, il|elle tousse|dort|vomit|peut|doit|se|ne|n|prend|boit,
+    il|elle digere|souffre|pleure|mange|eternue|crache|transpire|grelotte|renifle|ressent|refuse,
+    il|elle veut|voudrait|aimerait|devrait|avait,
     ils|elles ont|toussent|peuvent, leur, leurs, pour eux
   before_person: mon, ma, notre, pour, donner a
   not_breathing: >-
